@@ -1,0 +1,47 @@
+import { limits, pickupKinds } from "@lambkin/domain";
+import { z } from "zod";
+import { id, listOf, maybeText, optionalText, requiredText, text, typedText } from "../fields";
+import { route } from "../route";
+import { newFamily, newPerson, personChanges } from "./inputs";
+import { family } from "./records";
+
+/** Asks for what changed after a revision of the directory. Zero asks for everything. */
+export const sinceRevision = z.object({ since: z.coerce.number<number>().int().min(0).default(0) });
+
+/** What follows the changed records on each page of changes. */
+export const changePage = z.object({ removedIds: z.array(text), revision: z.number(), more: z.boolean() });
+
+const read = { callers: ["staff"], topics: ["families"] } as const;
+const write = { callers: ["admin"], topics: ["families"] } as const;
+
+export const familyRoutes = {
+  syncDirectory: route("GET /directory", {
+    ...read,
+    input: sinceRevision,
+    output: changePage.extend({ items: z.array(family) }),
+    timeoutMs: 30_000,
+  }),
+  searchFamilies: route("GET /families", {
+    ...read,
+    input: z.object({ search: typedText(limits.name).default(""), cursor: z.literal("").or(id).optional() }),
+    output: listOf(z.object({ id: text, name: text })).extend({ nextCursor: maybeText }),
+  }),
+  getFamily: route("GET /families/:id", { ...read, input: z.object({ id }), output: family }),
+  addFamily: route("POST /families", { ...write, input: newFamily }),
+  addPerson: route("POST /families/:familyId/people", {
+    ...write,
+    input: (place) => newPerson(place).extend({ familyId: id }),
+  }),
+  updatePerson: route("PATCH /people/:id", { ...write, input: personChanges }),
+  addPickupAdult: route("POST /people/:kidId/pickups", {
+    ...write,
+    input: z.object({
+      id,
+      kidId: id,
+      kind: z.enum(pickupKinds),
+      name: requiredText(2 * limits.name + 1, "Enter the adult's name."),
+      note: optionalText(limits.note).optional(),
+      parentId: id.nullish(),
+    }),
+  }),
+};

@@ -1,0 +1,3 @@
+export * from "./admission";
+export * from "./claim-codes";
+export * from "./ratio";

@@ -1,0 +1,33 @@
+import { uniqBy } from "es-toolkit";
+import { joinWithAnd } from "../words";
+import { fold } from "./search";
+
+export const personKinds = ["kid", "parent"] as const;
+export type PersonKind = (typeof personKinds)[number];
+
+export const genders = ["m", "f"] as const;
+export type Gender = (typeof genders)[number];
+export const genderNames: Record<Gender, string> = { m: "Boy", f: "Girl" };
+
+export interface Named {
+  first: string;
+  last: string;
+}
+
+export function fullName({ first, last }: Named): string {
+  return `${first} ${last}`;
+}
+
+/** "Alvarez", or "Chen and Walker": each surname once, in the order of the people given. */
+export function familyName(people: readonly Pick<Named, "last">[]): string {
+  const surnames = people.map((person) => person.last);
+  return joinWithAnd(uniqBy(surnames, fold)) || "Unnamed";
+}
+
+/** A to Z, without regard to case or accents. Each name is folded once, since lists run to thousands. */
+export function alphabetical<T>(items: readonly T[], nameOf: (item: T) => string): T[] {
+  return items
+    .map((item) => ({ item, key: fold(nameOf(item)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
+}

@@ -1,0 +1,53 @@
+import { expect, test } from "vitest";
+import * as people from ".";
+
+test.each(["(615) 555-0142", "615.555.0142", "+1 615 555 0142", "\u202a615-555-0142\u202c "])(
+  "%j is one and the same number",
+  (typed) => expect(people.normalizePhone(typed, "US")).toBe("+16155550142"),
+);
+
+test("a number follows the ministry's country, and needs its area code", () => {
+  expect(people.normalizePhone("020 7946 0958", "GB")).toBe("+442079460958");
+  expect(people.normalizePhone("555-0142", "US")).toBeNull();
+  expect(people.normalizePhone("555-0142", "CA")).toBeNull();
+  expect(people.formatPhone("+16155550142", "US")).toBe("(615) 555-0142");
+  expect(people.formatPhone("+442079460958", "US")).toBe("+44 20 7946 0958");
+});
+
+test("a care note that only says there is none is none", () => {
+  expect(["None", "N/A", "no", "NKA", "-", " none. ", ""].map(people.careNoteOf)).toEqual(
+    Array(7).fill(null),
+  );
+  expect(people.careNoteOf("No nuts")).toBe("No nuts");
+});
+
+test("age counts whole months", () => {
+  expect(people.formatAge("2025-01-11", "2027-01-10")).toBe("23 months");
+  expect(people.formatAge("2025-01-10", "2027-01-10")).toBe("2 years");
+});
+
+test("grades have their everyday names", () => {
+  expect([-1, 0, 3].map(people.formatGrade)).toEqual(["Pre-K", "K", "Grade 3"]);
+});
+
+test("a family is named by each of its surnames once", () => {
+  expect(people.familyName([{ last: "Chen" }, { last: "Walker" }, { last: "chen" }])).toBe("Chen and Walker");
+});
+
+test("search ignores case, accents, apostrophes and the spacing of a phone number", () => {
+  const text = people.familySearchText([
+    { first: "Zoë", last: "Núñez", phone: null, email: null, school: "Oak Hill" },
+    { first: "Seán", last: "O’Brien", phone: "+16155550142", email: "sean@example.org", school: null },
+  ]);
+  const finds = (query) => people.matchesTerms(text, people.searchTerms(query));
+  const hits = ["nunez", "OBRIEN", "o'brien, zoe", "(615) 555-01", "0142", "oak hill", "sean@ex"];
+  expect(hits.filter(finds)).toEqual(hits);
+  expect(["nunez smith", "0143", "%"].filter(finds)).toEqual([]);
+});
+
+test("a barred parent may not know of that kid, and the other parent still may", () => {
+  const kid = { pickups: [{ kind: "barred", parentId: "dan" }] };
+  expect(people.mayKnowOf("dan", kid)).toBe(false);
+  expect(people.mayKnowOf("rosa", kid)).toBe(true);
+  expect(people.hasPickupAlert(kid)).toBe(true);
+});

@@ -1,0 +1,3 @@
+export * from "./labels";
+export * from "./local-date";
+export * from "./zone";

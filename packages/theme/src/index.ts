@@ -1,0 +1,4 @@
+export * from "./colors";
+export * from "./mark";
+export * from "./shape";
+export * from "./type";
