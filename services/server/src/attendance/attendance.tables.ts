@@ -1,0 +1,73 @@
+import { attendanceStatuses, checkInWays } from "@lambkin/domain";
+import { sql } from "drizzle-orm";
+import { boolean, char, check, foreignKey, index, pgEnum, pgTable, unique, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, referable, sameMinistry } from "../database/columns";
+import { eventRooms, events } from "../events/events.tables";
+import { people } from "../families/families.tables";
+import { explained } from "../http/refusal";
+import { members } from "../members/members.tables";
+import { ministryId } from "../setup/ministries.tables";
+
+export const attendanceStatus = pgEnum("attendance_status", attendanceStatuses);
+export const checkInWay = pgEnum("check_in_way", checkInWays);
+
+/** One confirmation, under the client's uuid, with the one claim code that its siblings share. */
+export const checkIns = pgTable(
+  "check_ins",
+  {
+    id: primaryId(),
+    ministryId: ministryId(),
+    eventId: uuid().notNull(),
+    claimCode: char({ length: 4 }),
+    /** The kids that it admitted, so that a replay adds nobody twice, even after they have left. */
+    personIds: uuid().array().notNull(),
+  },
+  (t) => [
+    referable(t),
+    sameMinistry(t, t.eventId, events).onDelete("cascade"),
+    unique("check_ins_code_key").on(t.eventId, t.claimCode),
+  ],
+);
+
+/** One row for each kid or staff member at an event, however often they leave and come back. */
+export const attendance = pgTable(
+  "attendance",
+  {
+    id: primaryId(),
+    ministryId: ministryId(),
+    eventId: uuid().notNull(),
+    roomId: uuid().notNull(),
+    personId: uuid(),
+    memberId: uuid(),
+    checkInId: uuid(),
+    status: attendanceStatus().notNull().default("checked_in"),
+    via: checkInWay().notNull(),
+    checkinAt: instant().notNull(),
+    /** Empty while a kid from a kiosk is still on the way to the room. */
+    arrivedAt: instant(),
+    checkoutAt: instant(),
+    overCapacity: boolean().notNull().default(false),
+    twoTags: boolean().notNull().default(false),
+  },
+  (t) => [
+    foreignKey({
+      name: explained(
+        "attendance_event_room_fk",
+        "roomIds",
+        "A room with attendance must stay part of its event.",
+      ),
+      columns: [t.eventId, t.roomId, t.ministryId],
+      foreignColumns: [eventRooms.eventId, eventRooms.roomId, eventRooms.ministryId],
+    }),
+    sameMinistry(t, t.eventId, events).onDelete("cascade"),
+    sameMinistry(t, t.personId, people).onDelete("cascade"),
+    sameMinistry(t, t.memberId, members),
+    sameMinistry(t, t.checkInId, checkIns),
+    unique("attendance_kid_key").on(t.eventId, t.personId),
+    unique("attendance_staff_key").on(t.memberId, t.eventId),
+    index("attendance_by_person").on(t.personId, t.eventId),
+    index("attendance_by_check_in").on(t.checkInId),
+    check("attendance_kid_or_staff", sql`num_nonnulls(${t.personId}, ${t.memberId}) = 1`),
+    check("attendance_checkout_time", sql`(${t.status} = 'checked_out') = (${t.checkoutAt} is not null)`),
+  ],
+);

@@ -1,0 +1,74 @@
+import { AsyncLocalStorage } from "node:async_hooks";
+import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
+import { sql } from "drizzle-orm";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
+import { chunk, noop } from "es-toolkit";
+import pg from "pg";
+import { Addresses } from "../addresses";
+import { Log } from "../log";
+
+export type Orm = NodePgDatabase;
+
+function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+const ormOn = oncePer((client: pg.Pool | pg.PoolClient): Orm => drizzle({ client, casing: "snake_case" }));
+
+@Injectable()
+export class Database implements OnApplicationShutdown {
+  readonly pool: pg.Pool;
+  private readonly open = new AsyncLocalStorage<Orm>();
+
+  constructor({ databaseUrl }: Addresses, log: Log) {
+    this.pool = new pg.Pool({ connectionString: databaseUrl, max: 12, connectionTimeoutMillis: 10_000 });
+    // Without listeners, a connection that is cut would end the process. The pool replaces it by itself.
+    this.pool.on("connect", (client) =>
+      client.on("error", (error) => log.fault("database connection lost", error)),
+    );
+    this.pool.on("error", noop);
+  }
+
+  /** Drizzle, inside the current transaction if there is one. */
+  get orm(): Orm {
+    return this.open.getStore() ?? ormOn(this.pool);
+  }
+
+  /** Joins the current transaction, or starts one. Every write route already runs in one. */
+  async transaction<T>(work: () => Promise<T>): Promise<T> {
+    if (this.open.getStore()) return work();
+    const client = await this.pool.connect();
+    try {
+      const orm = ormOn(client);
+      return await orm.transaction(() => this.open.run(orm, work));
+    } finally {
+      client.release();
+    }
+  }
+
+  /** Waits for whoever holds this name, on any process, and holds it until the current transaction ends. */
+  async lock(name: string): Promise<void> {
+    await this.orm.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  }
+
+  /** For a hot query: builds it once for each connection, and gives the one for the current transaction. */
+  prepared<Query>(build: (orm: Orm) => Query): () => Query {
+    const builtOn = oncePer(build);
+    return () => builtOn(this.orm);
+  }
+
+  /** Any number of rows, none included, within PostgreSQL's limit on parameters. */
+  async insertAll<Table extends PgTable>(table: Table, rows: PgInsertValue<Table>[]): Promise<void> {
+    for (const batch of chunk(rows, 500)) await this.orm.insert(table).values(batch);
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}

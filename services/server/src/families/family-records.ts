@@ -1,0 +1,69 @@
+import type { Family, Person, PickupAdult } from "@lambkin/contract";
+import { Injectable } from "@nestjs/common";
+import { desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { groupBy, omit } from "es-toolkit";
+import { Database } from "../database/database";
+import { Links } from "../database/links";
+import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
+import { found } from "../http/refusal";
+import { members } from "../members/members.tables";
+import { families, mergedPeople, people, personTags, pickupAdults } from "./families.tables";
+
+export type PersonRow = typeof people.$inferSelect;
+
+export const tagsOfPerson = new Links(personTags, personTags.personId, personTags.tagId);
+
+const personColumns = {
+  ...omit(getTableColumns(people), ["ministryId", "position", "portalMemberId", "archivedAt", "createdAt"]),
+  archived: sql<boolean>`${people.archivedAt} is not null`,
+  portal: sql<Person["portal"]>`case
+    when ${members.id} is null then 'off' when ${members.joinedAt} is null then 'invited' else 'joined' end`,
+  tagIds: tagsOfPerson.idsOf(people.id),
+  pickups: sql<PickupAdult[]>`array(
+    select json_build_object('id', id, 'kind', kind, 'name', name, 'note', note, 'parentId', parent_id)
+    from ${pickupAdults} where kid_id = ${people.id} order by created_at)`,
+};
+
+@Injectable()
+export class FamilyRecords {
+  constructor(private readonly db: Database) {}
+
+  /** Whole families, as staff see them, archived ones included. Without ids, every family of the ministry. */
+  async load(scope: Scope, familyIds?: readonly string[]): Promise<Family[]> {
+    if (familyIds?.length === 0) return [];
+    const { orm } = this.db;
+    const rows = await orm
+      .select()
+      .from(families)
+      .where(ownRows(scope, families, familyIds && anyId(families.id, familyIds)));
+    const everyone = await orm
+      .select(personColumns)
+      .from(people)
+      .leftJoin(members, eq(members.id, people.portalMemberId))
+      .where(ownRows(scope, people, familyIds && anyId(people.familyId, familyIds)))
+      .orderBy(desc(people.kind), people.position);
+    const byFamily = groupBy(everyone, (person) => person.familyId);
+    return rows.map((row) => ({ ...row, archived: row.archivedAt !== null, people: byFamily[row.id] ?? [] }));
+  }
+
+  /** The person that an id stands for now, which after a merge is the one who was kept. */
+  async person(scope: Scope, id: string): Promise<PersonRow> {
+    const keptId = (await this.keptIds(scope, [id])).get(id) ?? id;
+    return found(
+      await this.db.orm
+        .select()
+        .from(people)
+        .where(ownRow(scope, people, keptId)),
+      "person",
+    );
+  }
+
+  /** For those of the ids that were merged away, who was kept. */
+  async keptIds(scope: Scope, ids: readonly string[]): Promise<Map<string, string>> {
+    const merges = await this.db.orm
+      .select()
+      .from(mergedPeople)
+      .where(ownRows(scope, mergedPeople, anyId(mergedPeople.oldId, ids)));
+    return new Map(merges.map(({ oldId, keptId }) => [oldId, keptId]));
+  }
+}

@@ -1,0 +1,29 @@
+import type { Input } from "@lambkin/contract";
+import { Controller } from "@nestjs/common";
+import type { MemberCaller } from "../auth/caller";
+import { Given, Route, Who } from "../http/route";
+import { PeopleService } from "./people.service";
+import { PickupsService } from "./pickups.service";
+
+@Controller()
+export class PeopleController {
+  constructor(
+    private readonly people: PeopleService,
+    private readonly pickups: PickupsService,
+  ) {}
+
+  @Route("addPerson")
+  add(@Who() caller: MemberCaller, @Given() input: Input<"addPerson">): Promise<void> {
+    return this.people.add(caller, input);
+  }
+
+  @Route("updatePerson")
+  update(@Who() caller: MemberCaller, @Given() input: Input<"updatePerson">): Promise<void> {
+    return this.people.update(caller, input);
+  }
+
+  @Route("addPickupAdult")
+  addPickupAdult(@Who() caller: MemberCaller, @Given() input: Input<"addPickupAdult">): Promise<void> {
+    return this.pickups.add(caller, input);
+  }
+}

@@ -1,0 +1,101 @@
+import { tooManyPeople, type Input } from "@lambkin/contract";
+import { careFields, limits, type CareField } from "@lambkin/domain";
+import { Injectable } from "@nestjs/common";
+import { eq } from "drizzle-orm";
+import type { MemberCaller } from "../auth/caller";
+import { Database } from "../database/database";
+import { ownRow, ownRows, type Scope } from "../database/scope";
+import { Refusal } from "../http/refusal";
+import { Directory } from "./directory";
+import { careChanges, people, personTags } from "./families.tables";
+import { FamilyRecords, tagsOfPerson, type PersonRow } from "./family-records";
+import { PortalLinks } from "./portal-links";
+
+/** Who is changing a record: a member, or without one a guest at a kiosk. */
+export interface Editor extends Scope {
+  member?: { id: string };
+}
+
+@Injectable()
+export class PeopleService {
+  constructor(
+    private readonly db: Database,
+    private readonly directory: Directory,
+    private readonly records: FamilyRecords,
+    private readonly portalLinks: PortalLinks,
+  ) {}
+
+  add(caller: MemberCaller, person: Input<"addPerson">): Promise<void> {
+    return this.directory.edit(caller, async () => {
+      const size = await this.db.orm.$count(
+        people,
+        ownRows(caller, people, eq(people.familyId, person.familyId)),
+      );
+      if (size >= limits.peopleInFamily) throw new Refusal("invalid", tooManyPeople);
+      await this.insert(caller, [person]);
+      return [person.familyId];
+    });
+  }
+
+  /** New people with their tags and the start of their care history. Call it inside `Directory.edit`. */
+  async insert(editor: Editor, added: readonly Input<"addPerson">[]): Promise<void> {
+    const ministryId = editor.ministry.id;
+    await this.db.insertAll(
+      people,
+      added.map((person) => ({ ...person, ministryId })),
+    );
+    await this.db.insertAll(
+      personTags,
+      added.flatMap(({ id, tagIds = [] }) => tagIds.map((tagId) => ({ ministryId, personId: id, tagId }))),
+    );
+    const notes = added.flatMap((it) =>
+      careFields.map((field) => ({ personId: it.id, field, after: it[field] })),
+    );
+    await this.db.insertAll(
+      careChanges,
+      notes
+        .filter((note) => note.after)
+        .map((note) => ({ ...note, ministryId, memberId: editor.member?.id })),
+    );
+  }
+
+  update(caller: MemberCaller, input: Input<"updatePerson">): Promise<void> {
+    const { id, tagIds, allergies, specialNeeds, ...fields } = input;
+    return this.directory.edit(caller, async () => {
+      const person = await this.records.person(caller, id);
+      if (fields.email !== undefined && fields.email !== person.email)
+        await this.portalLinks.end(caller, [person]);
+      if (allergies) await this.changeCareNote(caller, person, "allergies", allergies);
+      if (specialNeeds) await this.changeCareNote(caller, person, "specialNeeds", specialNeeds);
+      if (tagIds) await tagsOfPerson.set(this.db.orm, caller, person.id, tagIds);
+      await this.db.orm
+        .update(people)
+        .set({ ...fields, id: person.id })
+        .where(ownRow(caller, people, person.id));
+      return [person.familyId];
+    });
+  }
+
+  /** The only way a care note changes. Call it inside `Directory.edit`. */
+  async changeCareNote(
+    editor: Editor,
+    person: PersonRow,
+    field: CareField,
+    { from, to }: { from: string | null; to: string | null },
+  ): Promise<void> {
+    const { id: personId, ministryId, first, [field]: before } = person;
+    if (before === to) return;
+    if (before !== from) {
+      const message = `Someone else changed this note about ${first} in the meantime.`;
+      throw new Refusal("care_conflict", message, { [field]: message });
+    }
+    const { orm } = this.db;
+    await orm
+      .update(people)
+      .set({ [field]: to })
+      .where(ownRow(editor, people, personId));
+    await orm
+      .insert(careChanges)
+      .values({ ministryId, personId, field, before, after: to, memberId: editor.member?.id });
+  }
+}

@@ -1,0 +1,47 @@
+import { problemStatuses, type Problem } from "@lambkin/contract";
+import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from "@nestjs/common";
+import type { FastifyError, FastifyReply } from "fastify";
+import pg from "pg";
+import { outlineOf } from "../log";
+import { Refusal, refusalFor } from "./refusal";
+
+const byStatus: Record<number, Refusal> = {
+  404: new Refusal("not_found", "There is nothing at this address."),
+  413: new Refusal("too_large", "That is too large to send."),
+  429: new Refusal("too_many", "Too many tries from this network. Wait a few minutes."),
+};
+const unreadable = new Refusal("bad_request", "The request couldn't be read.");
+
+const bySqlState: Record<string, Refusal> = {
+  23503: new Refusal("not_found", "Something that this change names is no longer here."),
+  23505: new Refusal("conflict", "That is already saved."),
+};
+
+function asRefusal(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (!(error instanceof Error)) return undefined;
+  if (error.cause instanceof pg.DatabaseError) {
+    return refusalFor(error.cause.constraint) ?? bySqlState[error.cause.code ?? ""];
+  }
+  const status = error instanceof HttpException ? error.getStatus() : (error as FastifyError).statusCode;
+  return status && status < 500 ? (byStatus[status] ?? unreadable) : undefined;
+}
+
+const ourFault = new Refusal("server_error", "Something went wrong on our side. Try again.");
+
+@Catch()
+export class ProblemFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
+    const { id: reference, method, routeOptions, log } = reply.request;
+    const { code, message: detail, fields } = asRefusal(error) ?? ourFault;
+    const status = problemStatuses[code];
+
+    const entry = { method, route: routeOptions.url, code };
+    if (status >= 500) log.error({ ...entry, fault: outlineOf(error) }, "request failed");
+    else log.info(entry, "request refused");
+
+    const body: Problem = { status, code, detail, fields, reference };
+    void reply.status(status).type("application/problem+json").send(body);
+  }
+}

@@ -1,0 +1,5 @@
+// What an entry point other than main.ts needs.
+export { Sessions } from "./auth/sessions";
+export { createServer } from "./create-server";
+export { Database } from "./database/database";
+export { Mailer, type Mail } from "./mail/mailer";

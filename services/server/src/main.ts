@@ -1,0 +1,22 @@
+import { createServer } from "./create-server";
+import { readEnvironment, SettingError } from "./environment";
+import { SmtpMailer } from "./mail/smtp-mailer";
+import { inServerFolder } from "./server-folder";
+
+async function start(): Promise<void> {
+  const environment = readEnvironment(process.env);
+  const server = await createServer({
+    databaseUrl: environment.DATABASE_URL,
+    publicUrl: environment.PUBLIC_URL,
+    webRoot: inServerFolder("../../apps/mobile/dist"),
+    log: { level: environment.LOG_LEVEL },
+    mailer: new SmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+  });
+  server.enableShutdownHooks();
+  await server.listen(environment.PORT, environment.HOST);
+}
+
+start().catch((error: unknown) => {
+  console.error(error instanceof SettingError ? error.message : error);
+  process.exit(1);
+});
