@@ -1,0 +1,93 @@
+import type { Storage } from "@lambkin/device";
+import { takingTurns } from "./turns";
+
+/** At three bytes each at most, this keeps a piece under 500 KB. */
+const pieceLength = 160_000;
+
+type Head = { value: unknown } | { pieces: string[] };
+
+function cut(text: string): string[] {
+  const pieces: string[] = [];
+  for (let start = 0; start < text.length;) {
+    // Half of an emoji would not survive the trip through native storage.
+    const splitsPair = (text.codePointAt(start + pieceLength - 1) ?? 0) > 0xffff;
+    const end = start + pieceLength + Number(splitsPair);
+    pieces.push(text.slice(start, end));
+    start = end;
+  }
+  return pieces;
+}
+
+/** JSON values of any size, under one prefix of the device's storage. Its writes happen in the order asked. */
+export class Shelf {
+  private readonly inTurn = takingTurns();
+  private wiped = false;
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly prefix: string,
+  ) {}
+
+  /** Every value by its key. One that another tab is replacing at this moment is left out. */
+  async readAll<T>(): Promise<Record<string, T>> {
+    const keys = (await this.keysUnder(this.prefix)).filter((key) => !key.includes("#"));
+    const entries = await Promise.all(
+      keys.map(
+        async (key) => [decodeURIComponent(key.slice(this.prefix.length)), await this.read(key)] as const,
+      ),
+    );
+    return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Record<string, T>;
+  }
+
+  /** The head is written last, so a write that is cut short leaves the old value whole. */
+  write(name: string, value: unknown): Promise<void> {
+    return this.replace(name, async (key) => {
+      const text = JSON.stringify({ value } satisfies Head);
+      if (text.length <= pieceLength) return this.storage.set(key, text);
+
+      const batch = `${key}#${Math.random().toString(36).slice(2)}`;
+      const pieces = cut(text).map((piece, index) => [`${batch}.${index}`, piece] as const);
+      for (const [pieceKey, piece] of pieces) await this.storage.set(pieceKey, piece);
+      await this.storage.set(
+        key,
+        JSON.stringify({ pieces: pieces.map(([pieceKey]) => pieceKey) } satisfies Head),
+      );
+    });
+  }
+
+  remove(name: string): Promise<void> {
+    return this.replace(name, (key) => this.storage.remove(key));
+  }
+
+  /** Empties the shelf for good: a write that arrives late stores nothing. */
+  wipe(): Promise<void> {
+    this.wiped = true;
+    return this.inTurn(async () => {
+      await Promise.all((await this.keysUnder(this.prefix)).map((key) => this.storage.remove(key)));
+    });
+  }
+
+  private async read(key: string): Promise<unknown> {
+    const head = JSON.parse((await this.storage.get(key)) ?? "{}") as Head;
+    if (!("pieces" in head)) return head.value;
+    const pieces = await Promise.all(head.pieces.map((piece) => this.storage.get(piece)));
+    return pieces.includes(null) ? undefined : (JSON.parse(pieces.join("")) as { value: unknown }).value;
+  }
+
+  /** Replaces or removes a head, then clears away the pieces that the old one named. */
+  private replace(name: string, change: (key: string) => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.wiped) return;
+      const key = this.prefix + encodeURIComponent(name);
+      const oldHead = await this.storage.get(key);
+      await change(key);
+      if (!oldHead?.startsWith('{"pieces"')) return;
+      const { pieces } = JSON.parse(oldHead) as { pieces: string[] };
+      await Promise.all(pieces.map((piece) => this.storage.remove(piece)));
+    });
+  }
+
+  private async keysUnder(prefix: string): Promise<string[]> {
+    return (await this.storage.keys()).filter((key) => key.startsWith(prefix));
+  }
+}

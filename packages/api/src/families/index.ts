@@ -1,0 +1,4 @@
+export * from "./catch-up";
+export * from "./directory";
+export * from "./families";
+export * from "./people";

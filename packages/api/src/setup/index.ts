@@ -1,0 +1,5 @@
+export * from "./event-types";
+export * from "./members";
+export * from "./rooms";
+export * from "./setup";
+export * from "./tags";

@@ -1,0 +1,5 @@
+import { useDirectWrite, type DirectWrite } from "../core";
+
+export function useAddStaffMutation(): DirectWrite<"addStaff"> {
+  return useDirectWrite("addStaff");
+}

@@ -1,0 +1,6 @@
+// The real drivers. Only entry points import this.
+export { crashes } from "./crashes";
+export { files } from "./files";
+export { network } from "./network";
+export { secrets } from "./secrets";
+export { storage } from "./storage";

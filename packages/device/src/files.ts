@@ -1,0 +1,18 @@
+export interface SharedFile {
+  name: string;
+  contentType: string;
+  contents: string | Uint8Array;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  /** Opens the share sheet on a phone, and downloads in a browser. */
+  share(file: SharedFile): Promise<void>;
+  /** Resolves to nothing where the person backs out. */
+  pick(): Promise<PickedFile | undefined>;
+}

@@ -1,0 +1,6 @@
+export * from "./crashes";
+export * from "./files";
+export * from "./network";
+export * from "./random";
+export * from "./services";
+export * from "./storage";
