@@ -1,0 +1,45 @@
+import type { Person } from "@lambkin/contract";
+import { hasPickupAlert } from "@lambkin/domain";
+import { Badge, Callout } from "@lambkin/ui";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+// One look for each kind of note, wherever a kid appears.
+const allergy = { tone: "alarm", icon: "warning" } as const;
+const specialNeeds = { tone: "care", icon: "heart" } as const;
+const pickupAlert = { tone: "honey", icon: "hand-left" } as const;
+
+const longestOnBadge = 14;
+
+/** The short form, for a row in a list: of one kid, or of a whole family. */
+export function CareBadges({ people }: { people: readonly Person[] }): ReactNode {
+  const [first, ...others] = people.flatMap((person) => person.allergies ?? []);
+  const needs = people.some((person) => person.specialNeeds);
+  const alert = people.some(hasPickupAlert);
+  if (!first && !needs && !alert) return null;
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+      {/* The whole text or just the word: a part of an allergy would pass for all of it. */}
+      {first && (
+        <Badge
+          {...allergy}
+          label={others.length === 0 && first.length <= longestOnBadge ? `Allergy: ${first}` : "Allergy"}
+        />
+      )}
+      {needs && <Badge {...specialNeeds} label="Special needs" />}
+      {alert && <Badge {...pickupAlert} label="Pickup alert" />}
+    </View>
+  );
+}
+
+/** The long form, never cut. */
+export function CareNotes({ person }: { person: Person }): ReactElement {
+  const barred = person.pickups.filter((adult) => adult.kind === "barred").map((adult) => adult.name);
+  return (
+    <>
+      {person.allergies && <Callout {...allergy} lead="Allergy:" text={person.allergies} />}
+      {person.specialNeeds && <Callout {...specialNeeds} lead="Special needs:" text={person.specialNeeds} />}
+      {barred.length > 0 && <Callout {...pickupAlert} lead="Must not collect:" text={barred.join(", ")} />}
+    </>
+  );
+}

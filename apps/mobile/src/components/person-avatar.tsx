@@ -1,0 +1,8 @@
+import type { Person } from "@lambkin/contract";
+import { fullName } from "@lambkin/domain";
+import { Avatar, type AvatarProps } from "@lambkin/ui";
+import type { ReactElement } from "react";
+
+export function PersonAvatar({ person, size }: { person: Person } & Pick<AvatarProps, "size">): ReactElement {
+  return <Avatar name={fullName(person)} size={size} />;
+}

@@ -1,0 +1,3 @@
+import { defineScreens } from "../../navigation/screens";
+
+export const familyScreens = defineScreens<never>({});

@@ -1,0 +1,3 @@
+import { defineScreens } from "../../navigation/screens";
+
+export const upkeepScreens = defineScreens<never>({});

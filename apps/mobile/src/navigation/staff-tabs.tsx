@@ -1,0 +1,74 @@
+import { Icon, InsideInsets, Text, Touchable, useIsWide } from "@lambkin/ui";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { clsx } from "clsx";
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+import { Scene } from "./scene";
+import type { ScreenTable } from "./screens";
+import { useStaffScreens } from "./staff-screens";
+
+const Tabs = createBottomTabNavigator();
+
+function TabBar({
+  state,
+  navigation,
+  insets,
+  tabs,
+}: BottomTabBarProps & { tabs: ScreenTable }): ReactElement {
+  return (
+    <View
+      role="navigation"
+      className="flex-row border-t border-line bg-card px-1"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {Object.entries(tabs).map(([name, { title, section }]) => {
+        const active = state.routes[state.index]?.name === name;
+        const ink = active ? "clay-deep" : "soft";
+        return (
+          <Touchable
+            key={name}
+            role="link"
+            aria-label={title}
+            aria-current={active ? "page" : undefined}
+            onPress={() => navigation.navigate(name)}
+            className="flex-1 items-center gap-0.5 rounded-field py-2"
+          >
+            <View
+              className={clsx(
+                "h-8 w-14 items-center justify-center rounded-full",
+                active ? "bg-clay-wash" : "bg-card",
+              )}
+            >
+              {section && <Icon name={active ? section.activeIcon : section.icon} color={ink} />}
+              {section?.Marker && <section.Marker />}
+            </View>
+            <Text variant="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function StaffTabs(): ReactElement {
+  const wide = useIsWide();
+  const tabs = useStaffScreens((screen) => screen.section?.tab);
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => !wide && <TabBar {...bar} tabs={tabs} />}
+      screenLayout={({ children }) => (
+        <InsideInsets bottom={!wide}>
+          <Scene>{children}</Scene>
+        </InsideInsets>
+      )}
+    >
+      {Object.entries(tabs).map(([name, { component, title }]) => (
+        <Tabs.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser knows every time zone by itself.
+export {};

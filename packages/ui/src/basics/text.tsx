@@ -1,0 +1,42 @@
+import type { ColorName } from "@lambkin/theme";
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+const variants = {
+  title: "font-title text-title lining-nums",
+  heading: "font-title text-heading lining-nums",
+  body: "font-plain text-body",
+  strong: "font-strong text-body",
+  small: "font-plain text-small",
+  smallStrong: "font-strong text-small",
+  caps: "font-strong text-caps uppercase tracking-[1px]",
+  tiny: "font-strong text-caps",
+  figure: "font-figure text-heading",
+  bigFigure: "font-figure text-title",
+  kioskTitle: "font-title text-kiosk-title lining-nums",
+  kioskHeading: "font-title text-kiosk-heading lining-nums",
+  kioskBody: "font-plain text-kiosk-body",
+  kioskStrong: "font-strong text-kiosk-body",
+  kioskFigure: "font-figure text-kiosk-heading",
+  kioskCode: "font-figure text-kiosk-title",
+};
+
+export type TextVariant = keyof typeof variants;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Ink, or soft for `small` and `caps`, unless given. */
+  color?: ColorName;
+}
+
+export function Text({ variant = "body", color, className, ...props }: TextProps): ReactElement {
+  const ink = color ?? (variant === "small" || variant === "caps" ? "soft" : "ink");
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      className={clsx(variants[variant], `text-${ink}`, className)}
+    />
+  );
+}

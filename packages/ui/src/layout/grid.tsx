@@ -1,0 +1,34 @@
+import { Children, isValidElement, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useIsWide } from "../basics/palette";
+
+export interface GridProps {
+  /** The narrowest that a cell may be. */
+  cellWidth?: number;
+  mostColumns?: number;
+  children: ReactNode;
+}
+
+/** As many equal columns as fit: one on a phone. */
+export function Grid({ cellWidth = 300, mostColumns = 2, children }: GridProps): ReactElement {
+  const [columns, setColumns] = useState(useIsWide() ? mostColumns : 1);
+  return (
+    <View
+      className="-m-1.5 flex-row flex-wrap"
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0)
+          setColumns(Math.max(1, Math.min(mostColumns, Math.floor(layout.width / cellWidth))));
+      }}
+    >
+      {Children.toArray(children).map((cell, index) => (
+        <View
+          key={isValidElement(cell) ? cell.key : index}
+          className="p-1.5"
+          style={{ width: `${99.99 / columns}%` }}
+        >
+          {cell}
+        </View>
+      ))}
+    </View>
+  );
+}

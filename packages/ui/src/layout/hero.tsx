@@ -1,0 +1,73 @@
+import { clsx } from "clsx";
+import { Image, type ImageSource } from "expo-image";
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { tones, useIsWide, type Tone } from "../basics/palette";
+import { Text } from "../basics/text";
+import { IconButton } from "../controls/icon-button";
+import { GoBackContext } from "./page-frame";
+
+export interface HeroProps {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  /** Fills the hero. */
+  photo?: ImageSource;
+  /** Beside the title, such as a portrait. */
+  leading?: ReactNode;
+  /** Buttons in the top corner. Give icon buttons `fill="card"`. */
+  actions?: ReactNode;
+}
+
+/** The tinted head of a record's page. */
+export function Hero({ title, detail, tone = "clay", photo, leading, actions }: HeroProps): ReactElement {
+  const goBack = useContext(GoBackContext);
+  const { top } = useSafeAreaInsets();
+  const wide = useIsWide();
+  const ink = photo ? "on-shade" : tones[tone].ink;
+  return (
+    <View
+      className={clsx("w-full max-w-page self-center", wide && "px-5")}
+      style={{ paddingTop: wide ? top + 20 : 0 }}
+    >
+      <View
+        className={clsx(
+          "overflow-hidden",
+          wide ? "rounded-sheet" : "rounded-b-sheet",
+          `bg-${tones[tone].wash}`,
+        )}
+      >
+        {photo && (
+          <Image
+            key={photo.cacheKey}
+            source={photo}
+            alt={`Photo of ${title}`}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View
+          className={clsx("flex-row gap-2 px-5", photo ? "pb-28 wide:pb-40" : "pb-3")}
+          style={{ paddingTop: wide ? 20 : top + 20 }}
+        >
+          {goBack && <IconButton icon="chevron-back" label="Back" fill="card" onPress={goBack} />}
+          <View className="min-h-11 flex-1 flex-row items-center justify-end gap-2">{actions}</View>
+        </View>
+        <View
+          className={clsx(
+            "flex-row items-center gap-4 px-5 pb-5 pt-3",
+            photo ? "bg-shade" : `bg-${tones[tone].wash}`,
+          )}
+        >
+          {leading}
+          <View className="flex-1">
+            <Text role="heading" variant="title" color={ink}>
+              {title}
+            </Text>
+            {detail ? <Text color={ink}>{detail}</Text> : null}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+export interface OverlayProps {
+  label: string;
+  /** Asked for by a tap outside, Escape, or Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dimmed layer over the whole app, clear of the keyboard, that holds focus while it is mounted. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className="flex-1">
+            {/* Not a button, so that focus never lands on it. */}
+            <View
+              className="absolute inset-0 bg-shade"
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={onClose}
+            />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

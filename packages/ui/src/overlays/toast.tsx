@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { Icon } from "../basics/icon";
+import { Text } from "../basics/text";
+
+const icons = { meadow: "checkmark-circle", honey: "cloud-offline", alarm: "alert-circle" } as const;
+type ToastTone = keyof typeof icons;
+
+/** A short notice: meadow for done, honey for waiting, alarm for failed. */
+export function toast(message: string, tone: ToastTone = "meadow"): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  // A moment later, because a sheet that closes right after would take its own toast along.
+  setTimeout(
+    () =>
+      Toast.show({
+        type: "notice",
+        text1: message,
+        props: { tone },
+        visibilityTime: tone === "alarm" ? 6_000 : 3_500,
+      }),
+    120,
+  );
+}
+
+const config: ToastConfig = {
+  notice: ({ text1, isVisible, props: { tone } }: ToastConfigParams<{ tone: ToastTone }>) =>
+    isVisible && (
+      <View
+        role="status"
+        className={`pointer-events-none mx-5 max-w-md flex-row items-center gap-2 rounded-card px-4 py-3 shadow-lg bg-${tone}-wash`}
+      >
+        <Icon name={icons[tone]} color={tone} />
+        <Text variant="smallStrong" color={tone} className="shrink">
+          {text1}
+        </Text>
+      </View>
+    ),
+};
+
+export function ToastHost(): ReactElement {
+  return (
+    // A notice must never stand between a thumb and the buttons under it.
+    <View className="pointer-events-none absolute inset-x-0 top-0 web:[&_*]:!pointer-events-none">
+      <Toast
+        type="notice"
+        config={config}
+        swipeable={false}
+        topOffset={(initialWindowMetrics?.insets.top ?? 0) + 16}
+      />
+    </View>
+  );
+}
