@@ -1,0 +1,5 @@
+import "./global.css";
+import { registerRootComponent } from "expo";
+import { DevApp } from "./src/dev-app";
+
+registerRootComponent(DevApp);

@@ -1,0 +1,1 @@
+module.exports = require("@lambkin/config/metro.cjs")(__dirname);

@@ -1,0 +1,3 @@
+import { nodeBundle } from "@lambkin/config/rolldown.mjs";
+
+export default nodeBundle({ main: "src/main.ts" });

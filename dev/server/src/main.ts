@@ -1,0 +1,32 @@
+import { createServer, Database, Sessions } from "@lambkin/server";
+import { localDatabaseUrl } from "@lambkin/server/test/databases";
+import { prepareDemo } from "./demo";
+import { Mailbox } from "./mailbox";
+
+const { PORT = "3000", HOST = "127.0.0.1", APP_URL, WEB_ROOT } = process.env;
+
+const mailbox = new Mailbox();
+const server = await createServer({
+  databaseUrl: localDatabaseUrl(),
+  publicUrl: APP_URL ?? `http://localhost:${PORT}`,
+  webRoot: WEB_ROOT,
+  log: { level: "warn" },
+  mailer: mailbox,
+});
+const signIn = (email: string): Promise<string> => server.get(Sessions).open(email);
+
+// Metro serves the app from another port.
+if (APP_URL) server.enableCors({ origin: APP_URL, methods: "*", maxAge: 600 });
+
+server
+  .getHttpAdapter()
+  .getInstance()
+  .get("/dev/mail", () => mailbox.mails)
+  .post<{ Body: { email: string } }>("/dev/sign-in", async ({ body }) => ({
+    token: await signIn(body.email),
+  }));
+
+server.enableShutdownHooks();
+await server.listen(PORT, HOST);
+await prepareDemo({ url: await server.getUrl(), db: server.get(Database), signIn });
+process.send?.("ready");

@@ -1,0 +1,3 @@
+import { logins, shoot } from "../support/shoot";
+
+shoot("home", ({ open }) => open(logins.admin));
