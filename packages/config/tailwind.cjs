@@ -26,6 +26,7 @@ module.exports = {
     ({ addBase }) =>
       addBase({
         html: { colorScheme: "light dark", backgroundColor: "var(--page)" },
+        "input::placeholder, textarea::placeholder": { color: "var(--soft)" },
         ":root": variables(palettes.light),
         "@media (prefers-color-scheme: dark)": { ":root": variables(palettes.dark) },
       }),

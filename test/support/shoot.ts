@@ -3,6 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import sharp from "sharp";
 import logins from "../../dev/logins.json" with { type: "json" };
 import { expect, test } from "./fixtures";
+import { site } from "./site";
 
 export { logins };
 
@@ -42,6 +43,7 @@ async function contactSheet(name) {
 /** Pictures and audits one screen. `reach({ open, ministry })` gets to it, and returns the page. */
 export function shoot(name, reach) {
   test(name, async ({ open, ministry }) => {
+    await site.ask("demo", {});
     const page = await reach({ open, ministry });
     await page.addStyleTag({ content: "[data-testid=dev-tools] { display: none }" });
     await expect(page.getByRole("heading").first()).toBeAttached();

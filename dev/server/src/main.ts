@@ -1,5 +1,6 @@
 import { createServer, Database, Sessions } from "@lambkin/server";
 import { localDatabaseUrl } from "@lambkin/server/test/databases";
+import { once } from "es-toolkit";
 import { prepareDemo } from "./demo";
 import { Mailbox } from "./mailbox";
 
@@ -14,6 +15,7 @@ const server = await createServer({
   mailer: mailbox,
 });
 const signIn = (email: string): Promise<string> => server.get(Sessions).open(email);
+const demo = once(async () => prepareDemo({ url: await server.getUrl(), db: server.get(Database), signIn }));
 
 // Metro serves the app from another port.
 if (APP_URL) server.enableCors({ origin: APP_URL, methods: "*", maxAge: 600 });
@@ -21,6 +23,7 @@ if (APP_URL) server.enableCors({ origin: APP_URL, methods: "*", maxAge: 600 });
 server
   .getHttpAdapter()
   .getInstance()
+  .post("/dev/demo", () => demo().then(() => ({ ready: true })))
   .get("/dev/mail", () => mailbox.mails)
   .post<{ Body: { email: string } }>("/dev/sign-in", async ({ body }) => ({
     token: await signIn(body.email),
@@ -28,5 +31,4 @@ server
 
 server.enableShutdownHooks();
 await server.listen(PORT, HOST);
-await prepareDemo({ url: await server.getUrl(), db: server.get(Database), signIn });
 process.send?.("ready");

@@ -69,5 +69,6 @@ const serverReady = new Promise<void>((resolve) => {
   });
 });
 
-await Promise.all([serverReady, warmUp()]);
+const demo = serverReady.then(() => fetch(`${serverUrl}/dev/demo`, { method: "POST" }));
+await Promise.all([demo, warmUp()]);
 console.log(`\nLambkin is ready at ${appUrl}${host ? `, and in Expo Go at exp://${host}:${appPort}` : ""}\n`);

@@ -23,7 +23,7 @@ export function fieldBox(error?: string): string {
 }
 
 export const typedText =
-  "font-plain text-body text-ink web:placeholder:text-soft web:outline-clay web:focus-within:outline web:focus-within:outline-2 web:-outline-offset-1";
+  "font-plain text-body text-ink web:outline-clay web:focus-within:outline web:focus-within:outline-2 web:-outline-offset-1";
 
 export function FieldError({ message }: { message?: string }): ReactNode {
   if (!message) return null;
