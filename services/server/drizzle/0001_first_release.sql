@@ -7,6 +7,7 @@ CREATE TYPE "public"."pickup_kind" AS ENUM('allowed', 'barred');--> statement-br
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'staff', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TYPE "public"."streak_counting" AS ENUM('day', 'service');--> statement-breakpoint
+CREATE TYPE "public"."text_outcome" AS ENUM('sent', 'cancelled', 'opened');--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ministry_id" uuid NOT NULL,
@@ -260,6 +261,34 @@ CREATE TABLE "tags" (
 	CONSTRAINT "tags_ministry_key" UNIQUE("ministry_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "text_kids" (
+	"ministry_id" uuid NOT NULL,
+	"text_id" uuid NOT NULL,
+	"kid_id" uuid NOT NULL,
+	CONSTRAINT "text_kids_text_id_kid_id_pk" PRIMARY KEY("text_id","kid_id")
+);
+--> statement-breakpoint
+CREATE TABLE "text_templates" (
+	"ministry_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"name" text NOT NULL,
+	"body" text NOT NULL,
+	CONSTRAINT "text_templates_ministry_id_id_pk" PRIMARY KEY("ministry_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "texts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"outcome" text_outcome NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "texts_ministry_key" UNIQUE("ministry_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_room_fk" FOREIGN KEY ("event_id","room_id","ministry_id") REFERENCES "public"."event_rooms"("event_id","room_id","ministry_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_fk" FOREIGN KEY ("ministry_id","event_id") REFERENCES "public"."events"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -304,6 +333,13 @@ ALTER TABLE "room_tags" ADD CONSTRAINT "room_tags_room_id_fk" FOREIGN KEY ("mini
 ALTER TABLE "room_tags" ADD CONSTRAINT "room_tags_tag_id_fk" FOREIGN KEY ("ministry_id","tag_id") REFERENCES "public"."tags"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_kids" ADD CONSTRAINT "text_kids_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_kids" ADD CONSTRAINT "text_kids_text_id_fk" FOREIGN KEY ("ministry_id","text_id") REFERENCES "public"."texts"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_kids" ADD CONSTRAINT "text_kids_kid_id_fk" FOREIGN KEY ("ministry_id","kid_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_templates" ADD CONSTRAINT "text_templates_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texts" ADD CONSTRAINT "texts_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texts" ADD CONSTRAINT "texts_sender_id_fk" FOREIGN KEY ("ministry_id","sender_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texts" ADD CONSTRAINT "texts_parent_id_fk" FOREIGN KEY ("ministry_id","parent_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id","event_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_check_in" ON "attendance" USING btree ("check_in_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
@@ -321,4 +357,7 @@ CREATE INDEX "person_tags_by_tag" ON "person_tags" USING btree ("tag_id");--> st
 CREATE INDEX "pickup_adults_by_kid" ON "pickup_adults" USING btree ("kid_id");--> statement-breakpoint
 CREATE INDEX "pickup_adults_by_parent" ON "pickup_adults" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "replays_by_age" ON "replays" USING btree ("created_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("ministry_id",lower("name"));
+CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("ministry_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "text_kids_by_kid" ON "text_kids" USING btree ("kid_id");--> statement-breakpoint
+CREATE INDEX "texts_by_parent" ON "texts" USING btree ("parent_id","at");--> statement-breakpoint
+CREATE INDEX "texts_by_run" ON "texts" USING btree ("ministry_id","run_id","at");

@@ -1,3 +1,18 @@
 import { defineScreens } from "../../navigation/screens";
+import { MessagesScreen } from "./messages-screen";
 
-export const messageScreens = defineScreens<never>({});
+declare module "../../navigation/screens" {
+  interface ScreenParams {
+    Messages: { tab?: string } | undefined;
+  }
+}
+
+export const messageScreens = defineScreens({
+  Messages: {
+    component: MessagesScreen,
+    path: "messages",
+    title: "Messages",
+    needs: "listTexts",
+    section: { icon: "chatbubbles-outline", activeIcon: "chatbubbles", tab: true },
+  },
+});

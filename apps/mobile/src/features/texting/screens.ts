@@ -1,3 +1,17 @@
 import { defineScreens } from "../../navigation/screens";
+import { ComposeScreen } from "./compose/compose-screen";
 
-export const textingScreens = defineScreens<never>({});
+declare module "../../navigation/screens" {
+  interface ScreenParams {
+    NewText: { draftId: string };
+  }
+}
+
+export const textingScreens = defineScreens({
+  NewText: {
+    component: ComposeScreen,
+    path: "messages/drafts/:draftId",
+    title: "New text",
+    needs: "logText",
+  },
+});

@@ -1,0 +1,17 @@
+import { useMay, useTextDrafts } from "@lambkin/api";
+import type { StarterTemplateId, TextAudience } from "@lambkin/domain";
+import { useNavigator } from "../navigation/screens";
+
+export interface TextRequest extends TextAudience {
+  template?: StarterTemplateId;
+  body?: string;
+}
+
+/** Opens a new text to the parents that a screen chose. Undefined where this member may not text. */
+export function useTextParents(): ((request: TextRequest) => void) | undefined {
+  const navigator = useNavigator();
+  const { begin } = useTextDrafts();
+  if (!useMay("logText")) return undefined;
+  return ({ template, body, ...audience }) =>
+    navigator.navigate("NewText", { draftId: begin({ audience, template, body }) });
+}
