@@ -4,10 +4,12 @@ import { useState, type ComponentType, type ReactElement } from "react";
 import { View } from "react-native";
 import { LoginChips, LoginsPanel } from "./panels/logins-panel";
 import { MailPanel } from "./panels/mail-panel";
+import { TagsPanel } from "./panels/tags-panel";
 
 const panels: Record<string, ComponentType> = {
   Logins: LoginsPanel,
   Mailbox: MailPanel,
+  Tags: TagsPanel,
 };
 
 /** The dev tools, behind a tab at the screen's edge. At sign-in the demo logins are already out. */

@@ -1,11 +1,13 @@
 import { httpTransport, type AppServices } from "@lambkin/api";
 import * as drivers from "@lambkin/device/drivers";
 import { serverUrl } from "./dev-server";
+import { recordingPrinter } from "./recording-printer";
 import { ownStorage } from "./this-device";
 
 /** The real drivers, with stand-ins where a laptop has no such hardware. */
 export const services: AppServices = {
   ...drivers,
   ...ownStorage(drivers),
+  printer: recordingPrinter,
   transport: httpTransport(serverUrl),
 };

@@ -1,6 +1,7 @@
 import type { CrashReporter } from "./crashes";
 import type { Files } from "./files";
 import type { Network } from "./network";
+import type { PrinterService } from "./printer";
 import type { Secrets, Storage } from "./storage";
 
 /** All that the app asks of the device. An entry point hands these to `createApp`. */
@@ -8,6 +9,7 @@ export interface DeviceServices {
   crashes: CrashReporter;
   files: Files;
   network: Network;
+  printer: PrinterService;
   secrets: Secrets;
   storage: Storage;
 }

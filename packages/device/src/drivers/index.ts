@@ -2,5 +2,6 @@
 export { crashes } from "./crashes";
 export { files } from "./files";
 export { network } from "./network";
+export { printer } from "./printer";
 export { secrets } from "./secrets";
 export { storage } from "./storage";

@@ -1,1 +1,2 @@
-export {};
+export * from "./room-choice";
+export * from "./tags";

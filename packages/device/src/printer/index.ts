@@ -1,0 +1,3 @@
+export * from "./label-sizes";
+export * from "./printer-service";
+export * from "./tag-documents";
