@@ -115,7 +115,6 @@ CREATE TABLE "families" (
 	"address" text,
 	"emergency_name" text,
 	"emergency_phone" text,
-	"photo_key" uuid,
 	"needs_review" boolean DEFAULT false NOT NULL,
 	"review_note" text,
 	"archived_at" timestamp with time zone,
@@ -146,7 +145,6 @@ CREATE TABLE "people" (
 	"phone" text,
 	"email" text,
 	"no_texts" boolean DEFAULT false NOT NULL,
-	"photo_key" uuid,
 	"portal_member_id" uuid,
 	"archived_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
@@ -275,6 +273,18 @@ CREATE TABLE "moments" (
 	"sensitive" boolean DEFAULT false NOT NULL,
 	"happened_on" date NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"family_id" uuid,
+	"person_id" uuid,
+	"full" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	CONSTRAINT "photos_family_key" UNIQUE("family_id"),
+	CONSTRAINT "photos_person_key" UNIQUE("person_id"),
+	CONSTRAINT "photos_one_owner" CHECK (num_nonnulls("photos"."family_id", "photos"."person_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "announcement_recipients" (
@@ -456,6 +466,9 @@ ALTER TABLE "connections" ADD CONSTRAINT "connections_member_id_fk" FOREIGN KEY 
 ALTER TABLE "moments" ADD CONSTRAINT "moments_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moments" ADD CONSTRAINT "moments_kid_id_fk" FOREIGN KEY ("ministry_id","kid_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moments" ADD CONSTRAINT "moments_author_id_fk" FOREIGN KEY ("ministry_id","author_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_family_id_fk" FOREIGN KEY ("ministry_id","family_id") REFERENCES "public"."families"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcement_recipients" ADD CONSTRAINT "announcement_recipients_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcement_recipients" ADD CONSTRAINT "announcement_recipients_announcement_id_fk" FOREIGN KEY ("ministry_id","announcement_id") REFERENCES "public"."announcements"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcement_recipients" ADD CONSTRAINT "announcement_recipients_parent_id_fk" FOREIGN KEY ("ministry_id","parent_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import type { Family, NewPerson, Person } from "@lambkin/contract";
+import type { CareEdit } from "@lambkin/domain";
 import { sortBy } from "es-toolkit";
-import { overlaid, withAdded, type PendingRules } from "../core";
+import { overlaid, withAdded, withChanged, withRemoved, type PendingRules } from "../core";
 import type { Copy } from "./catch-up";
 
 type Families = Copy<Family>;
@@ -29,13 +30,20 @@ function changeFamily(
   };
 }
 
+const holding =
+  (id: string) =>
+  (family: Family): boolean =>
+    family.people.some((person) => person.id === id);
+
 function changePerson(copy: Families, id: string, change: (person: Person) => Partial<Person>): Families {
-  return changeFamily(
-    copy,
-    (family) => family.people.some((person) => person.id === id),
-    (family) => ({ people: family.people.map((it) => (it.id === id ? overlaid(it, change(it)) : it)) }),
-  );
+  return changeFamily(copy, holding(id), (family) => ({
+    people: family.people.map((it) => (it.id === id ? overlaid(it, change(it)) : it)),
+  }));
 }
+
+/** Somebody else's newer note stays on show until a person has settled the two. */
+const noteAfter = (saved: string | null, edit?: CareEdit): string | null =>
+  edit?.from === saved ? edit.to : saved;
 
 const blankFamily: Family = {
   ...{ id: "", address: null, emergencyName: null, emergencyPhone: null, photoKey: null },
@@ -48,6 +56,17 @@ export const pendingFamilies: PendingRules<"syncDirectory", Families> = {
     return { ...copy, items: withAdded(copy.items, overlaid(blankFamily, { ...family, people })) };
   },
 
+  updateFamily: (copy, changes) => ({ ...copy, items: withChanged(copy.items, changes) }),
+
+  archiveFamily: (copy, { id, archived }) =>
+    changeFamily(
+      copy,
+      (family) => family.id === id && family.archived !== archived,
+      (family) => ({ archived, people: family.people.map((person) => ({ ...person, archived })) }),
+    ),
+
+  deleteFamily: (copy, { id }) => ({ ...copy, items: withRemoved(copy.items, id) }),
+
   addPerson: (copy, person) =>
     changeFamily(
       copy,
@@ -56,12 +75,43 @@ export const pendingFamilies: PendingRules<"syncDirectory", Families> = {
     ),
 
   updatePerson: (copy, { allergies, specialNeeds, ...fields }) =>
-    changePerson(copy, fields.id, () => ({
+    changePerson(copy, fields.id, (person) => ({
       ...fields,
-      allergies: allergies?.to,
-      specialNeeds: specialNeeds?.to,
+      allergies: noteAfter(person.allergies, allergies),
+      specialNeeds: noteAfter(person.specialNeeds, specialNeeds),
     })),
 
   addPickupAdult: (copy, { kidId, note = null, parentId = null, ...adult }) =>
     changePerson(copy, kidId, (kid) => ({ pickups: withAdded(kid.pickups, { ...adult, note, parentId }) })),
+
+  removePickupAdult: (copy, { id, kidId }) =>
+    changePerson(copy, kidId, (kid) => ({ pickups: withRemoved(kid.pickups, id) })),
+
+  archivePerson: (copy, { id, archived }) =>
+    changeFamily(copy, holding(id), (family) => ({
+      archived: family.archived && archived,
+      people: withChanged(family.people, { id, archived }),
+    })),
+
+  deletePerson: (copy, { id }) => {
+    const { items } = changeFamily(copy, holding(id), (family) => ({
+      people: withRemoved(family.people, id),
+    }));
+    return { ...copy, items: items.filter((family) => family.people.length > 0) };
+  },
+
+  setPhoto: (copy, { photoKey, of, ownerId }) =>
+    of === "person"
+      ? changePerson(copy, ownerId, () => ({ photoKey }))
+      : { ...copy, items: withChanged(copy.items, { id: ownerId, photoKey }) },
+
+  removePhoto: (copy, { photoKey }) => {
+    const without = <Owner extends Family | Person>(owner: Owner): Owner =>
+      owner.photoKey === photoKey ? { ...owner, photoKey: null } : owner;
+    return changeFamily(
+      copy,
+      (family) => [family, ...family.people].some((owner) => owner.photoKey === photoKey),
+      (family) => ({ ...without(family), people: family.people.map(without) }),
+    );
+  },
 };

@@ -1,3 +1,4 @@
 export * from "./inputs";
+export * from "./photos";
 export * from "./records";
 export * from "./routes";

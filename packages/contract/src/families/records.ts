@@ -1,4 +1,4 @@
-import { genders, personKinds, pickupKinds } from "@lambkin/domain";
+import { careFields, genders, personKinds, pickupKinds } from "@lambkin/domain";
 import { z } from "zod";
 import { maybeText, text } from "../fields";
 
@@ -51,3 +51,14 @@ export const family = z.object({
   people: z.array(person),
 });
 export type Family = z.infer<typeof family>;
+
+export const careChange = z.object({
+  id: text,
+  field: z.enum(careFields),
+  before: maybeText,
+  after: maybeText,
+  /** Empty where a guest family typed it at a kiosk. */
+  memberId: maybeText,
+  changedAt: text,
+});
+export type CareChange = z.infer<typeof careChange>;

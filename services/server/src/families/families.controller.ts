@@ -37,4 +37,9 @@ export class FamiliesController {
   add(@Who() caller: MemberCaller, @Given() family: Input<"addFamily">): Promise<void> {
     return this.families.add(caller, [family]);
   }
+
+  @Route("updateFamily")
+  update(@Who() caller: MemberCaller, @Given() changes: Input<"updateFamily">): Promise<void> {
+    return this.families.update(caller, changes);
+  }
 }

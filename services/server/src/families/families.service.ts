@@ -4,7 +4,7 @@ import { Injectable } from "@nestjs/common";
 import { eq, not, sql } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
-import { holdsText, ownRows } from "../database/scope";
+import { holdsText, ownRow, ownRows } from "../database/scope";
 import { found } from "../http/refusal";
 import { Directory } from "./directory";
 import { directoryEntries } from "./directory.tables";
@@ -62,6 +62,17 @@ export class FamiliesService {
         added.flatMap((family) => family.people.map((person) => ({ ...person, familyId: family.id }))),
       );
       return added.map((family) => family.id);
+    });
+  }
+
+  update(caller: MemberCaller, changes: Input<"updateFamily">): Promise<void> {
+    return this.directory.edit(caller, async () => {
+      const rows = await this.db.orm
+        .update(families)
+        .set(changes)
+        .where(ownRow(caller, families, changes.id))
+        .returning();
+      return [found(rows, "family").id];
     });
   }
 }

@@ -7,6 +7,7 @@ import { Links } from "../database/links";
 import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
 import { found } from "../http/refusal";
 import { members } from "../members/members.tables";
+import { photos } from "../photos/photos.tables";
 import { families, mergedPeople, people, personTags, pickupAdults } from "./families.tables";
 
 export type PersonRow = typeof people.$inferSelect;
@@ -18,6 +19,7 @@ const personColumns = {
   archived: sql<boolean>`${people.archivedAt} is not null`,
   portal: sql<Person["portal"]>`case
     when ${members.id} is null then 'off' when ${members.joinedAt} is null then 'invited' else 'joined' end`,
+  photoKey: photos.id,
   tagIds: tagsOfPerson.idsOf(people.id),
   pickups: sql<PickupAdult[]>`array(
     select json_build_object('id', id, 'kind', kind, 'name', name, 'note', note, 'parentId', parent_id)
@@ -33,13 +35,15 @@ export class FamilyRecords {
     if (familyIds?.length === 0) return [];
     const { orm } = this.db;
     const rows = await orm
-      .select()
+      .select({ ...getTableColumns(families), photoKey: photos.id })
       .from(families)
+      .leftJoin(photos, eq(photos.familyId, families.id))
       .where(ownRows(scope, families, familyIds && anyId(families.id, familyIds)));
     const everyone = await orm
       .select(personColumns)
       .from(people)
       .leftJoin(members, eq(members.id, people.portalMemberId))
+      .leftJoin(photos, eq(photos.personId, people.id))
       .where(ownRows(scope, people, familyIds && anyId(people.familyId, familyIds)))
       .orderBy(desc(people.kind), people.position);
     const byFamily = groupBy(everyone, (person) => person.familyId);

@@ -1,4 +1,4 @@
-import type { Input } from "@lambkin/contract";
+import type { Input, Output } from "@lambkin/contract";
 import { Controller } from "@nestjs/common";
 import type { MemberCaller } from "../auth/caller";
 import { Given, Route, Who } from "../http/route";
@@ -22,8 +22,21 @@ export class PeopleController {
     return this.people.update(caller, input);
   }
 
+  @Route("listCareChanges")
+  async careChanges(
+    @Who() caller: MemberCaller,
+    @Given() { id }: Input<"listCareChanges">,
+  ): Promise<Output<"listCareChanges">> {
+    return { items: await this.people.careHistory(caller, id) };
+  }
+
   @Route("addPickupAdult")
   addPickupAdult(@Who() caller: MemberCaller, @Given() input: Input<"addPickupAdult">): Promise<void> {
     return this.pickups.add(caller, input);
+  }
+
+  @Route("removePickupAdult")
+  removePickupAdult(@Who() caller: MemberCaller, @Given() input: Input<"removePickupAdult">): Promise<void> {
+    return this.pickups.remove(caller, input);
   }
 }

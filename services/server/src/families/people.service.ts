@@ -1,14 +1,15 @@
-import { tooManyPeople, type Input } from "@lambkin/contract";
-import { careFields, limits, type CareField } from "@lambkin/domain";
+import { tooManyPeople, type CareChange, type Input } from "@lambkin/contract";
+import { careFields, clashesWith, limits, type CareEdit, type CareField } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { ownRow, ownRows, type Scope } from "../database/scope";
 import { Refusal } from "../http/refusal";
 import { Directory } from "./directory";
-import { careChanges, people, personTags } from "./families.tables";
+import { careChanges, families, people, personTags } from "./families.tables";
 import { FamilyRecords, tagsOfPerson, type PersonRow } from "./family-records";
+import { PickupsService } from "./pickups.service";
 import { PortalLinks } from "./portal-links";
 
 /** Who is changing a record: a member, or without one a guest at a kiosk. */
@@ -22,6 +23,7 @@ export class PeopleService {
     private readonly db: Database,
     private readonly directory: Directory,
     private readonly records: FamilyRecords,
+    private readonly pickups: PickupsService,
     private readonly portalLinks: PortalLinks,
   ) {}
 
@@ -33,6 +35,12 @@ export class PeopleService {
       );
       if (size >= limits.peopleInFamily) throw new Refusal("invalid", tooManyPeople);
       await this.insert(caller, [person]);
+      // Everyone in an archived family is archived, so somebody new brings it back.
+      await this.db.orm
+        .update(families)
+        .set({ archivedAt: null })
+        .where(ownRow(caller, families, person.familyId));
+      await this.pickups.linkBarsByName(caller, person.familyId);
       return [person.familyId];
     });
   }
@@ -72,8 +80,18 @@ export class PeopleService {
         .update(people)
         .set({ ...fields, id: person.id })
         .where(ownRow(caller, people, person.id));
+      if (fields.first ?? fields.last) await this.pickups.linkBarsByName(caller, person.familyId);
       return [person.familyId];
     });
+  }
+
+  /** Newest first. */
+  careHistory(caller: MemberCaller, id: string): Promise<CareChange[]> {
+    return this.db.orm
+      .select()
+      .from(careChanges)
+      .where(ownRows(caller, careChanges, eq(careChanges.personId, id)))
+      .orderBy(desc(careChanges.changedAt), careChanges.field);
   }
 
   /** The only way a care note changes. Call it inside `Directory.edit`. */
@@ -81,11 +99,11 @@ export class PeopleService {
     editor: Editor,
     person: PersonRow,
     field: CareField,
-    { from, to }: { from: string | null; to: string | null },
+    { from, to }: CareEdit,
   ): Promise<void> {
     const { id: personId, ministryId, first, [field]: before } = person;
     if (before === to) return;
-    if (before !== from) {
+    if (clashesWith(before, { from, to })) {
       const message = `Someone else changed this note about ${first} in the meantime.`;
       throw new Refusal("care_conflict", message, { [field]: message });
     }

@@ -1,10 +1,13 @@
 import type { Input } from "@lambkin/contract";
+import { fold, fullName } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
+import { eq, isNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
+import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
 import { invalidField } from "../http/refusal";
 import { Directory } from "./directory";
-import { pickupAdults } from "./families.tables";
+import { people, pickupAdults } from "./families.tables";
 import { FamilyRecords } from "./family-records";
 import { PortalLinks } from "./portal-links";
 
@@ -28,7 +31,43 @@ export class PickupsService {
         .insert(pickupAdults)
         .values({ ...adult, ministryId: caller.ministry.id, kidId: kid.id, parentId: parent?.id });
       if (parent && adult.kind === "barred") await this.portalLinks.end(caller, [parent]);
+      await this.linkBarsByName(caller, kid.familyId);
       return parent ? [kid.familyId, parent.familyId] : [kid.familyId];
     });
+  }
+
+  /** Lifting a bar leaves the parent's portal off until an admin turns it on. */
+  remove(caller: MemberCaller, { id, kidId }: Input<"removePickupAdult">): Promise<void> {
+    return this.directory.edit(caller, async () => {
+      const kid = await this.records.person(caller, kidId);
+      await this.db.orm
+        .delete(pickupAdults)
+        .where(ownRows(caller, pickupAdults, eq(pickupAdults.id, id), eq(pickupAdults.kidId, kid.id)));
+      return [kid.familyId];
+    });
+  }
+
+  /** A bar typed as a name holds for a parent of that name too, whichever came first. Call it inside `Directory.edit`. */
+  async linkBarsByName(scope: Scope, familyId: string): Promise<void> {
+    const { orm } = this.db;
+    const { kidId, kind, parentId } = pickupAdults;
+    const household = await orm
+      .select()
+      .from(people)
+      .where(ownRows(scope, people, eq(people.familyId, familyId)));
+    const ids = household.map((person) => person.id);
+    const bars = await orm
+      .select()
+      .from(pickupAdults)
+      .where(ownRows(scope, pickupAdults, anyId(kidId, ids), eq(kind, "barred"), isNull(parentId)));
+    for (const bar of bars) {
+      const parent = household.find((it) => it.kind === "parent" && fold(fullName(it)) === fold(bar.name));
+      if (!parent) continue;
+      await orm
+        .update(pickupAdults)
+        .set({ parentId: parent.id })
+        .where(ownRow(scope, pickupAdults, bar.id));
+      await this.portalLinks.end(scope, [parent]);
+    }
   }
 }
