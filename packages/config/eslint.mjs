@@ -5,7 +5,7 @@ import ts from "typescript-eslint";
 import { boundaries } from "./eslint-boundaries.mjs";
 import { hermesRules } from "./eslint-hermes.mjs";
 
-const tests = ["**/*.test.*", "**/test/**", "**/*.config.ts"];
+const tests = ["**/*.test.*", "**/test/**", "bench/**", "**/*.config.ts"];
 const phoneCode = ["{apps,packages}/*/src/**", "dev/app/src/**"];
 
 export function lintRules(root) {

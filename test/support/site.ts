@@ -14,6 +14,8 @@ export const site = {
   },
   ask,
   signIn: async (email) => (await ask("sign-in", { email })).token,
+  codeFor: async (email) =>
+    (await site.mailsTo(email)).find((mail) => /^\d{6}/.test(mail.subject))?.subject.slice(0, 6),
   /** Newest first. */
   mailsTo: async (email) => (await ask("mail")).filter((mail) => mail.to === email),
 };

@@ -1,0 +1,13 @@
+// Most of node_modules is ready to run. These ship JSX, Flow or ES modules.
+const needBabel =
+  "(jest-)?(@?react-native|@?expo)|@react-navigation|nativewind|@gorhom|@shopify|@formatjs|uuid|uqr|standard-navigation";
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/native-mocks.ts"],
+  transformIgnorePatterns: [`/node_modules/(?!${needBabel})`],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000, maxWorkers: 2 };

@@ -1,0 +1,27 @@
+/** With Android's limit: a value over 2 MB is saved, and then can't be read. */
+export function memoryStorage(values = new Map()) {
+  return {
+    values,
+    async get(key) {
+      if (Buffer.byteLength(values.get(key) ?? "") > 2_000_000)
+        throw new Error("Row too big to fit into CursorWindow");
+      return values.get(key) ?? null;
+    },
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+    keys: async () => [...values.keys()],
+    exclusively: (_name, work) => work(),
+  };
+}
+
+/** A device that only keeps what it is given. Pass the same one to `launch` twice to restart the app. */
+export function testDevice(overrides = {}) {
+  return {
+    crashes: { record: jest.fn() },
+    files: { share: jest.fn(async () => {}), pick: jest.fn(async () => undefined) },
+    network: { onChange: () => () => {} },
+    secrets: memoryStorage(),
+    storage: memoryStorage(),
+    ...overrides,
+  };
+}
