@@ -17,6 +17,8 @@ export interface OutboxEntry<Name extends RouteName = RouteName> extends WriteNo
   id: string;
   order: number;
   queuedAt: Instant;
+  /** The ministry's, for pending rules that deal in its days. */
+  timezone: string;
   route: Name;
   input: Input<Name>;
   refusal?: Problem;

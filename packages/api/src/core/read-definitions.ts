@@ -10,7 +10,7 @@ export type PendingRules<Name extends RouteName, Data> = {
   [Write in RouteName]?: (
     data: Data,
     write: Input<Write>,
-    context: { read: Draft<Name>; queuedAt: string },
+    context: { read: Draft<Name>; queuedAt: string; timezone: string },
   ) => Data;
 };
 
@@ -48,5 +48,6 @@ export type ReadKey = readonly [route: RouteName, input: object];
 export function withWrite<Data>([route, read]: ReadKey, data: Data, entry: OutboxEntry): Data {
   type Rule = (data: Data, write: object, context: object) => Data;
   const rule = definitionOf(route)?.pending?.[entry.route] as Rule | undefined;
-  return rule && !entry.refusal ? rule(data, entry.input, { read, queuedAt: entry.queuedAt }) : data;
+  const { input, refusal, queuedAt, timezone } = entry;
+  return rule && !refusal ? rule(data, input, { read, queuedAt, timezone }) : data;
 }

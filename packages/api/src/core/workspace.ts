@@ -100,9 +100,8 @@ export class Workspace {
     draft: Draft<Name>,
     describe: (input: Input<Name>) => WriteNote,
   ): OutboxEntry {
-    const checked = specOf(route)
-      .input(ministryOf(this.session()) ?? nowhere)
-      .safeParse(draft);
+    const place = ministryOf(this.session()) ?? nowhere;
+    const checked = specOf(route).input(place).safeParse(draft);
     if (!checked.success)
       throw new Refused(route, { status: 422, code: "invalid", ...complaintsOf(checked.error) });
 
@@ -113,8 +112,8 @@ export class Workspace {
       this.lastOrder + 1,
       (this.outbox.entries.getState().at(-1)?.order ?? 0) + 1,
     );
-    const queuedAt = new Date().toISOString();
-    return { ...describe(input), format: 1, id: newId(), order: this.lastOrder, queuedAt, route, input };
+    const when = { order: this.lastOrder, queuedAt: new Date().toISOString(), timezone: place.timezone };
+    return { ...describe(input), ...when, format: 1, id: newId(), route, input };
   }
 
   async queue(entry: OutboxEntry): Promise<Delivery> {

@@ -1,1 +1,2 @@
+export * from "./event-writes";
 export * from "./events";

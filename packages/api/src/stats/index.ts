@@ -1,1 +1,2 @@
-export {};
+export * from "./streaks";
+export * from "./trends";

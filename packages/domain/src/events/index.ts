@@ -1,1 +1,2 @@
-export {};
+export * from "./calendar";
+export * from "./series";

@@ -1,3 +1,4 @@
-/** Whether a streak counts days, on which any service will do, or every service. */
-export const streakCountings = ["day", "service"] as const;
-export type StreakCounting = (typeof streakCountings)[number];
+export * from "./gatherings";
+export * from "./periods";
+export * from "./streaks";
+export * from "./trends";

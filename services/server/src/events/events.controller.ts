@@ -16,6 +16,11 @@ export class EventsController {
     return { items: await this.events.list(caller, range) };
   }
 
+  @Route("listLatestEvents")
+  async latest(@Who() caller: MemberCaller): Promise<Output<"listLatestEvents">> {
+    return { items: await this.events.latest(caller) };
+  }
+
   @Route("getEvent")
   get(@Who() caller: MemberCaller, @Given() { eventId }: Input<"getEvent">): Promise<Output<"getEvent">> {
     return this.events.get(caller, eventId);
@@ -29,5 +34,10 @@ export class EventsController {
   @Route("updateEvent")
   update(@Who() caller: MemberCaller, @Given() input: Input<"updateEvent">): Promise<void> {
     return this.events.update(caller, input);
+  }
+
+  @Route("deleteEvent")
+  remove(@Who() caller: MemberCaller, @Given() { eventId }: Input<"deleteEvent">): Promise<void> {
+    return this.events.remove(caller, [eventId]);
   }
 }

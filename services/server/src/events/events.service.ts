@@ -1,11 +1,11 @@
 import type { Input, MinistryEvent } from "@lambkin/contract";
 import { boundsIn, dateIn, type DateRange } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, getTableColumns, gte, lt, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, gte, lt, not, sql, type SQL } from "drizzle-orm";
 import type { MemberCaller, MinistryCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
-import { ownRow, ownRows } from "../database/scope";
+import { anyId, ownRow, ownRows } from "../database/scope";
 import { found } from "../http/refusal";
 import { eventKioskTags, eventRooms, events } from "./events.tables";
 
@@ -23,6 +23,14 @@ export class EventsService {
 
   async get(caller: MinistryCaller, id: string): Promise<MinistryEvent> {
     return found(await this.find(caller, eq(events.id, id)), "event");
+  }
+
+  latest(caller: MinistryCaller): Promise<MinistryEvent[]> {
+    const held = ownRows(caller, events, not(events.cancelled));
+    const nearLast = sql`select id from (
+      select id, max(starts_at) over (partition by event_type_id) - starts_at as behind from ${events} where ${held}
+    ) as ranked where behind < interval '1 day'`;
+    return this.find(caller, sql`${events.id} in (${nearLast})`);
   }
 
   async add(caller: MemberCaller, event: Input<"addEvent">): Promise<void> {
@@ -44,6 +52,11 @@ export class EventsService {
     await this.link(caller, input);
   }
 
+  /** Their attendance goes with them. One that has gone already is no cause to refuse. */
+  async remove(caller: MemberCaller, ids: readonly string[]): Promise<void> {
+    await this.db.orm.delete(events).where(ownRows(caller, events, anyId(events.id, ids)));
+  }
+
   private async link(
     caller: MemberCaller,
     { eventId, roomIds, kioskTagIds }: Input<"updateEvent">,
@@ -52,7 +65,7 @@ export class EventsService {
     if (kioskTagIds) await tagsOfEvent.set(this.db.orm, caller, eventId, kioskTagIds);
   }
 
-  private async find(caller: MinistryCaller, ...conditions: SQL[]): Promise<MinistryEvent[]> {
+  async find(caller: MinistryCaller, ...conditions: SQL[]): Promise<MinistryEvent[]> {
     const rows = await this.db.orm
       .select({
         ...getTableColumns(events),

@@ -1,0 +1,8 @@
+import type { Draft, TrendReport } from "@lambkin/contract";
+import { defineRead, useRead, type Read } from "../core";
+
+const trendsRead = defineRead("getTrends");
+
+export function useTrendsQuery(asked: Draft<"getTrends">): Read<TrendReport> {
+  return useRead(trendsRead, asked);
+}

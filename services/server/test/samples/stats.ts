@@ -1,0 +1,20 @@
+import { staff } from "../roles";
+
+const ofType = async (ministry) => ({
+  eventTypeId: (await ministry.admin.getSetup()).eventTypes[0].id,
+  period: "12-weeks",
+});
+
+export default {
+  listStreaks: { by: staff, input: ofType },
+  getTrends: { by: staff, input: ofType },
+  listDrifting: { by: staff },
+  listPersonStreaks: {
+    by: staff,
+    async input(ministry) {
+      const kid = await ministry.addKid();
+      await ministry.checkIn(await ministry.addEvent(), [kid]);
+      return { personId: kid.id };
+    },
+  },
+};
