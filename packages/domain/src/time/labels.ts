@@ -11,6 +11,7 @@ const dateStyles = {
   dayWithYear: "EEE, MMM d, yyyy",
   weekday: "EEEE",
   month: "MMMM yyyy",
+  monthName: "MMM",
 } as const;
 
 export function formatDate(date: LocalDate, style: keyof typeof dateStyles = "day"): string {

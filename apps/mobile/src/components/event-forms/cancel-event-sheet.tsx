@@ -1,0 +1,44 @@
+import { useUpdateEventMutation, useUpdateSeriesMutation } from "@lambkin/api";
+import { formatDate } from "@lambkin/domain";
+import { Button, Sheet, Text } from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import { useReach, type EventSheetProps } from "./use-reach";
+
+const cancelling = {
+  cancelled: true,
+  verb: "Cancel",
+  effect:
+    "A cancelled event stays on the calendar, takes no check-ins, and is left out of streaks and trends. You can restore it at any time.",
+};
+const restoring = {
+  cancelled: false,
+  verb: "Restore",
+  effect: "A restored event takes check-ins again, and counts in streaks and trends.",
+};
+
+/** Cancels an event, or restores one that is cancelled. */
+export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElement {
+  // Settled on opening, since the event itself flips as soon as the change is queued.
+  const [{ cancelled, verb, effect }] = useState(event.cancelled ? restoring : cancelling);
+  const { following, reachField } = useReach(event);
+  const updateEvent = useUpdateEventMutation(event);
+  const updateSeries = useUpdateSeriesMutation(event);
+
+  async function save(): Promise<void> {
+    await (following
+      ? updateSeries({ ...following, cancelled })
+      : updateEvent({ eventId: event.id, cancelled }));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={`${verb} ${formatDate(event.date)}?`}
+      onClose={onClose}
+      footer={<Button label={`${verb} ${following ? "these events" : "this event"}`} onPress={save} />}
+    >
+      <Text color="soft">{effect}</Text>
+      {reachField}
+    </Sheet>
+  );
+}
