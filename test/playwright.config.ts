@@ -13,6 +13,8 @@ export default defineConfig({
     launchOptions,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
+    // A worker hides requests from `page.route`. The tests of starting offline allow it.
+    serviceWorkers: "block",
     locale: "en-US",
     // Not the ministries' zone, so a screen that leans on the device's clock shows the wrong time.
     timezoneId: "America/Los_Angeles",

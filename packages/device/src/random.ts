@@ -5,3 +5,8 @@ import { v4 } from "uuid";
 export function newId(): string {
   return v4({ random: getRandomValues(new Uint8Array(16)) });
 }
+
+export function drawFrom<Item>(items: readonly Item[]): Item | undefined {
+  const [random = 0] = getRandomValues(new Uint32Array(1));
+  return items[random % items.length];
+}

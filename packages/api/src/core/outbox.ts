@@ -24,6 +24,7 @@ export class Outbox {
   private readonly shelf: Shelf;
   private readonly inTurn = takingTurns();
   private readonly watchers = new Map<string, (outcome: Delivery | Refused) => void>();
+  private readonly held = new Set<string>();
   private retry?: ReturnType<typeof setTimeout>;
   private failures = 0;
   private draining = false;
@@ -61,6 +62,21 @@ export class Outbox {
       await this.shelf.remove(id);
       return known.filter((it) => it.id !== id);
     });
+  }
+
+  /**
+   * Keeps an entry stored but unsent while its author deals with the server directly, and drops it after.
+   * Where the app dies in between, the next start sends it like any other.
+   */
+  async holding<Result>(entry: OutboxEntry, work: () => Promise<Result>): Promise<Result> {
+    this.held.add(entry.id);
+    try {
+      await this.put(entry);
+      return await work();
+    } finally {
+      await this.remove(entry.id).finally(() => this.held.delete(entry.id));
+      if (this.next()) this.drain();
+    }
   }
 
   /** Sends, and waits a while for one entry. A refusal heard in that time is thrown, and the entry dropped. */
@@ -104,7 +120,7 @@ export class Outbox {
   }
 
   private next(): OutboxEntry | undefined {
-    return this.stopped ? undefined : sendable(this.entries.getState())[0];
+    return this.stopped ? undefined : sendable(this.entries.getState()).find(({ id }) => !this.held.has(id));
   }
 
   private async sendAll(): Promise<void> {
