@@ -1,1 +1,3 @@
-export {};
+export * from "./checklists";
+export * from "./group-writes";
+export * from "./groups";

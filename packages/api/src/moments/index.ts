@@ -1,1 +1,2 @@
-export {};
+export * from "./connections";
+export * from "./moments";

@@ -1,2 +1,3 @@
+export * from "./attendance-rules";
 export * from "./membership";
 export * from "./rules";
