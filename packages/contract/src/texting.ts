@@ -1,6 +1,6 @@
-import { limits, starterTemplateIds, textOutcomes } from "@lambkin/domain";
+import { fieldMistakeIn, limits, partsOf, starterTemplateIds, textOutcomes } from "@lambkin/domain";
 import { z } from "zod";
-import { id, ids, instant, listOf, requiredName, requiredText, text } from "./fields";
+import { id, ids, instant, listOf, maybeText, requiredName, requiredText, text } from "./fields";
 import { route } from "./route";
 
 /** One text to one parent. Parents who got the very same text share its `runId` and `at`. */
@@ -10,7 +10,8 @@ const loggedText = z.object({
   runId: text,
   /** Who the run was for: "Grade 3 parents". */
   label: text,
-  senderId: text,
+  /** Empty only on the sender's own device, while the text waits in its outbox. */
+  senderId: maybeText,
   parentId: text,
   kidIds: z.array(text),
   body: text,
@@ -23,6 +24,11 @@ const lastText = loggedText.pick({ parentId: true, senderId: true, at: true });
 export type LastText = z.infer<typeof lastText>;
 
 const templateId = z.enum(starterTemplateIds).or(id);
+const templateBody = requiredText(limits.note, "Write the text.").superRefine((body, context) => {
+  const mistake = fieldMistakeIn(partsOf(body));
+  if (mistake) context.addIssue(mistake);
+});
+
 const forTexters = { callers: ["texter"], topics: ["texts"] } as const;
 
 export const textingRoutes = {
@@ -47,7 +53,7 @@ export const textingRoutes = {
       outcome: z.enum(textOutcomes),
       at: instant,
       recipients: z
-        .array(z.object({ id, parentId: id, kidIds: ids(limits.peopleInFamily) }))
+        .array(z.object({ id, parentId: id, kidIds: ids() }))
         .min(1)
         .max(5_000),
     }),
@@ -63,7 +69,7 @@ export const textingRoutes = {
     input: z.object({
       id: templateId,
       name: requiredName(),
-      body: requiredText(limits.note, "Write the text."),
+      body: templateBody,
     }),
   }),
   /** A starter goes back to its first wording. */

@@ -1,0 +1,50 @@
+import { newId } from "@lambkin/device";
+import type { TextRun } from "@lambkin/domain";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { useDevice, useRemembered, useStanding } from "../core";
+import type { Workspace } from "../core/workspace";
+import { TextSender, type ComposerState } from "./text-sender";
+
+const shelfName = "textRuns";
+const senders = new WeakMap<Workspace, TextSender>();
+
+/** This member's runs on this device, newest first. */
+export function useTextRuns(): TextRun[] {
+  return useRemembered<TextRun[]>(shelfName)[0] ?? [];
+}
+
+/** One for the session, because a composer can answer after the screen that opened it has gone. */
+export function useTextSender(): TextSender {
+  const { workspace } = useStanding();
+  const { texting } = useDevice();
+  const [, store] = useRemembered<TextRun[]>(shelfName);
+  const sender =
+    senders.get(workspace) ??
+    new TextSender({
+      texting,
+      newId,
+      store,
+      runs: () => (workspace.remembered.getState()[shelfName] as TextRun[] | undefined) ?? [],
+      // Straight into the outbox: the next text must not wait for the server.
+      async log(text) {
+        const note = { label: `Log a text: ${text.label}`, records: [] };
+        await workspace.outbox.put(workspace.entryFor("logText", text, () => note));
+        workspace.outbox.drain();
+      },
+    });
+  senders.set(workspace, sender);
+  return sender;
+}
+
+export function useComposerState(runId: string): ComposerState {
+  return useStore(useTextSender().composers, (composers) => composers[runId]);
+}
+
+/** Undefined for the moment that the device takes to say. */
+export function useCanSendTexts(): boolean | undefined {
+  const { texting } = useDevice();
+  const [can, setCan] = useState<boolean>();
+  useEffect(() => void texting.isAvailable().then(setCan), [texting]);
+  return can;
+}

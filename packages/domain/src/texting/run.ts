@@ -1,0 +1,94 @@
+import { chunk } from "es-toolkit";
+import type { Instant } from "../time";
+import { recipientsOf, type PhoneBook, type Textable } from "./audience";
+import type { TextOutcome } from "./log";
+import type { PersonalText } from "./personal-texts";
+
+export type StepOutcome = TextOutcome | "skipped";
+
+/** One opening of the composer: a personal text, or a group text. */
+export interface RunStep {
+  to: { phone: string; parentId: string; kidIds: string[] }[];
+  body: string;
+  outcome?: StepOutcome;
+}
+
+/** A composer that was asked to open and hasn't answered. */
+export interface Opening {
+  index: number;
+  at: Instant;
+  /** One for each of the step's parents. Chosen beforehand, so that logging it twice adds nothing. */
+  logIds: string[];
+}
+
+/** Texts that go out one after another. It is stored at every step, so it outlives the app. */
+export interface TextRun {
+  id: string;
+  label: string;
+  steps: RunStep[];
+  opening?: Opening;
+  /** The step that was last dealt with. */
+  previous?: number;
+  stopped?: boolean;
+}
+
+/** Above this many numbers, some carriers drop recipients from a group text. */
+export const safeGroupSize = 10;
+
+function stepFor(texts: readonly PersonalText[]): RunStep {
+  const to = texts.flatMap(({ phone, parents, kids }) =>
+    parents.map((parent) => ({ phone, parentId: parent.id, kidIds: kids.map((kid) => kid.id) })),
+  );
+  return { to, body: texts[0]?.body ?? "" };
+}
+
+export function oneByOne(texts: readonly PersonalText[]): RunStep[] {
+  return texts.map((text) => stepFor([text]));
+}
+
+export function asOneGroup(texts: readonly PersonalText[]): RunStep[] {
+  return [stepFor(texts)];
+}
+
+/** Of even size, so that 11 numbers are 6 and 5, not 10 and one parent alone. */
+export function inBatches(texts: readonly PersonalText[]): RunStep[] {
+  const batches = Math.ceil(texts.length / safeGroupSize);
+  return chunk(texts, Math.ceil(texts.length / batches)).map(stepFor);
+}
+
+export function wentOut({ outcome }: Pick<RunStep, "outcome">): boolean {
+  return outcome === "sent" || outcome === "opened";
+}
+
+/** The step in doubt, or else the first that is still to do. Undefined once there is neither. */
+export function positionOf({ opening, steps }: TextRun): number | undefined {
+  const index = opening?.index ?? steps.findIndex((step) => !step.outcome);
+  return index < 0 ? undefined : index;
+}
+
+export function withStep(run: TextRun, index: number, change: (step: RunStep) => Partial<RunStep>): TextRun {
+  return { ...run, steps: run.steps.map((step, at) => (at === index ? { ...step, ...change(step) } : step)) };
+}
+
+/** Cancelling a second try doesn't unsend the first. */
+export function withOutcome(run: TextRun, index: number, outcome: StepOutcome): TextRun {
+  const settled = withStep(run, index, (step) => (wentOut(step) && outcome !== "sent" ? {} : { outcome }));
+  return { ...settled, previous: index };
+}
+
+/** Takes the run up again. Those never reached come first; after them, the skipped and cancelled get another turn. */
+export function resumed(run: TextRun): TextRun {
+  if (positionOf(run) !== undefined) return { ...run, stopped: false };
+  const steps = run.steps.map((step) => (wentOut(step) ? step : { ...step, outcome: undefined }));
+  return { ...run, steps, stopped: false, previous: undefined };
+}
+
+/** A run may be resumed days later, after a parent was barred, asked for no texts or changed their number. */
+export function isStillAllowed({ to }: RunStep, book: PhoneBook<Textable>): boolean {
+  const choice = { parentIds: to.map((it) => it.parentId), kidIds: to.flatMap((it) => it.kidIds) };
+  const kidsAt = new Map(recipientsOf(choice, book).recipients.map(({ phone, kids }) => [phone, kids]));
+  return to.every(({ phone, kidIds }) => {
+    const kids = kidsAt.get(phone);
+    return kids !== undefined && kidIds.every((id) => kids.some((kid) => kid.id === id));
+  });
+}
