@@ -1,11 +1,12 @@
 import type { TextOutcome } from "@lambkin/domain";
 
+/** No texts at all, texts to one number at a time, or group texts too. */
+export type TextingAbility = "none" | "single" | "group";
+
 /** The device's own messaging app, so that texts come from the member's own number. */
 export interface Texting {
-  /** Whether one composer can be given several numbers. */
-  readonly takesGroups: boolean;
-  /** Never rejects. A phone may say yes and still fail, as one with no SIM does. */
-  isAvailable(): Promise<boolean>;
+  /** Never rejects. A phone may claim an ability and still fail, as one with no SIM does. */
+  ability(): Promise<TextingAbility>;
   /** Opens the composer, filled in. Never rejects, but on Android it may never settle. */
   compose(phones: string[], body: string): Promise<TextOutcome | "failed">;
   /** For pasting into another app, where there is no composer. */

@@ -1,5 +1,5 @@
 import { newId } from "@lambkin/device";
-import type { Instant, StarterTemplateId, TextAudience } from "@lambkin/domain";
+import type { StarterTemplateId, TextAudience } from "@lambkin/domain";
 import { useRemembered, withChanged, withRemoved } from "../core";
 
 export interface TextDraft {
@@ -12,7 +12,7 @@ export interface TextDraft {
   /** The numbers that were unticked. */
   leftOut?: string[];
   /** Missing while the draft is as the app made it, with nothing of its author's to keep. */
-  editedAt?: Instant;
+  edited?: true;
 }
 
 export interface TextDrafts {
@@ -30,10 +30,10 @@ export function useTextDrafts(): TextDrafts {
     drafts,
     begin(draft) {
       const id = newId();
-      void store([{ ...draft, id }, ...drafts.filter((it) => it.editedAt)]);
+      void store([{ ...draft, id }, ...drafts.filter((it) => it.edited)]);
       return id;
     },
-    change: (changes) => void store(withChanged(drafts, { ...changes, editedAt: new Date().toISOString() })),
+    change: (changes) => void store(withChanged(drafts, { ...changes, edited: true })),
     discard: (id) => store(withRemoved(drafts, id)),
   };
 }

@@ -1,4 +1,4 @@
-import { newId } from "@lambkin/device";
+import { newId, type TextingAbility } from "@lambkin/device";
 import type { TextRun } from "@lambkin/domain";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
@@ -42,9 +42,9 @@ export function useComposerState(runId: string): ComposerState {
 }
 
 /** Undefined for the moment that the device takes to say. */
-export function useCanSendTexts(): boolean | undefined {
+export function useTextingAbility(): TextingAbility | undefined {
   const { texting } = useDevice();
-  const [can, setCan] = useState<boolean>();
-  useEffect(() => void texting.isAvailable().then(setCan), [texting]);
-  return can;
+  const [ability, setAbility] = useState<TextingAbility>();
+  useEffect(() => void texting.ability().then(setAbility), [texting]);
+  return ability;
 }

@@ -3,8 +3,7 @@ import type { Texting } from "../texting";
 import { copy } from "./clipboard";
 
 export const texting: Texting = {
-  takesGroups: true,
-  isAvailable: () => isAvailableAsync().catch(() => false),
+  ability: async () => ((await isAvailableAsync().catch(() => false)) ? "group" : "none"),
   compose: (phones, body) =>
     sendSMSAsync(phones, body).then(
       // Android answers "unknown" as soon as the app is back in front, whether or not the text went.

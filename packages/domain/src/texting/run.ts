@@ -35,19 +35,12 @@ export interface TextRun {
 /** Above this many numbers, some carriers drop recipients from a group text. */
 export const safeGroupSize = 10;
 
-function stepFor(texts: readonly PersonalText[]): RunStep {
+/** One text gives a personal step, and several a group text. */
+export function stepFor(texts: readonly PersonalText[]): RunStep {
   const to = texts.flatMap(({ phone, parents, kids }) =>
     parents.map((parent) => ({ phone, parentId: parent.id, kidIds: kids.map((kid) => kid.id) })),
   );
   return { to, body: texts[0]?.body ?? "" };
-}
-
-export function oneByOne(texts: readonly PersonalText[]): RunStep[] {
-  return texts.map((text) => stepFor([text]));
-}
-
-export function asOneGroup(texts: readonly PersonalText[]): RunStep[] {
-  return [stepFor(texts)];
 }
 
 /** Of even size, so that 11 numbers are 6 and 5, not 10 and one parent alone. */

@@ -27,6 +27,8 @@ const starters: Record<StarterTemplateId, Omit<TextTemplate, "id">> = {
   },
 };
 
+export const starterTemplates: TextTemplate[] = starterTemplateIds.map((id) => ({ id, ...starters[id] }));
+
 export function isStarterTemplate(id: string): boolean {
   return id in starters;
 }
@@ -34,7 +36,7 @@ export function isStarterTemplate(id: string): boolean {
 /** The four that every ministry has, in its own wording where it changed them, and then those that it added. */
 export function withStarterTemplates(saved: readonly TextTemplate[]): TextTemplate[] {
   return [
-    ...starterTemplateIds.map((id) => saved.find((it) => it.id === id) ?? { id, ...starters[id] }),
+    ...starterTemplates.map((starter) => saved.find(({ id }) => id === starter.id) ?? starter),
     ...saved.filter(({ id }) => !isStarterTemplate(id)),
   ];
 }

@@ -1,10 +1,79 @@
-import { EmptyState, Page, type PageFrameProps } from "@lambkin/ui";
-import type { ReactElement } from "react";
+import { useTextDrafts, useTextsQuery } from "@lambkin/api";
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ListPage,
+  SplitView,
+  Text,
+  useIsWide,
+  type PageFrameProps,
+} from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import { useNavigator } from "../../../navigation/screens";
+import { UnfinishedTexts } from "../run/unfinished-texts";
+import { DraftRows } from "./draft-rows";
+import { byRun } from "./logged-together";
+import { RunCard } from "./run-card";
+import { RunLogPane, RunLogSheet } from "./run-log";
+
+const runsAtFirst = 20;
 
 export function TextsTab(frame: PageFrameProps): ReactElement {
+  const wide = useIsWide();
+  const navigator = useNavigator();
+  const { begin } = useTextDrafts();
+  const [wanted, setWanted] = useState(runsAtFirst);
+  const [chosenId, setChosenId] = useState<string>();
+  const query = useTextsQuery({ runs: wanted });
+  const runs = byRun(query.data?.items ?? []);
+  const chosen = runs.find(([{ runId }]) => runId === chosenId) ?? (wide ? runs[0] : undefined);
+
+  const list = (
+    <ListPage
+      {...frame}
+      query={query}
+      actions={<Chip label="Templates" onPress={() => navigator.navigate("TextTemplates")} />}
+      floating={
+        <Button
+          icon="create-outline"
+          label="New text"
+          onPress={() => navigator.navigate("NewText", { draftId: begin({}) })}
+        />
+      }
+      before={
+        <>
+          <UnfinishedTexts />
+          <DraftRows />
+          {runs.length > 0 && (
+            <Text role="heading" aria-level={2} variant="caps" className="-mb-1 pt-2">
+              Text log
+            </Text>
+          )}
+        </>
+      }
+      items={runs}
+      keyOf={([{ runId }]) => runId}
+      renderItem={(run) => (
+        <RunCard run={run} highlighted={wide && run === chosen} onPress={() => setChosenId(run[0].runId)} />
+      )}
+      after={
+        query.data?.more && (
+          <Button variant="quiet" label="Show older texts" onPress={() => setWanted(wanted * 2)} />
+        )
+      }
+      empty={
+        <EmptyState
+          title="No texts yet"
+          message="Write one text, and each parent gets it from your own number, with their own kids' names in it."
+        />
+      }
+    />
+  );
   return (
-    <Page {...frame}>
-      <EmptyState title="No texts yet" />
-    </Page>
+    <>
+      <SplitView list={list} detail={chosen && <RunLogPane run={chosen} />} />
+      {chosen && !wide && <RunLogSheet run={chosen} onClose={() => setChosenId(undefined)} />}
+    </>
   );
 }

@@ -1,0 +1,47 @@
+import { useMay, useTextsQuery } from "@lambkin/api";
+import type { Person } from "@lambkin/contract";
+import { Button, Card, Loaded, Rows, Section, Text } from "@lambkin/ui";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { LoggedTextRow } from "./logged-text-row";
+import { byOpening } from "./logged-together";
+
+function TheirTexts({ person }: { person: Person }): ReactElement {
+  const [runs, setRuns] = useState(3);
+  return (
+    <Loaded query={useTextsQuery({ personId: person.id, runs })} as="section">
+      {({ items, more }) =>
+        items.length === 0 ? (
+          <Card>
+            <Text color="soft">{`No texts ${person.kind === "kid" ? "about" : "to"} ${person.first} yet.`}</Text>
+          </Card>
+        ) : (
+          <>
+            <Rows>
+              {byOpening(items).map((opening) => (
+                <LoggedTextRow key={opening[0].id} opening={opening} />
+              ))}
+            </Rows>
+            {more && (
+              <Button
+                variant="text"
+                size="small"
+                label="Show older texts"
+                onPress={() => setRuns(runs + 10)}
+              />
+            )}
+          </>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** The texts to a parent, or about a kid, for those who may text. */
+export function PersonTexts({ person }: { person: Person }): ReactNode {
+  if (!useMay("listTexts")) return null;
+  return (
+    <Section title="Texts">
+      <TheirTexts key={person.id} person={person} />
+    </Section>
+  );
+}
