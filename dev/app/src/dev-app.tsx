@@ -2,6 +2,7 @@ import { saveSession } from "@lambkin/api";
 import type { Account } from "@lambkin/contract";
 import { createApp } from "@lambkin/mobile/create-app";
 import { useEffect, useState, type ReactNode } from "react";
+import { ComposerSheet } from "./composer-sheet";
 import { tokenFor } from "./dev-server";
 import { Drawer } from "./drawer";
 import { services } from "./services";
@@ -24,6 +25,7 @@ export function DevApp(): ReactNode {
     ready && (
       <App>
         <Drawer />
+        <ComposerSheet />
       </App>
     )
   );

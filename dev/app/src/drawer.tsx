@@ -5,11 +5,13 @@ import { View } from "react-native";
 import { LoginChips, LoginsPanel } from "./panels/logins-panel";
 import { MailPanel } from "./panels/mail-panel";
 import { TagsPanel } from "./panels/tags-panel";
+import { TextsPanel } from "./panels/texts-panel";
 
 const panels: Record<string, ComponentType> = {
   Logins: LoginsPanel,
   Mailbox: MailPanel,
   Tags: TagsPanel,
+  Texts: TextsPanel,
 };
 
 /** The dev tools, behind a tab at the screen's edge. At sign-in the demo logins are already out. */

@@ -1,6 +1,7 @@
 import { httpTransport, type AppServices } from "@lambkin/api";
 import * as drivers from "@lambkin/device/drivers";
 import { serverUrl } from "./dev-server";
+import { withRecordingComposer } from "./recording-composer";
 import { recordingPrinter } from "./recording-printer";
 import { ownStorage } from "./this-device";
 
@@ -9,5 +10,6 @@ export const services: AppServices = {
   ...drivers,
   ...ownStorage(drivers),
   printer: recordingPrinter,
+  texting: withRecordingComposer(drivers.texting),
   transport: httpTransport(serverUrl),
 };

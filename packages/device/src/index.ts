@@ -5,3 +5,4 @@ export * from "./printer";
 export * from "./random";
 export * from "./services";
 export * from "./storage";
+export * from "./texting";

@@ -3,6 +3,7 @@ import type { Files } from "./files";
 import type { Network } from "./network";
 import type { PrinterService } from "./printer";
 import type { Secrets, Storage } from "./storage";
+import type { Texting } from "./texting";
 
 /** All that the app asks of the device. An entry point hands these to `createApp`. */
 export interface DeviceServices {
@@ -12,4 +13,5 @@ export interface DeviceServices {
   printer: PrinterService;
   secrets: Secrets;
   storage: Storage;
+  texting: Texting;
 }

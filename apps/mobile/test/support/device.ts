@@ -22,6 +22,11 @@ export function testDevice(overrides = {}) {
     network: { onChange: () => () => {} },
     secrets: memoryStorage(),
     storage: memoryStorage(),
+    texting: {
+      ability: async () => "group",
+      compose: jest.fn(async () => "sent"),
+      copy: jest.fn(async () => {}),
+    },
     ...overrides,
   };
 }

@@ -7,12 +7,14 @@ import { addFamilies } from "./families";
 import { addHistory } from "./history";
 import { ensureOpenEvent } from "./open-event";
 import { addSetup } from "./setup";
+import { addTexts } from "./texting";
 
 const steps: ((demo: Demo) => Promise<void>)[] = [
   // Each may use what the ones before it made.
   addSetup,
   addFamilies,
   addHistory,
+  addTexts,
 ];
 
 interface Site {

@@ -5,3 +5,4 @@ export { network } from "./network";
 export { printer } from "./printer";
 export { secrets } from "./secrets";
 export { storage } from "./storage";
+export { texting } from "./texting";
