@@ -1,5 +1,5 @@
 import { newId, type TextingAbility } from "@lambkin/device";
-import type { TextRun } from "@lambkin/domain";
+import type { TextingRun } from "@lambkin/domain";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useDevice, useRemembered, useStanding } from "../core";
@@ -10,22 +10,22 @@ const shelfName = "textRuns";
 const senders = new WeakMap<Workspace, TextSender>();
 
 /** This member's runs on this device, newest first. */
-export function useTextRuns(): TextRun[] {
-  return useRemembered<TextRun[]>(shelfName)[0] ?? [];
+export function useTextRuns(): TextingRun[] {
+  return useRemembered<TextingRun[]>(shelfName)[0] ?? [];
 }
 
 /** One for the session, because a composer can answer after the screen that opened it has gone. */
 export function useTextSender(): TextSender {
   const { workspace } = useStanding();
   const { texting } = useDevice();
-  const [, store] = useRemembered<TextRun[]>(shelfName);
+  const [, store] = useRemembered<TextingRun[]>(shelfName);
   const sender =
     senders.get(workspace) ??
     new TextSender({
       texting,
       newId,
       store,
-      runs: () => (workspace.remembered.getState()[shelfName] as TextRun[] | undefined) ?? [],
+      runs: () => (workspace.remembered.getState()[shelfName] as TextingRun[] | undefined) ?? [],
       // Straight into the outbox: the next text must not wait for the server.
       async log(text) {
         const note = { label: `Log a text: ${text.label}`, records: [] };

@@ -8,7 +8,7 @@ import {
   type Opening,
   type RunStep,
   type TextOutcome,
-  type TextRun,
+  type TextingRun,
 } from "@lambkin/domain";
 import { isEqual, uniq, zipWith } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
@@ -16,9 +16,9 @@ import { createStore } from "zustand/vanilla";
 interface Surroundings {
   texting: Pick<Texting, "compose">;
   newId: () => string;
-  runs: () => TextRun[];
+  runs: () => TextingRun[];
   /** These two resolve once the device holds what they were given. */
-  store: (runs: TextRun[]) => Promise<void>;
+  store: (runs: TextingRun[]) => Promise<void>;
   log: (text: Draft<"logText">) => Promise<void>;
 }
 
@@ -92,7 +92,7 @@ export class TextSender {
   }
 
   /** The log comes first: a kill between the two asks about the text again, and loses nothing. */
-  private async settle(run: TextRun, opening: Opening, outcome: TextOutcome | undefined): Promise<void> {
+  private async settle(run: TextingRun, opening: Opening, outcome: TextOutcome | undefined): Promise<void> {
     const { index, at, logIds } = opening;
     const step = run.steps[index];
     if (step && outcome) {
@@ -108,11 +108,11 @@ export class TextSender {
     }));
   }
 
-  private find(runId: string): TextRun | undefined {
+  private find(runId: string): TextingRun | undefined {
     return this.around.runs().find((run) => run.id === runId);
   }
 
-  private change(runId: string, apply: (run: TextRun) => TextRun): Promise<void> {
+  private change(runId: string, apply: (run: TextingRun) => TextingRun): Promise<void> {
     return this.around.store(this.around.runs().map((run) => (run.id === runId ? apply(run) : run)));
   }
 }

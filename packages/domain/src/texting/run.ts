@@ -22,7 +22,7 @@ export interface Opening {
 }
 
 /** Texts that go out one after another. It is stored at every step, so it outlives the app. */
-export interface TextRun {
+export interface TextingRun {
   id: string;
   label: string;
   steps: RunStep[];
@@ -54,23 +54,27 @@ export function wentOut({ outcome }: Pick<RunStep, "outcome">): boolean {
 }
 
 /** The step in doubt, or else the first that is still to do. Undefined once there is neither. */
-export function positionOf({ opening, steps }: TextRun): number | undefined {
+export function positionOf({ opening, steps }: TextingRun): number | undefined {
   const index = opening?.index ?? steps.findIndex((step) => !step.outcome);
   return index < 0 ? undefined : index;
 }
 
-export function withStep(run: TextRun, index: number, change: (step: RunStep) => Partial<RunStep>): TextRun {
+export function withStep(
+  run: TextingRun,
+  index: number,
+  change: (step: RunStep) => Partial<RunStep>,
+): TextingRun {
   return { ...run, steps: run.steps.map((step, at) => (at === index ? { ...step, ...change(step) } : step)) };
 }
 
 /** Cancelling a second try doesn't unsend the first. */
-export function withOutcome(run: TextRun, index: number, outcome: StepOutcome): TextRun {
+export function withOutcome(run: TextingRun, index: number, outcome: StepOutcome): TextingRun {
   const settled = withStep(run, index, (step) => (wentOut(step) && outcome !== "sent" ? {} : { outcome }));
   return { ...settled, previous: index };
 }
 
 /** Takes the run up again. Those never reached come first; after them, the skipped and cancelled get another turn. */
-export function resumed(run: TextRun): TextRun {
+export function resumed(run: TextingRun): TextingRun {
   if (positionOf(run) !== undefined) return { ...run, stopped: false };
   const steps = run.steps.map((step) => (wentOut(step) ? step : { ...step, outcome: undefined }));
   return { ...run, steps, stopped: false, previous: undefined };

@@ -1,10 +1,10 @@
 import type { Directory } from "@lambkin/api";
-import type { TextRun } from "@lambkin/domain";
+import type { TextingRun } from "@lambkin/domain";
 import { Rows, Section } from "@lambkin/ui";
 import type { ReactNode } from "react";
 import { StepRow } from "./step-row";
 
-export function PreviousText({ run, directory }: { run: TextRun; directory: Directory }): ReactNode {
+export function PreviousText({ run, directory }: { run: TextingRun; directory: Directory }): ReactNode {
   const index = run.previous ?? -1;
   const step = run.steps[index];
   if (!step) return null;

@@ -1,12 +1,12 @@
 import { useComposerState, useTextSender } from "@lambkin/api";
-import type { RunStep, TextRun } from "@lambkin/domain";
+import type { RunStep, TextingRun } from "@lambkin/domain";
 import { Button, Card, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useAddressee } from "../use-addressee";
 
 export interface RunControlsProps {
-  run: TextRun;
+  run: TextingRun;
   index: number;
   step: RunStep;
   allowed: boolean;

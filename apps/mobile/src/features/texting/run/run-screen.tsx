@@ -5,7 +5,7 @@ import {
   useTextSender,
   type Directory,
 } from "@lambkin/api";
-import { isStillAllowed, positionOf, type RunStep, type TextRun } from "@lambkin/domain";
+import { isStillAllowed, positionOf, type RunStep, type TextingRun } from "@lambkin/domain";
 import { Button, Callout, Chip, EmptyState, Loaded, Meter, Page, Section } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import type { ScreenProps } from "../../../navigation/screens";
@@ -16,7 +16,7 @@ import { RunControls } from "./run-controls";
 import { RunSummary } from "./run-summary";
 
 interface StepperProps {
-  run: TextRun;
+  run: TextingRun;
   index: number;
   step: RunStep;
   directory: Directory;

@@ -1,5 +1,5 @@
 import { useTextSender, type Directory } from "@lambkin/api";
-import { counted, positionOf, wentOut, type TextRun } from "@lambkin/domain";
+import { counted, positionOf, wentOut, type TextingRun } from "@lambkin/domain";
 import { Avatar, Button, Card, confirm, List, PageFrame, Text, columnOf } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -15,7 +15,7 @@ const outcomeWords = [
 ] as const;
 
 /** "12 sent · 1 cancelled · 1 skipped". */
-function tallyOf({ steps }: TextRun): string {
+function tallyOf({ steps }: TextingRun): string {
   return outcomeWords
     .flatMap(([outcome, words]) => {
       const count = steps.filter((step) => step.outcome === outcome).length;
@@ -24,7 +24,7 @@ function tallyOf({ steps }: TextRun): string {
     .join(" · ");
 }
 
-export function RunSummary({ run, directory }: { run: TextRun; directory: Directory }): ReactElement {
+export function RunSummary({ run, directory }: { run: TextingRun; directory: Directory }): ReactElement {
   const sender = useTextSender();
   const navigator = useNavigator();
   const through = positionOf(run) === undefined;

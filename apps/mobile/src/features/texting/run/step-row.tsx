@@ -1,12 +1,12 @@
 import { useTextSender, type Directory } from "@lambkin/api";
-import { isStillAllowed, type RunStep, type TextRun } from "@lambkin/domain";
+import { isStillAllowed, type RunStep, type TextingRun } from "@lambkin/domain";
 import { Button, confirm, Row, toast } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { OutcomeBadge } from "../outcome-badge";
 import { useAddressee } from "../use-addressee";
 
 export interface StepRowProps {
-  run: TextRun;
+  run: TextingRun;
   index: number;
   step: RunStep;
   directory: Directory;
