@@ -1,9 +1,29 @@
-import type { Draft } from "@lambkin/contract";
+import type { Account, Draft, Membership } from "@lambkin/contract";
 import { isEqual } from "es-toolkit";
 import { useEffect } from "react";
-import { defineRead, useDirectWrite, useRead, useStanding, type DirectWrite } from "./core";
+import {
+  defineRead,
+  overlaid,
+  useDirectWrite,
+  useQueuedWrite,
+  useRead,
+  useStanding,
+  type DirectWrite,
+  type QueuedWrite,
+} from "./core";
 
-const accountRead = defineRead("getAccount", { passing: true });
+function withCurrent(account: Account, change: (current: Membership) => Partial<Membership>): Account {
+  return { ...account, current: account.current && overlaid(account.current, change(account.current)) };
+}
+
+const accountRead = defineRead("getAccount", {
+  pending: {
+    updateProfile: (account, changes) =>
+      withCurrent(account, ({ member }) => ({ member: overlaid(member, changes) })),
+    updateMinistry: (account, changes) =>
+      withCurrent(account, ({ ministry }) => ({ ministry: overlaid(ministry, changes) })),
+  },
+});
 
 /** Keeps the session in step with the server: a new role, a renamed ministry, an invitation that arrives. */
 export function useAccountSync(): void {
@@ -41,4 +61,20 @@ export function useEnterMinistryMutation<Name extends "createMinistry" | "choose
     await workspace.line.call(route, draft);
     if (session) await client.enterAccount(session.token);
   };
+}
+
+export function useUpdateProfileMutation(): QueuedWrite<"updateProfile"> {
+  return useQueuedWrite("updateProfile", () => ({ label: "Change my profile", records: [] }));
+}
+
+export function useUpdateMinistryMutation(): QueuedWrite<"updateMinistry"> {
+  return useQueuedWrite("updateMinistry", () => ({ label: "Change the ministry's details", records: [] }));
+}
+
+/** A write that ends this session along with others, after which the device returns to sign-in. */
+export function useLeavingMutation<Name extends "signOutEverywhere" | "deleteAccount" | "deleteMinistry">(
+  route: Name,
+): (draft: Draft<Name>) => Promise<void> {
+  const { client, workspace } = useStanding();
+  return (draft) => workspace.line.call(route, draft).then(() => client.enter(null));
 }

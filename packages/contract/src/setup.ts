@@ -1,6 +1,6 @@
 import { memberStatuses, roles, streakCountings } from "@lambkin/domain";
 import { z } from "zod";
-import { grade, id, ids, requiredName, text } from "./fields";
+import { grade, id, ids, listOf, requiredName, text } from "./fields";
 import { route } from "./route";
 
 const maybeNumber = z.number().nullable();
@@ -62,6 +62,9 @@ const eventTypeFields = z.object({ name: requiredName(), streaksBy: z.enum(strea
 const archived = z.boolean();
 const write = { callers: ["admin"], topics: ["setup"] } as const;
 
+const reachingEvents = { ...write, topics: ["setup", "events"] } as const;
+const byId = z.object({ id });
+
 export const setupRoutes = {
   getSetup: route("GET /setup", { callers: ["staff"], output: setup, topics: ["setup"] }),
   addRoom: route("POST /rooms", {
@@ -78,7 +81,7 @@ export const setupRoutes = {
       }),
   }),
   updateRoom: route("PATCH /rooms/:id", {
-    ...write,
+    ...reachingEvents,
     input: roomFields.extend({ archived }).partial().extend({ id }),
   }),
   addEventType: route("POST /event-types", { ...write, input: eventTypeFields.extend({ id }) }),
@@ -88,4 +91,10 @@ export const setupRoutes = {
   }),
   addTag: route("POST /tags", { ...write, input: z.object({ id, name: requiredName() }) }),
   renameTag: route("PATCH /tags/:id", { ...write, input: z.object({ id, name: requiredName() }) }),
+  orderRooms: route("PUT /rooms/order", { ...write, input: z.object({ ids: ids() }) }),
+  /** What depends on a room, event type or tag, in words. */
+  listUses: route("GET /setup/:id/uses", { callers: ["admin"], input: byId, output: listOf(text) }),
+  deleteRoom: route("DELETE /rooms/:id", { ...write, input: byId }),
+  deleteEventType: route("DELETE /event-types/:id", { ...write, input: byId }),
+  deleteTag: route("DELETE /tags/:id", { ...reachingEvents, input: byId }),
 };

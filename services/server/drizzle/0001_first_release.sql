@@ -249,7 +249,7 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_ministry_key" UNIQUE("ministry_id","id"),
 	CONSTRAINT "members_email_key" UNIQUE("email","ministry_id"),
 	CONSTRAINT "members_email_lower_case" CHECK ("members"."email" = lower("members"."email")),
-	CONSTRAINT "members_admin_has_email" CHECK ("members"."role" <> 'admin' or "members"."email" is not null)
+	CONSTRAINT "members_admin_has_email" CHECK ("members"."role" <> 'admin' or "members"."email" is not null or "members"."status" = 'disabled')
 );
 --> statement-breakpoint
 CREATE TABLE "connections" (

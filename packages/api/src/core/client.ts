@@ -95,7 +95,7 @@ export class Client {
   private async show(session: Session | null, farewell?: Standing["farewell"]): Promise<void> {
     const before = this.standing.getState();
     const key = keyOf(session);
-    if (before?.key === key) return this.standing.setState({ ...before, session }, true);
+    if (before?.key === key) return this.standing.setState({ ...before, session, farewell }, true);
 
     const { transport, crashes } = this.services;
     const line = new Line(transport, session?.token, () => {

@@ -1,5 +1,6 @@
 export * from "./event-types";
 export * from "./members";
+export * from "./removals";
 export * from "./rooms";
 export * from "./setup";
 export * from "./tags";

@@ -12,3 +12,7 @@ export function useUpdateRoomMutation(): QueuedWrite<"updateRoom"> {
     records: [id],
   }));
 }
+
+export function useOrderRoomsMutation(): QueuedWrite<"orderRooms"> {
+  return useQueuedWrite("orderRooms", () => ({ label: "Change the order of the rooms", records: [] }));
+}

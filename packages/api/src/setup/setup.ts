@@ -1,5 +1,15 @@
 import type { EventType, Room, Setup } from "@lambkin/contract";
-import { defineRead, derived, overlaid, useRead, withAdded, withChanged, type Read } from "../core";
+import { sortBy } from "es-toolkit";
+import {
+  defineRead,
+  derived,
+  overlaid,
+  useRead,
+  withAdded,
+  withChanged,
+  withRemoved,
+  type Read,
+} from "../core";
 
 const blankRoom: Room = {
   ...{ id: "", name: "", minGrade: null, maxGrade: null, minAgeMonths: null, maxAgeMonths: null },
@@ -17,6 +27,13 @@ const setupRead = defineRead("getSetup", {
     }),
     updateEventType: (setup, changes) => ({ ...setup, eventTypes: withChanged(setup.eventTypes, changes) }),
     addTag: (setup, tag) => ({ ...setup, tags: withAdded(setup.tags, tag) }),
+    orderRooms: (setup, { ids }) => ({
+      ...setup,
+      rooms: sortBy(setup.rooms, [({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length)]),
+    }),
+    deleteRoom: (setup, { id }) => ({ ...setup, rooms: withRemoved(setup.rooms, id) }),
+    deleteEventType: (setup, { id }) => ({ ...setup, eventTypes: withRemoved(setup.eventTypes, id) }),
+    deleteTag: (setup, { id }) => ({ ...setup, tags: withRemoved(setup.tags, id) }),
     renameTag: (setup, tag) => ({ ...setup, tags: withChanged(setup.tags, tag) }),
   },
 });

@@ -32,7 +32,7 @@ export const members = pgTable(
     check("members_email_lower_case", sql`${t.email} = lower(${t.email})`),
     check(
       explained("members_admin_has_email", "email", "An admin needs an email to sign in with."),
-      sql`${t.role} <> 'admin' or ${t.email} is not null`,
+      sql`${t.role} <> 'admin' or ${t.email} is not null or ${t.status} = 'disabled'`,
     ),
   ],
 );

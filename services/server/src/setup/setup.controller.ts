@@ -1,24 +1,12 @@
 import type { Input, Output } from "@lambkin/contract";
 import { Controller } from "@nestjs/common";
-import type { AccountCaller, MemberCaller } from "../auth/caller";
+import type { MemberCaller } from "../auth/caller";
 import { Given, Route, Who } from "../http/route";
-import { MinistriesService } from "./ministries.service";
 import { SetupService } from "./setup.service";
 
 @Controller()
 export class SetupController {
-  constructor(
-    private readonly ministries: MinistriesService,
-    private readonly setup: SetupService,
-  ) {}
-
-  @Route("createMinistry")
-  createMinistry(
-    @Who() caller: AccountCaller,
-    @Given() input: Input<"createMinistry">,
-  ): Promise<Output<"createMinistry">> {
-    return this.ministries.create(caller, input);
-  }
+  constructor(private readonly setup: SetupService) {}
 
   @Route("getSetup")
   getSetup(@Who() caller: MemberCaller): Promise<Output<"getSetup">> {
@@ -33,6 +21,11 @@ export class SetupController {
   @Route("updateRoom")
   updateRoom(@Who() caller: MemberCaller, @Given() input: Input<"updateRoom">): Promise<void> {
     return this.setup.updateRoom(caller, input);
+  }
+
+  @Route("orderRooms")
+  orderRooms(@Who() caller: MemberCaller, @Given() { ids }: Input<"orderRooms">): Promise<void> {
+    return this.setup.orderRooms(caller, ids);
   }
 
   @Route("addEventType")

@@ -1,11 +1,14 @@
 import type { Input, Setup } from "@lambkin/contract";
 import { alphabetical } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { getTableColumns, ne } from "drizzle-orm";
+import { eq, getTableColumns, ne, sql } from "drizzle-orm";
+import { attendance } from "../attendance/attendance.tables";
 import type { MemberCaller } from "../auth/caller";
+import { now } from "../database/columns";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
-import { ownRow, ownRows, type Scope } from "../database/scope";
+import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
+import { eventRooms, events } from "../events/events.tables";
 import { found } from "../http/refusal";
 import { members } from "../members/members.tables";
 import { eventTypes, rooms, roomTags, tags } from "./setup.tables";
@@ -57,6 +60,14 @@ export class SetupService {
       "room",
     );
     if (tagIds) await tagsOfRoom.set(orm, caller, changes.id, tagIds);
+    if (changes.archived) await this.leaveComingEvents(caller, changes.id);
+  }
+
+  async orderRooms(caller: MemberCaller, ids: string[]): Promise<void> {
+    await this.db.orm
+      .update(rooms)
+      .set({ position: sql`array_position(${sql.param(ids)}::uuid[], ${rooms.id})` })
+      .where(ownRows(caller, rooms, anyId(rooms.id, ids)));
   }
 
   async addEventType(caller: MemberCaller, eventType: Input<"addEventType">): Promise<void> {
@@ -81,5 +92,22 @@ export class SetupService {
         .returning(),
       "tag",
     );
+  }
+
+  /** Or the kiosk would go on sending kids there. It stays where it is the only room, or already has attendance. */
+  private async leaveComingEvents(caller: MemberCaller, roomId: string): Promise<void> {
+    const { eventId } = eventRooms;
+    await this.db.orm
+      .delete(eventRooms)
+      .where(
+        ownRows(
+          caller,
+          eventRooms,
+          eq(eventRooms.roomId, roomId),
+          sql`exists (select from ${events} where id = ${eventId} and starts_at > ${now()})`,
+          sql`exists (select from ${eventRooms} other where other.event_id = ${eventId} and other.room_id <> ${roomId})`,
+          sql`not exists (select from ${attendance} here where here.event_id = ${eventId} and here.room_id = ${roomId})`,
+        ),
+      );
   }
 }

@@ -1,5 +1,4 @@
 import { randomUUID as uuid } from "node:crypto";
-import { newEmail } from "../ministry";
 import { admins, staff } from "../roles";
 
 export default {
@@ -16,5 +15,9 @@ export default {
   },
   addTag: { by: admins, input: () => ({ id: uuid(), name: uuid() }) },
   renameTag: { by: admins, input: async (ministry) => ({ id: (await ministry.addTag()).id, name: uuid() }) },
-  addStaff: { by: admins, input: () => ({ id: uuid(), name: "Ann", email: newEmail(), role: "staff" }) },
+  orderRooms: { by: admins, input: async (ministry) => ({ ids: [(await ministry.addRoom()).id] }) },
+  listUses: { by: admins, input: async (ministry) => ({ id: (await ministry.addEvent()).eventTypeId }) },
+  deleteRoom: { by: admins, input: async (ministry) => ({ id: (await ministry.addRoom()).id }) },
+  deleteEventType: { by: admins, input: async (ministry) => ({ id: (await ministry.addEventType()).id }) },
+  deleteTag: { by: admins, input: async (ministry) => ({ id: (await ministry.addTag()).id }) },
 };

@@ -1,4 +1,4 @@
-import { useAddRoomMutation, useSetup, useUpdateRoomMutation } from "@lambkin/api";
+import { useAddRoomMutation, useDeleteSetupMutation, useSetup, useUpdateRoomMutation } from "@lambkin/api";
 import type { Room } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
 import { ChoicesField, NumberField, optionsOf, SelectField, TextField } from "@lambkin/ui";
@@ -6,17 +6,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FormSheet, useRouteForm } from "../../components/forms";
 import { gradeOptions } from "../../components/grade-options";
+import { RemoveButton } from "./remove-button";
+import type { EditorProps } from "./setup-list";
 
-export interface RoomSheetProps {
-  /** Without one, the sheet adds a room. */
-  room?: Room;
-  onClose: () => void;
-}
-
-export function RoomSheet({ room, onClose }: RoomSheetProps): ReactElement {
+export function RoomSheet({ item: room, onClose }: EditorProps<Room>): ReactElement {
   const { tags } = useSetup();
   const addRoom = useAddRoomMutation();
   const updateRoom = useUpdateRoomMutation();
+  const deleteRoom = useDeleteSetupMutation("deleteRoom");
   const form = useRouteForm("addRoom", room ?? { id: newId(), name: "" });
   const grades = gradeOptions("Any");
 
@@ -60,6 +57,16 @@ export function RoomSheet({ room, onClose }: RoomSheetProps): ReactElement {
           hint="A kid with one of these comes here, whatever their grade."
           options={optionsOf(tags)}
           {...form.field("tagIds")}
+        />
+      )}
+      {room && (
+        <RemoveButton
+          noun="room"
+          item={room}
+          remove={deleteRoom}
+          archive={updateRoom}
+          consequence="Archived, it keeps its history and leaves coming events."
+          onDone={onClose}
         />
       )}
     </FormSheet>

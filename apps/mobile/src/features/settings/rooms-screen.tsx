@@ -1,39 +1,36 @@
-import { useSetup } from "@lambkin/api";
-import type { Room } from "@lambkin/contract";
-import { Avatar, Button, EmptyState, Page, Row, Rows } from "@lambkin/ui";
+import { useSetup, useUpdateRoomMutation } from "@lambkin/api";
+import { IconButton } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { describeRoom } from "./describe-room";
+import { RoomOrderSheet } from "./room-order-sheet";
 import { RoomSheet } from "./room-sheet";
+import { SetupList } from "./setup-list";
 
 export function RoomsScreen(): ReactElement {
-  const { rooms, nameOf } = useSetup();
-  const [editing, setEditing] = useState<{ room?: Room }>();
+  const { all, rooms, nameOf } = useSetup();
+  const updateRoom = useUpdateRoomMutation();
+  const [ordering, setOrdering] = useState(false);
   return (
-    <Page narrow title="Rooms">
-      {rooms.length === 0 ? (
-        <EmptyState
-          title="Add your first room"
-          message="Give each room its grades or ages, and the kiosk sends every kid to the right one."
-        >
-          <Button icon="add" label="Add a room" onPress={() => setEditing({})} />
-        </EmptyState>
-      ) : (
-        <>
-          <Rows>
-            {rooms.map((room) => (
-              <Row
-                key={room.id}
-                title={room.name}
-                detail={describeRoom(room, nameOf)}
-                leading={<Avatar icon="enter-outline" name={room.name} />}
-                onPress={() => setEditing({ room })}
-              />
-            ))}
-          </Rows>
-          <Button variant="dashed" icon="add" label="Add a room" onPress={() => setEditing({})} />
-        </>
-      )}
-      {editing && <RoomSheet room={editing.room} onClose={() => setEditing(undefined)} />}
-    </Page>
+    <>
+      <SetupList
+        title="Rooms"
+        addLabel="Add a room"
+        empty={{
+          title: "Add your first room",
+          message: "Give each room its grades or ages, and the kiosk sends every kid to the right one.",
+        }}
+        look={{ icon: "enter-outline", tone: "meadow" }}
+        items={all.rooms}
+        detailOf={(room) => describeRoom(room, nameOf)}
+        Editor={RoomSheet}
+        onRestore={({ id }) => updateRoom({ id, archived: false })}
+        actions={
+          rooms.length > 1 && (
+            <IconButton icon="swap-vertical" label="Change the order" onPress={() => setOrdering(true)} />
+          )
+        }
+      />
+      {ordering && <RoomOrderSheet onClose={() => setOrdering(false)} />}
+    </>
   );
 }

@@ -1,8 +1,9 @@
 import { useEnterMinistryMutation } from "@lambkin/api";
-import { SelectField, Text, TextField } from "@lambkin/ui";
+import { Text, TextField } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { FormPage, useRouteForm } from "../../components/forms";
-import { countryOptions, suggestedPlace, timezoneOptions } from "../../components/places";
+import { PlaceFields } from "../../components/place-fields";
+import { suggestedPlace } from "../../components/places";
 
 export function NewMinistryScreen(): ReactElement {
   const create = useEnterMinistryMutation("createMinistry");
@@ -19,18 +20,7 @@ export function NewMinistryScreen(): ReactElement {
       <Text color="soft">{"You'll be its admin, and can invite your team next."}</Text>
       <TextField label="Ministry name" kind="name" placeholder="Grace Kids" {...form.field("name")} />
       <TextField label="Your name" kind="name" autoComplete="name" {...form.field("adminName")} />
-      <SelectField
-        label="Time zone"
-        hint="Events and streaks follow this clock."
-        options={timezoneOptions}
-        {...form.field("timezone")}
-      />
-      <SelectField
-        label="Country"
-        hint="For reading phone numbers as people type them."
-        options={countryOptions}
-        {...form.field("country")}
-      />
+      <PlaceFields timezone={form.field("timezone")} country={form.field("country")} />
     </FormPage>
   );
 }
