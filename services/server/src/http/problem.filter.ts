@@ -1,9 +1,15 @@
 import { problemStatuses, type Problem } from "@lambkin/contract";
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from "@nestjs/common";
+import { is } from "drizzle-orm";
+import { getTableConfig, PgTable } from "drizzle-orm/pg-core";
 import type { FastifyError, FastifyReply } from "fastify";
 import pg from "pg";
+import * as tables from "../database/tables";
 import { outlineOf } from "../log";
 import { Refusal, refusalFor } from "./refusal";
+
+// Drizzle builds a table's constraints only when asked, and `explained` learns of them as they are built.
+for (const table of Object.values(tables)) if (is(table, PgTable)) getTableConfig(table);
 
 const byStatus: Record<number, Refusal> = {
   404: new Refusal("not_found", "There is nothing at this address."),
