@@ -4,12 +4,14 @@ import { useState, type ComponentType, type ReactElement } from "react";
 import { View } from "react-native";
 import { LoginChips, LoginsPanel } from "./panels/logins-panel";
 import { MailPanel } from "./panels/mail-panel";
+import { PushPanel } from "./panels/push-panel";
 import { TagsPanel } from "./panels/tags-panel";
 import { TextsPanel } from "./panels/texts-panel";
 
 const panels: Record<string, ComponentType> = {
   Logins: LoginsPanel,
   Mailbox: MailPanel,
+  Pushes: PushPanel,
   Tags: TagsPanel,
   Texts: TextsPanel,
 };

@@ -2,6 +2,7 @@ import { httpTransport, type AppServices } from "@lambkin/api";
 import * as drivers from "@lambkin/device/drivers";
 import { serverUrl } from "./dev-server";
 import { withRecordingComposer } from "./recording-composer";
+import { localPush } from "./local-push";
 import { recordingPrinter } from "./recording-printer";
 import { ownStorage } from "./this-device";
 
@@ -10,6 +11,7 @@ export const services: AppServices = {
   ...drivers,
   ...ownStorage(drivers),
   printer: recordingPrinter,
+  push: localPush,
   texting: withRecordingComposer(drivers.texting),
   transport: httpTransport(serverUrl),
 };

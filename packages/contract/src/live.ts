@@ -17,6 +17,8 @@ export const topicListeners = {
   /** Parents hear of these two only when a change names them. */
   announcements: ["staff"],
   threads: ["texter"],
+  /** A parent's own settings. Only the device that changes them reads them again. */
+  notices: [],
 } as const satisfies Record<string, readonly Grant[]>;
 
 export type Topic = keyof typeof topicListeners;

@@ -2,6 +2,7 @@ export * from "./crashes";
 export * from "./files";
 export * from "./network";
 export * from "./printer";
+export * from "./push";
 export * from "./random";
 export * from "./services";
 export * from "./storage";

@@ -2,6 +2,7 @@ import type { CrashReporter } from "./crashes";
 import type { Files } from "./files";
 import type { Network } from "./network";
 import type { PrinterService } from "./printer";
+import type { PushService } from "./push";
 import type { Secrets, Storage } from "./storage";
 import type { Texting } from "./texting";
 
@@ -11,6 +12,7 @@ export interface DeviceServices {
   files: Files;
   network: Network;
   printer: PrinterService;
+  push: PushService;
   secrets: Secrets;
   storage: Storage;
   texting: Texting;

@@ -18,6 +18,7 @@ const environment = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must be an address like https://kids.example.org" })
     .transform((url) => new URL(url).origin),
+  PUSH_RELAY_URL: address(/^(https?:\/\/[\w.-]+(:\d+)?(\/\S*)?)?$/, "http://gorush:8088").optional(),
   PORT: z.coerce.number(portHelp).int(portHelp).min(0, portHelp).max(65_535, portHelp).default(3000),
   HOST: z.string().min(1).default("127.0.0.1"),
   LOG_LEVEL: z

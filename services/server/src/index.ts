@@ -3,3 +3,4 @@ export { Sessions } from "./auth/sessions";
 export { createServer } from "./create-server";
 export { Database } from "./database/database";
 export { Mailer, type Mail } from "./mail/mailer";
+export { PushRelay, type Push, type PushFailure } from "./push/push-relay";

@@ -1,6 +1,7 @@
 import { createServer } from "./create-server";
 import { readEnvironment, SettingError } from "./environment";
 import { SmtpMailer } from "./mail/smtp-mailer";
+import { GorushRelay } from "./push/gorush-relay";
 import { inServerFolder } from "./server-folder";
 
 async function start(): Promise<void> {
@@ -11,6 +12,7 @@ async function start(): Promise<void> {
     webRoot: inServerFolder("../../apps/mobile/dist"),
     log: { level: environment.LOG_LEVEL },
     mailer: new SmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    pushRelay: environment.PUSH_RELAY_URL ? new GorushRelay(environment.PUSH_RELAY_URL) : undefined,
   });
   server.enableShutdownHooks();
   await server.listen(environment.PORT, environment.HOST);

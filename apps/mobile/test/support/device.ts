@@ -20,6 +20,11 @@ export function testDevice(overrides = {}) {
     crashes: { record: jest.fn() },
     files: { share: jest.fn(async () => {}), pick: jest.fn(async () => undefined) },
     network: { onChange: () => () => {} },
+    push: {
+      register: jest.fn(async () => null),
+      onReceive: jest.fn(() => () => {}),
+      unregister: jest.fn(async () => {}),
+    },
     secrets: memoryStorage(),
     storage: memoryStorage(),
     texting: {

@@ -1,1 +1,7 @@
-export {};
+export * from "./announcements";
+export * from "./invites";
+export type { GrowingRead } from "./newest";
+export * from "./notices";
+export * from "./push";
+export * from "./side";
+export * from "./threads";

@@ -3,6 +3,7 @@ export { crashes } from "./crashes";
 export { files } from "./files";
 export { network } from "./network";
 export { printer } from "./printer";
+export { push } from "./push";
 export { secrets } from "./secrets";
 export { storage } from "./storage";
 export { texting } from "./texting";

@@ -1,11 +1,7 @@
-import { mayKnowOf, type PersonKind, type PickupKind } from "../people";
+import type { GroupCandidate, GroupDefinition, GroupPeople } from "../groups";
+import { mayKnowOf } from "../people";
 
-interface Relative {
-  id: string;
-  kind: PersonKind;
-  archived: boolean;
-  pickups: readonly { kind: PickupKind; parentId: string | null }[];
-}
+type Relative = Pick<GroupCandidate, "id" | "kind" | "archived" | "pickups">;
 
 export interface AnnouncementRecipient<Parent> {
   parent: Parent;
@@ -14,14 +10,15 @@ export interface AnnouncementRecipient<Parent> {
 }
 
 /**
- * Who an announcement is for: the chosen parents and the chosen kids' parents, or with no choice, all parents.
+ * Who an announcement is for: a group's parents, or without a group, all parents.
  * A parent who may know of none of the kids concerned is left out.
  */
 export function announcementRecipientsIn<Person extends Relative>(
   families: readonly { people: readonly Person[] }[],
-  chosenIds?: readonly string[],
+  group?: GroupPeople & Pick<GroupDefinition, "kind" | "audience">,
 ): AnnouncementRecipient<Person>[] {
-  const chosen = chosenIds && new Set(chosenIds);
+  const parentsPicked = group?.kind === "managed" && group.audience === "parents";
+  const chosen = group && new Set(parentsPicked ? group.parentIds : group.kidIds);
   const isChosen = (person: Person): boolean => !person.archived && (chosen?.has(person.id) ?? true);
 
   return families.flatMap(({ people }) => {

@@ -19,15 +19,20 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
     private readonly log: Log,
   ) {}
 
-  /** Call this from a constructor. It returns the function that adds one job, in the current transaction. */
+  /**
+   * Call this from a constructor. It returns the function that adds one job or many, in the current
+   * transaction. With `last` they wait until no other kind of job is due.
+   */
   define<Payload>(
     name: string,
     work: (payload: Payload) => Promise<void>,
-  ): (payload: Payload) => Promise<void> {
+    { last = false } = {},
+  ): (payloads: Payload | Payload[]) => Promise<void> {
     this.tasks[name] = (payload) => work(payload as Payload);
-    return async (payload) => {
+    return async (payloads) => {
       await this.db.orm.execute(
-        sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`,
+        sql`select from json_array_elements(${JSON.stringify([payloads].flat())}::json) as one,
+          graphile_worker.add_job(${name}, one.value, priority => ${Number(last)})`,
       );
     };
   }

@@ -1,4 +1,30 @@
 import { Module } from "@nestjs/common";
+import { AuthModule } from "../auth/auth.module";
+import { FamiliesModule } from "../families/families.module";
+import { GroupsModule } from "../groups/groups.module";
+import { PushDevices } from "../push/push-devices";
+import { AnnouncementsService } from "./announcements.service";
+import { InvitesService } from "./invites.service";
+import { MyAnnouncementsService } from "./my-announcements.service";
+import { NoticeSettingsService } from "./notice-settings.service";
+import { Notices } from "./notices";
+import { ParentController } from "./parent.controller";
+import { PortalParents } from "./portal-parents";
+import { PortalController } from "./portal.controller";
+import { ThreadsService } from "./threads.service";
 
-@Module({})
+@Module({
+  imports: [AuthModule, FamiliesModule, GroupsModule],
+  controllers: [PortalController, ParentController],
+  providers: [
+    AnnouncementsService,
+    InvitesService,
+    MyAnnouncementsService,
+    Notices,
+    NoticeSettingsService,
+    PortalParents,
+    PushDevices,
+    ThreadsService,
+  ],
+})
 export class PortalModule {}

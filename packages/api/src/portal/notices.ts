@@ -1,0 +1,17 @@
+import type { Output } from "@lambkin/contract";
+import { defineRead, useMay, useQueuedWrite, useRead, type QueuedWrite, type Read } from "../core";
+
+const noticeSettingsRead = defineRead("getNoticeSettings", {
+  pending: { setNoticeMails: (settings, { on }) => ({ ...settings, mail: on }) },
+});
+
+export function useNoticeSettingsQuery(): Read<Output<"getNoticeSettings">> {
+  return useRead(noticeSettingsRead, {}, { enabled: useMay("getNoticeSettings") });
+}
+
+export function useSetNoticeMailsMutation(): QueuedWrite<"setNoticeMails"> {
+  return useQueuedWrite("setNoticeMails", ({ on }) => ({
+    label: `Turn email notices ${on ? "on" : "off"}`,
+    records: [],
+  }));
+}

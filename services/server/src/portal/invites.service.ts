@@ -1,0 +1,114 @@
+import type { Input, Output } from "@lambkin/contract";
+import { fullName } from "@lambkin/domain";
+import { Injectable } from "@nestjs/common";
+import { eq, isNotNull, notExists, sql } from "drizzle-orm";
+import { chunk, uniqBy } from "es-toolkit";
+import { Addresses } from "../addresses";
+import type { MemberCaller } from "../auth/caller";
+import { Sessions } from "../auth/sessions";
+import { Database } from "../database/database";
+import { anyId, ownRows } from "../database/scope";
+import { Directory } from "../families/directory";
+import { people, pickupAdults } from "../families/families.tables";
+import { FamilyRecords, type PersonRow } from "../families/family-records";
+import { PortalLinks } from "../families/portal-links";
+import { invalidField } from "../http/refusal";
+import { MailQueue } from "../mail/mail-queue";
+import { members } from "../members/members.tables";
+import { barsOn } from "./portal-parents";
+import { invitationLetter } from "./wording";
+
+type Invitee = PersonRow & { email: string };
+
+const canBeInvited = (person: PersonRow): person is Invitee =>
+  person.kind === "parent" && person.email !== null && person.archivedAt === null;
+
+@Injectable()
+export class InvitesService {
+  constructor(
+    private readonly db: Database,
+    private readonly directory: Directory,
+    private readonly records: FamilyRecords,
+    private readonly links: PortalLinks,
+    private readonly sessions: Sessions,
+    private readonly mail: MailQueue,
+    private readonly addresses: Addresses,
+  ) {}
+
+  setAccess(caller: MemberCaller, { id, on }: Input<"setPortalAccess">): Promise<void> {
+    return this.directory.edit(caller, async () => {
+      const person = await this.records.person(caller, id);
+      if (!on) await this.links.end(caller, [person]);
+      else if (canBeInvited(person)) await this.admit(caller, [person]);
+      else throw invalidField("email", "The portal is for current parents who have an email.");
+      return [person.familyId];
+    });
+  }
+
+  async inviteAll(caller: MemberCaller, parentIds: readonly string[]): Promise<Output<"inviteToPortal">> {
+    let invitees: Invitee[] = [];
+    await this.directory.edit(caller, async () => {
+      invitees = await this.notYetInvited(caller, parentIds);
+      for (const batch of chunk(invitees, 500)) await this.admit(caller, batch);
+      return invitees.map((parent) => parent.familyId);
+    });
+    return { invited: invitees.length };
+  }
+
+  /** An email signs in one parent, so of those who share one, the first gets it. */
+  private async notYetInvited(caller: MemberCaller, parentIds: readonly string[]): Promise<Invitee[]> {
+    const { orm } = this.db;
+    const unbarred = notExists(orm.select().from(pickupAdults).where(barsOn(caller, people.id)));
+    const asked = await orm
+      .select()
+      .from(people)
+      .where(ownRows(caller, people, anyId(people.id, parentIds), unbarred))
+      .orderBy(people.position);
+    const linked = await orm
+      .select({ email: people.email })
+      .from(people)
+      .where(ownRows(caller, people, isNotNull(people.portalMemberId)));
+    const taken = new Set(linked.map((parent) => parent.email));
+    return uniqBy(asked.filter(canBeInvited), (parent) => parent.email).filter(
+      ({ email }) => !taken.has(email),
+    );
+  }
+
+  private async admit(caller: MemberCaller, parents: Invitee[]): Promise<void> {
+    const { orm } = this.db;
+    const ministryId = caller.ministry.id;
+    await orm
+      .insert(members)
+      .values(
+        parents.map((it) => ({ ministryId, email: it.email, name: fullName(it), role: "parent" as const })),
+      )
+      // A volunteer who is a parent stays one member, with their role and name untouched.
+      .onConflictDoUpdate({
+        target: [members.email, members.ministryId],
+        set: { name: sql`excluded.name` },
+        setWhere: eq(members.role, "parent"),
+      });
+
+    const ids = parents.map((parent) => parent.id);
+    const linked = await orm
+      .update(people)
+      .set({ portalMemberId: members.id })
+      .from(members)
+      .where(
+        ownRows(
+          caller,
+          people,
+          anyId(people.id, ids),
+          ownRows(caller, members, eq(members.email, people.email)),
+        ),
+      )
+      .returning({ memberId: members.id });
+    await this.sessions.accessChanged(
+      caller,
+      linked.map((link) => link.memberId),
+    );
+    await this.mail.add(
+      parents.map(({ email }) => invitationLetter(email, caller, this.addresses.publicUrl)),
+    );
+  }
+}
