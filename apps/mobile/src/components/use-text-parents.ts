@@ -1,4 +1,4 @@
-import { useMay, useTextDrafts } from "@lambkin/api";
+import { useMay, useTextDrafts, type GroupView } from "@lambkin/api";
 import type { StarterTemplateId, TextAudience } from "@lambkin/domain";
 import { useNavigator } from "../navigation/screens";
 
@@ -14,4 +14,9 @@ export function useTextParents(): ((request: TextRequest) => void) | undefined {
   if (!useMay("logText")) return undefined;
   return ({ template, body, ...audience }) =>
     navigator.navigate("NewText", { draftId: begin({ audience, template, body }) });
+}
+
+/** A group's text starts from its kids where it can, so that a barred or missing parent shows as skipped. */
+export function textAudienceOf({ name, kind, audience, kidIds, parentIds }: GroupView): TextAudience {
+  return kind === "managed" && audience === "parents" ? { label: name, parentIds } : { label: name, kidIds };
 }

@@ -5,6 +5,7 @@ import { Avatar, Button, Loaded, Row, Rows, Section, Sheet } from "@lambkin/ui";
 import { xorBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { PersonPicker } from "../../../components/person-picker";
+import { textAudienceOf } from "../../../components/use-text-parents";
 
 export interface AudiencePickerProps {
   onPick: (audience: TextAudience) => void;
@@ -44,13 +45,13 @@ function ByGroup({ onPick }: Pick<AudiencePickerProps, "onPick">): ReactElement 
         groups.length > 0 && (
           <Section title="Groups">
             <Rows>
-              {groups.map(({ id, name, audience, members, kidIds, parentIds }) => (
+              {groups.map((group) => (
                 <Row
-                  key={id}
-                  title={name}
-                  detail={counted(members.length, audience === "kids" ? "kid" : "parent")}
-                  leading={<Avatar icon="albums-outline" name={name} />}
-                  onPress={() => onPick({ label: name, kidIds, parentIds })}
+                  key={group.id}
+                  title={group.name}
+                  detail={counted(group.members.length, group.audience === "kids" ? "kid" : "parent")}
+                  leading={<Avatar icon="albums-outline" name={group.name} />}
+                  onPress={() => onPick(textAudienceOf(group))}
                 />
               ))}
             </Rows>
