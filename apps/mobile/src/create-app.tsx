@@ -1,6 +1,7 @@
 import "./time-zones";
 import { Client, ClientScope, explainFailure, Refused, Unreachable, type AppServices } from "@lambkin/api";
 import { CrashGuard, toast, UiRoot } from "@lambkin/ui";
+import { Image } from "expo-image";
 import { useEffect, type ComponentType, type PropsWithChildren, type ReactElement } from "react";
 import { useErrorBoundary } from "react-error-boundary";
 import { AppState } from "react-native";
@@ -32,6 +33,12 @@ function Started({ client, children }: PropsWithChildren<{ client: Client }>): R
 export function createApp(services: AppServices): ComponentType<PropsWithChildren> {
   const client = new Client(services, (message) => toast(message, "honey"));
   const record = (error: unknown): void => services.crashes.record(error);
+
+  // Children's photos must not outlive the session that could see them.
+  client.standing.subscribe((now, before) => {
+    if (now && before?.session && now.key !== before.key)
+      Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(record);
+  });
 
   function explain(error: unknown): string {
     if (!(error instanceof Refused || error instanceof Unreachable)) record(error);

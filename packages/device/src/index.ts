@@ -1,6 +1,7 @@
 export * from "./crashes";
 export * from "./files";
 export * from "./network";
+export * from "./photos";
 export * from "./printer";
 export * from "./push";
 export * from "./random";

@@ -1,6 +1,7 @@
 import type { CrashReporter } from "./crashes";
 import type { Files } from "./files";
 import type { Network } from "./network";
+import type { Photos } from "./photos";
 import type { PrinterService } from "./printer";
 import type { PushService } from "./push";
 import type { Secrets, Storage } from "./storage";
@@ -11,6 +12,7 @@ export interface DeviceServices {
   crashes: CrashReporter;
   files: Files;
   network: Network;
+  photos: Photos;
   printer: PrinterService;
   push: PushService;
   secrets: Secrets;

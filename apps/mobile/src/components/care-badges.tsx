@@ -4,10 +4,13 @@ import { Badge, Callout } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-// One look for each kind of note, wherever a kid appears.
-const allergy = { tone: "alarm", icon: "warning" } as const;
-const specialNeeds = { tone: "care", icon: "heart" } as const;
-const pickupAlert = { tone: "honey", icon: "hand-left" } as const;
+/** One look for each kind of note, wherever a kid appears. */
+export const careLooks = {
+  allergies: { tone: "alarm", icon: "warning" },
+  specialNeeds: { tone: "care", icon: "heart" },
+  barred: { tone: "honey", icon: "hand-left" },
+  allowed: { tone: "meadow", icon: "shield-checkmark" },
+} as const;
 
 const longestOnBadge = 14;
 
@@ -22,12 +25,12 @@ export function CareBadges({ people }: { people: readonly Person[] }): ReactNode
       {/* The whole text or just the word: a part of an allergy would pass for all of it. */}
       {first && (
         <Badge
-          {...allergy}
+          {...careLooks.allergies}
           label={others.length === 0 && first.length <= longestOnBadge ? `Allergy: ${first}` : "Allergy"}
         />
       )}
-      {needs && <Badge {...specialNeeds} label="Special needs" />}
-      {alert && <Badge {...pickupAlert} label="Pickup alert" />}
+      {needs && <Badge {...careLooks.specialNeeds} label="Special needs" />}
+      {alert && <Badge {...careLooks.barred} label="Pickup alert" />}
     </View>
   );
 }
@@ -37,9 +40,13 @@ export function CareNotes({ person }: { person: Person }): ReactElement {
   const barred = person.pickups.filter((adult) => adult.kind === "barred").map((adult) => adult.name);
   return (
     <>
-      {person.allergies && <Callout {...allergy} lead="Allergy:" text={person.allergies} />}
-      {person.specialNeeds && <Callout {...specialNeeds} lead="Special needs:" text={person.specialNeeds} />}
-      {barred.length > 0 && <Callout {...pickupAlert} lead="Must not collect:" text={barred.join(", ")} />}
+      {person.allergies && <Callout {...careLooks.allergies} lead="Allergy:" text={person.allergies} />}
+      {person.specialNeeds && (
+        <Callout {...careLooks.specialNeeds} lead="Special needs:" text={person.specialNeeds} />
+      )}
+      {barred.length > 0 && (
+        <Callout {...careLooks.barred} lead="Must not collect:" text={barred.join(", ")} />
+      )}
     </>
   );
 }

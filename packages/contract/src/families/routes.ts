@@ -39,14 +39,24 @@ export const familyRoutes = {
   addFamily: route("POST /families", { ...write, input: newFamily }),
   updateFamily: route("PATCH /families/:id", {
     ...write,
-    input: (place) => familyFields(place).extend({ needsReview: z.literal(false).optional() }),
+    input: (place) =>
+      familyFields(place).extend({
+        needsReview: z.literal(false).optional(),
+        reviewNote: optionalText(limits.longText).optional(),
+      }),
   }),
   archiveFamily: route("PUT /families/:id/archived", archiving),
   deleteFamily: route("DELETE /families/:id", deletion),
   previewDeletion: route("GET /families/:familyId/deletion", {
     ...deletion,
     input: z.object({ familyId: id, personId: id.optional() }),
-    output: z.object({ checkedInIds: z.array(text), attendance: z.number() }),
+    output: z.object({
+      checkedInIds: z.array(text),
+      attendance: z.number(),
+      moments: z.number(),
+      ticks: z.number(),
+      messages: z.number(),
+    }),
   }),
   addPerson: route("POST /families/:familyId/people", {
     ...write,

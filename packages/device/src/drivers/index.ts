@@ -2,6 +2,7 @@
 export { crashes } from "./crashes";
 export { files } from "./files";
 export { network } from "./network";
+export { photos } from "./photos";
 export { printer } from "./printer";
 export { push } from "./push";
 export { secrets } from "./secrets";

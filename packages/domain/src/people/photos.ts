@@ -3,7 +3,7 @@ import { clamp } from "es-toolkit";
 /** A stored photo's longer side in pixels, and its JPEG quality. */
 export const photoSide = 800;
 export const photoQuality = 0.8;
-export const mostZoom = 4;
+const mostZoom = 4;
 
 export interface Size {
   width: number;
@@ -33,5 +33,16 @@ export function cropOf(picture: Size, { aspect, zoom, x, y }: Framing): Crop {
     height,
     originX: clamp(Math.round(x - width / 2), 0, picture.width - width),
     originY: clamp(Math.round(y - height / 2), 0, picture.height - height),
+  };
+}
+
+/** The same framing held within its limits, so that a drag or a pinch past the edge builds up no slack. */
+export function reframed(picture: Size, framing: Framing): Framing {
+  const { width, height } = cropOf(picture, framing);
+  return {
+    aspect: framing.aspect,
+    zoom: clamp(framing.zoom, 1, mostZoom),
+    x: clamp(framing.x, width / 2, picture.width - width / 2),
+    y: clamp(framing.y, height / 2, picture.height - height / 2),
   };
 }

@@ -1,6 +1,13 @@
+import { fullName, type Named, type PersonKind } from "./names";
+import { fold } from "./search";
+
 /** An adult who may also collect a kid, or who must not. */
 export const pickupKinds = ["allowed", "barred"] as const;
 export type PickupKind = (typeof pickupKinds)[number];
+export const pickupKindNames: Record<PickupKind, string> = {
+  allowed: "May also collect",
+  barred: "Must not collect",
+};
 
 interface WithPickups {
   pickups: readonly { kind: PickupKind; parentId: string | null }[];
@@ -13,4 +20,13 @@ export function hasPickupAlert(kid: WithPickups): boolean {
 /** The one rule behind texts, merge fields, announcements and the kiosk's phone search. */
 export function mayKnowOf(parentId: string, kid: WithPickups): boolean {
   return !kid.pickups.some((adult) => adult.kind === "barred" && adult.parentId === parentId);
+}
+
+/** The parent in a family whom a name on a pickup list stands for. */
+export function parentNamed<Someone extends Named & { kind: PersonKind }>(
+  name: string,
+  family: readonly Someone[],
+): Someone | undefined {
+  const typed = fold(name).trim().replace(/\s+/g, " ");
+  return family.find((person) => person.kind === "parent" && fold(fullName(person)) === typed);
 }

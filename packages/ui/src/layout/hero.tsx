@@ -16,12 +16,22 @@ export interface HeroProps {
   photo?: ImageSource;
   /** Beside the title, such as a portrait. */
   leading?: ReactNode;
+  /** At the end of the title's line. */
+  trailing?: ReactNode;
   /** Buttons in the top corner. Give icon buttons `fill="card"`. */
   actions?: ReactNode;
 }
 
 /** The tinted head of a record's page. */
-export function Hero({ title, detail, tone = "clay", photo, leading, actions }: HeroProps): ReactElement {
+export function Hero({
+  title,
+  detail,
+  tone = "clay",
+  photo,
+  leading,
+  trailing,
+  actions,
+}: HeroProps): ReactElement {
   const goBack = useContext(GoBackContext);
   const { top } = useSafeAreaInsets();
   const wide = useIsWide();
@@ -66,6 +76,7 @@ export function Hero({ title, detail, tone = "clay", photo, leading, actions }: 
             </Text>
             {detail ? <Text color={ink}>{detail}</Text> : null}
           </View>
+          {trailing}
         </View>
       </View>
     </View>

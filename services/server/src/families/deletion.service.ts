@@ -8,7 +8,11 @@ import { now } from "../database/columns";
 import { Database } from "../database/database";
 import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
 import { events } from "../events/events.tables";
+import { checklistTicks } from "../groups/groups.tables";
 import { found, Refusal } from "../http/refusal";
+import { moments } from "../moments/moments.tables";
+import { portalMessages } from "../portal/portal.tables";
+import { texts } from "../texting/texting.tables";
 import { Directory } from "./directory";
 import { families, people, pickupAdults } from "./families.tables";
 import { FamilyRecords, type PersonRow } from "./family-records";
@@ -34,6 +38,9 @@ export class DeletionService {
     return {
       checkedInIds: await this.checkedIn(scope, ids),
       attendance: await count(attendance, attendance.personId),
+      moments: await count(moments, moments.kidId),
+      ticks: await count(checklistTicks, checklistTicks.personId),
+      messages: (await count(texts, texts.parentId)) + (await count(portalMessages, portalMessages.parentId)),
     };
   }
 

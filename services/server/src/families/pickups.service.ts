@@ -1,5 +1,5 @@
 import type { Input } from "@lambkin/contract";
-import { fold, fullName } from "@lambkin/domain";
+import { parentNamed } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, isNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
@@ -61,7 +61,7 @@ export class PickupsService {
       .from(pickupAdults)
       .where(ownRows(scope, pickupAdults, anyId(kidId, ids), eq(kind, "barred"), isNull(parentId)));
     for (const bar of bars) {
-      const parent = household.find((it) => it.kind === "parent" && fold(fullName(it)) === fold(bar.name));
+      const parent = parentNamed(bar.name, household);
       if (!parent) continue;
       await orm
         .update(pickupAdults)

@@ -1,11 +1,12 @@
-import { useOutbox, type OutboxEntry } from "@lambkin/api";
+import { isEntryFor, useOutbox, type OutboxEntry } from "@lambkin/api";
 import { Button, Callout } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { UnsentCareConflict } from "../../components/unsent-care-conflict";
 
 /** Why the server said no, and the way forward. */
 export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactElement {
   const { retry } = useOutbox();
-  return (
+  const reason = (
     <>
       <Callout tone="alarm" icon="alert-circle" text={entry.refusal?.detail ?? ""} />
       <Button
@@ -16,5 +17,10 @@ export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactElement {
         onPress={() => retry(entry)}
       />
     </>
+  );
+  return isEntryFor("updatePerson", entry) ? (
+    <UnsentCareConflict entry={entry}>{reason}</UnsentCareConflict>
+  ) : (
+    reason
   );
 }

@@ -1,0 +1,82 @@
+import { useAddPersonMutation, useMinistry, useUpdatePersonMutation } from "@lambkin/api";
+import type { Family, Input, Person } from "@lambkin/contract";
+import { formatPhone, type PersonKind } from "@lambkin/domain";
+import { Callout, Segmented, type Option } from "@lambkin/ui";
+import { difference } from "es-toolkit";
+import type { ReactElement } from "react";
+import { FormSheet, useRouteForm } from "../../../components/forms";
+import { PhotoField } from "../photos/photo-field";
+import { usePhotoDrafts } from "../photos/use-photo-drafts";
+import { blankPerson, type PersonForm } from "./person-draft";
+import { PersonFields } from "./person-fields";
+import { useCareEdits } from "./use-care-edits";
+import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
+
+const kinds: Option<PersonKind>[] = [
+  { value: "kid", label: "Kid" },
+  { value: "parent", label: "Parent" },
+];
+
+/** What one kind's form doesn't show, and so must not keep. */
+const hiddenFor = {
+  kid: ["phone", "email"],
+  parent: ["birthdate", "gender", "school", "grade", "allergies", "specialNeeds"],
+} as const;
+
+export interface PersonSheetProps {
+  family: Family;
+  /** Without one, the sheet adds a person. */
+  person?: Person;
+  onClose: () => void;
+}
+
+export function PersonSheet({ family, person, onClose }: PersonSheetProps): ReactElement {
+  const { country } = useMinistry();
+  const addPerson = useAddPersonMutation();
+  const updatePerson = useUpdatePersonMutation();
+  const lookalikesOf = useLookalikes();
+  const photos = usePhotoDrafts();
+  const form = useRouteForm(
+    "addPerson",
+    person
+      ? { ...person, phone: person.phone && formatPhone(person.phone, country) }
+      : { ...blankPerson("kid", family.people), familyId: family.id },
+  );
+  const { edits, conflictIn } = useCareEdits(form as PersonForm, person);
+  const owner = person ?? form.values;
+
+  function chooseKind(kind: PersonKind): void {
+    form.field("kind").onChange(kind);
+    for (const name of hiddenFor[kind]) form.field(name).onChange(null);
+    if (kind === "parent") form.field("tagIds").onChange([]);
+  }
+
+  async function save(checked: Input<"addPerson">): Promise<boolean> {
+    const news = difference(lookalikesOf(checked), person ? lookalikesOf(person) : []);
+    if (!(await despiteLookalikes(news))) return false;
+    if (!person) await addPerson(checked);
+    else if (form.dirty || Object.values(edits).some(Boolean))
+      await updatePerson({ ...form.changesIn(checked), ...edits, id: person.id });
+    await photos.save([owner]);
+    return true;
+  }
+
+  return (
+    <FormSheet
+      title={person ? `Edit ${person.first}` : "Add a person"}
+      form={photos.guarding(form)}
+      onSave={save}
+      onClose={onClose}
+    >
+      {!person && <Segmented options={kinds} value={form.values.kind} onChange={chooseKind} />}
+      <PhotoField label="Photo" {...photos.field(owner)} />
+      <PersonFields form={form as PersonForm} conflictIn={conflictIn} />
+      {person && person.portal !== "off" && form.values.email !== person.email && (
+        <Callout
+          tone="honey"
+          text={`A new email takes ${person.first} off the parent portal until you invite them again.`}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { derived, useDirectoryQuery, useMay, type Directory } from "@lambkin/api";
+import { counted } from "@lambkin/domain";
+import { Button, IconButton, ListPage, SearchField, SplitView, useIsWide } from "@lambkin/ui";
+import { useCallback, useState, type ReactElement } from "react";
+import type { ScreenProps } from "../../../navigation/screens";
+import { FamilyDetail } from "../detail/family-screen";
+import { NoFamilies, NoMatches } from "./empty-list";
+import { FamilyCard } from "./family-card";
+import { anyKid, familiesMatching, type FamilyFilter } from "./family-filter";
+import { FilterChips } from "./filter-chips";
+
+const totalsOf = derived(({ families, kids }: Directory) => {
+  const current = families.filter((family) => !family.archived);
+  return `${counted(current.length, "family", "families")} · ${counted(kids.length, "kid")}`;
+});
+
+export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): ReactElement {
+  const wide = useIsWide();
+  const query = useDirectoryQuery();
+  const families = query.data?.families ?? [];
+  const [search, setSearch] = useState("");
+  const [kidFilter, setKidFilter] = useState(anyKid);
+  const filter = { ...kidFilter, show: route.params?.show };
+
+  const any = families.length > 0;
+  const beside =
+    query.data?.familyById.get(route.params?.familyId ?? "") ?? families.find((it) => !it.archived);
+  const adding =
+    useMay("addFamily") &&
+    any &&
+    ({ icon: "add", label: "Add family", onPress: () => navigation.navigate("NewFamily") } as const);
+
+  function setFilter({ show, ...kids }: FamilyFilter): void {
+    setKidFilter(kids);
+    navigation.setParams({ show });
+  }
+  const open = useCallback(
+    (familyId: string) =>
+      wide ? navigation.setParams({ familyId }) : navigation.navigate("Family", { familyId }),
+    [navigation, wide],
+  );
+
+  const list = (
+    <ListPage
+      title="Families"
+      above={query.data && any ? totalsOf(query.data) : undefined}
+      actions={wide && adding && <IconButton {...adding} fill="clay" color="on-clay" />}
+      floating={!wide && adding && <Button {...adding} />}
+      pinned={
+        any && (
+          <>
+            <SearchField
+              label="Search families"
+              placeholder="Name, phone or school"
+              value={search}
+              onChange={setSearch}
+            />
+            <FilterChips families={families} filter={filter} onChange={setFilter} />
+          </>
+        )
+      }
+      query={query}
+      items={familiesMatching(families, search, filter)}
+      keyOf={(family) => family.id}
+      renderItem={(family) => (
+        <FamilyCard
+          family={family}
+          archived={filter.show === "archived"}
+          highlighted={wide && family === beside}
+          onOpen={open}
+        />
+      )}
+      empty={
+        any ? (
+          <NoMatches
+            archived={familiesMatching(families, search, { ...filter, show: "archived" }).length}
+            onShowArchived={() => setFilter({ ...filter, show: "archived" })}
+            onClear={() => {
+              setSearch("");
+              setFilter(anyKid);
+            }}
+          />
+        ) : (
+          <NoFamilies />
+        )
+      }
+    />
+  );
+
+  return <SplitView list={list} detail={beside && <FamilyDetail key={beside.id} family={beside} />} />;
+}

@@ -1,0 +1,49 @@
+import { derived } from "@lambkin/api";
+import type { Family, Person } from "@lambkin/contract";
+import { familySearchText, matchesTerms, searchTerms } from "@lambkin/domain";
+
+/** What one and the same kid must have. */
+export interface KidFilter {
+  allergies: boolean;
+  specialNeeds: boolean;
+  grade: number | null;
+  tagId: string | null;
+}
+
+export const anyKid: KidFilter = { allergies: false, specialNeeds: false, grade: null, tagId: null };
+
+export interface FamilyFilter extends KidFilter {
+  show?: "review" | "archived";
+}
+
+const narrowsKids = ({ allergies, specialNeeds, grade, tagId }: KidFilter): boolean =>
+  allergies || specialNeeds || grade !== null || tagId !== null;
+
+export const isNarrowed = (filter: FamilyFilter): boolean => filter.show !== undefined || narrowsKids(filter);
+
+export const awaitsReview = (family: Family): boolean => family.needsReview && !family.archived;
+
+const searchTextOf = derived((family: Family) => familySearchText(family.people));
+
+export function familiesMatching(
+  families: readonly Family[],
+  search: string,
+  filter: FamilyFilter,
+): Family[] {
+  const { allergies, specialNeeds, grade, tagId, show } = filter;
+  const terms = searchTerms(search);
+  const archived = show === "archived";
+  const fits = (person: Person): boolean =>
+    person.archived === archived &&
+    (!allergies || person.allergies !== null) &&
+    (!specialNeeds || person.specialNeeds !== null) &&
+    (grade === null || person.grade === grade) &&
+    (tagId === null || person.tagIds.includes(tagId));
+
+  return families.filter(
+    (family) =>
+      (archived || narrowsKids(filter) ? family.people.some(fits) : !family.archived) &&
+      (show !== "review" || family.needsReview) &&
+      matchesTerms(searchTextOf(family), terms),
+  );
+}

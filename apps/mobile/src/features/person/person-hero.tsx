@@ -1,0 +1,62 @@
+import { useMay } from "@lambkin/api";
+import type { Family, Person } from "@lambkin/contract";
+import { fullName } from "@lambkin/domain";
+import { Hero, IconButton, MenuButton } from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { PersonAvatar } from "../../components/person-avatar";
+import { usePersonLine } from "../../components/person-row";
+import { useNavigator } from "../../navigation/screens";
+import { PersonSheet, PhotoButton, RemovalSheet } from "../families";
+
+export function PersonHero({ person, family }: { person: Person; family: Family }): ReactElement {
+  const navigator = useNavigator();
+  const mayEdit = useMay("updatePerson");
+  const line = usePersonLine(person);
+  const [sheet, setSheet] = useState<"edit" | "remove">();
+  const close = (): void => setSheet(undefined);
+  const name = fullName(person);
+
+  return (
+    <>
+      <Hero
+        title={name}
+        detail={person.kind === "parent" ? "Parent" : line || "Kid"}
+        leading={
+          <View className="rounded-full border-4 border-card">
+            <PersonAvatar person={person} size="hero" />
+          </View>
+        }
+        actions={
+          <>
+            <PhotoButton owner={person} name={name} />
+            {mayEdit && (
+              <IconButton
+                icon="create-outline"
+                label={`Edit ${person.first}`}
+                fill="card"
+                onPress={() => setSheet("edit")}
+              />
+            )}
+            <MenuButton
+              title={name}
+              fill="card"
+              items={[
+                mayEdit && {
+                  label: person.archived ? "Delete" : "Archive or delete",
+                  icon: "trash-outline",
+                  danger: true,
+                  onPress: () => setSheet("remove"),
+                },
+              ]}
+            />
+          </>
+        }
+      />
+      {sheet === "edit" && <PersonSheet family={family} person={person} onClose={close} />}
+      {sheet === "remove" && (
+        <RemovalSheet family={family} person={person} onClose={close} onDeleting={() => navigator.goBack()} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useAddPickupAdultMutation } from "@lambkin/api";
+import type { Family, Input, Person } from "@lambkin/contract";
+import { newId } from "@lambkin/device";
+import { fold, fullName, parentNamed, pickupKindNames, pickupKinds } from "@lambkin/domain";
+import { Callout, ChoiceField, ChoicesField, Segmented, TextField } from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import { careLooks } from "../../components/care-badges";
+import { FormSheet, useRouteForm } from "../../components/forms";
+
+const kinds = pickupKinds.map((value) => ({ value, label: pickupKindNames[value] }));
+
+export interface PickupSheetProps {
+  kid: Person;
+  family: Family;
+  onClose: () => void;
+}
+
+export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactElement {
+  const addAdult = useAddPickupAdultMutation();
+  const form = useRouteForm("addPickupAdult", { id: newId(), kidId: kid.id, kind: "allowed", name: "" });
+  const [siblingIds, setSiblingIds] = useState<string[]>([]);
+  const siblings = family.people.filter((it) => it.kind === "kid" && it.id !== kid.id && !it.archived);
+  const parentNames = family.people.filter((it) => it.kind === "parent").map(fullName);
+  const barring = form.values.kind === "barred";
+  const parent = parentNamed(form.values.name, family.people);
+
+  async function save(adult: Input<"addPickupAdult">): Promise<void> {
+    const listed = (it: Person): boolean =>
+      it.pickups.some(({ kind, name }) => kind === adult.kind && fold(name) === fold(adult.name));
+    const kids = [kid, ...siblings.filter((it) => siblingIds.includes(it.id) && !listed(it))];
+    await Promise.all(
+      kids.map(({ id }) => addAdult({ ...adult, id: newId(), kidId: id, parentId: parent?.id })),
+    );
+  }
+
+  return (
+    <FormSheet title={`Pickup for ${kid.first}`} form={form} onSave={save} onClose={onClose}>
+      <Segmented options={kinds} {...form.field("kind")} />
+      {barring && parentNames.length > 0 && (
+        <ChoiceField
+          label="A parent on record"
+          options={parentNames.map((name) => ({ value: name, label: name }))}
+          value={parent && fullName(parent)}
+          onChange={form.field("name").onChange}
+        />
+      )}
+      <TextField label="Adult's full name" kind="name" {...form.field("name")} />
+      <TextField
+        label="Note"
+        kind="notes"
+        placeholder={barring ? "What a leader should do if they come" : "Who they are, such as Grandmother"}
+        {...form.field("note")}
+      />
+      {siblings.length > 0 && (
+        <ChoicesField
+          label="The same for"
+          options={siblings.map(({ id, first }) => ({ value: id, label: first }))}
+          value={siblingIds}
+          onChange={setSiblingIds}
+        />
+      )}
+      {barring && (
+        <Callout
+          {...careLooks.barred}
+          text={`Leaders will see an alert, and check-out is refused even with the right code.${
+            parent ? ` ${parent.first} also comes off the portal, and gets no texts about ${kid.first}.` : ""
+          }`}
+        />
+      )}
+    </FormSheet>
+  );
+}

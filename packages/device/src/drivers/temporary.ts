@@ -1,0 +1,6 @@
+import { File, Paths } from "expo-file-system";
+
+/** Only the app's own copy, never the original in somebody's library. */
+export function discardTemporary(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
