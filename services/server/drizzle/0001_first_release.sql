@@ -1,3 +1,4 @@
+CREATE TYPE "public"."attendance_note_kind" AS ENUM('mismatch', 'named_adult', 'barred_adult', 'doubtful_pickup', 'override', 'over_capacity', 'two_tags', 'undo', 'move', 'reprint');--> statement-breakpoint
 CREATE TYPE "public"."attendance_status" AS ENUM('checked_in', 'checked_out');--> statement-breakpoint
 CREATE TYPE "public"."check_in_way" AS ENUM('kiosk', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."care_field" AS ENUM('allergies', 'specialNeeds');--> statement-breakpoint
@@ -33,12 +34,27 @@ CREATE TABLE "attendance" (
 	CONSTRAINT "attendance_checkout_time" CHECK (("attendance"."status" = 'checked_out') = ("attendance"."checkout_at" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "attendance_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"kind" "attendance_note_kind" NOT NULL,
+	"person_id" uuid,
+	"room_id" uuid,
+	"adult_name" text,
+	"member_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"tap_id" uuid,
+	CONSTRAINT "attendance_notes_tap_key" UNIQUE("event_id","tap_id","person_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "check_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ministry_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
 	"claim_code" char(4),
 	"person_ids" uuid[] NOT NULL,
+	"tapped_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "check_ins_ministry_key" UNIQUE("ministry_id","id"),
 	CONSTRAINT "check_ins_code_key" UNIQUE("event_id","claim_code")
 );
@@ -419,6 +435,11 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_fk" FOREIGN KEY ("m
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_member_id_fk" FOREIGN KEY ("ministry_id","member_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_check_in_id_fk" FOREIGN KEY ("ministry_id","check_in_id") REFERENCES "public"."check_ins"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_notes" ADD CONSTRAINT "attendance_notes_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_notes" ADD CONSTRAINT "attendance_notes_event_id_fk" FOREIGN KEY ("ministry_id","event_id") REFERENCES "public"."events"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_notes" ADD CONSTRAINT "attendance_notes_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_notes" ADD CONSTRAINT "attendance_notes_room_id_fk" FOREIGN KEY ("ministry_id","room_id") REFERENCES "public"."rooms"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_notes" ADD CONSTRAINT "attendance_notes_member_id_fk" FOREIGN KEY ("ministry_id","member_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_event_id_fk" FOREIGN KEY ("ministry_id","event_id") REFERENCES "public"."events"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -497,6 +518,7 @@ ALTER TABLE "texts" ADD CONSTRAINT "texts_sender_id_fk" FOREIGN KEY ("ministry_i
 ALTER TABLE "texts" ADD CONSTRAINT "texts_parent_id_fk" FOREIGN KEY ("ministry_id","parent_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id","event_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_check_in" ON "attendance" USING btree ("check_in_id");--> statement-breakpoint
+CREATE INDEX "attendance_notes_by_person" ON "attendance_notes" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_email" ON "sessions" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_email" ON "sign_in_codes" USING btree ("email","id");--> statement-breakpoint

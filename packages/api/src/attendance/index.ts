@@ -1,1 +1,4 @@
-export {};
+export * from "./check-ins";
+export * from "./check-outs";
+export * from "./rosters";
+export * from "./serving";

@@ -1,5 +1,6 @@
 import {
   apiPrefix,
+  deviceTimeHeader,
   download,
   livePath,
   problem,
@@ -28,6 +29,7 @@ export function httpTransport(serverUrl: string): Transport {
   return {
     async send(call, timeoutMs) {
       const { path, ...request } = requestOf(call);
+      request.headers[deviceTimeHeader] = new Date().toISOString();
       try {
         const signal = AbortSignal.timeout(timeoutMs);
         return await answerOf(call, await fetch(serverUrl + path, { ...request, signal } as RequestInit));

@@ -18,11 +18,13 @@ export interface Arrival {
   at: Instant;
   /** The tags are out and the child is on the way, so it is too late to say no. */
   printed?: boolean;
+  /** A leader with no connection has already let the child in. */
+  offline?: boolean;
   overrideCapacity?: boolean;
 }
 
 export function admissionFor(
-  { at, printed, overrideCapacity }: Arrival,
+  { at, printed, offline, overrideCapacity }: Arrival,
   room: { capacity: number | null; kidsIn: number },
   record?: { checkoutAt: Instant | null },
 ): Admission {
@@ -33,6 +35,6 @@ export function admissionFor(
   if (record && at < record.checkoutAt) return { outcome: "admitted", as: "already_collected" };
 
   const full = room.capacity !== null && room.kidsIn >= room.capacity;
-  if (full && !printed && !overrideCapacity) return { outcome: "room_full" };
+  if (full && !printed && !offline && !overrideCapacity) return { outcome: "room_full" };
   return { outcome: "admitted", as: "in", overCapacity: full };
 }

@@ -1,15 +1,28 @@
-import { attendanceStatuses, checkInWays } from "@lambkin/domain";
+import { attendanceNoteKinds, attendanceStatuses, checkInWays } from "@lambkin/domain";
 import { sql } from "drizzle-orm";
-import { boolean, char, check, foreignKey, index, pgEnum, pgTable, unique, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, referable, sameMinistry } from "../database/columns";
+import {
+  boolean,
+  char,
+  check,
+  foreignKey,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant, primaryId, referable, sameMinistry, stampedNow } from "../database/columns";
 import { eventRooms, events } from "../events/events.tables";
 import { people } from "../families/families.tables";
 import { explained } from "../http/refusal";
 import { members } from "../members/members.tables";
 import { ministryId } from "../setup/ministries.tables";
+import { rooms } from "../setup/setup.tables";
 
 export const attendanceStatus = pgEnum("attendance_status", attendanceStatuses);
 export const checkInWay = pgEnum("check_in_way", checkInWays);
+export const attendanceNoteKind = pgEnum("attendance_note_kind", attendanceNoteKinds);
 
 /** One confirmation, under the client's uuid, with the one claim code that its siblings share. */
 export const checkIns = pgTable(
@@ -21,6 +34,7 @@ export const checkIns = pgTable(
     claimCode: char({ length: 4 }),
     /** The kids that it admitted, so that a replay adds nobody twice, even after they have left. */
     personIds: uuid().array().notNull(),
+    tappedAt: stampedNow(),
   },
   (t) => [
     referable(t),
@@ -69,5 +83,31 @@ export const attendance = pgTable(
     index("attendance_by_check_in").on(t.checkInId),
     check("attendance_kid_or_staff", sql`num_nonnulls(${t.personId}, ${t.memberId}) = 1`),
     check("attendance_checkout_time", sql`(${t.status} = 'checked_out') = (${t.checkoutAt} is not null)`),
+  ],
+);
+
+/** The record of mismatches, named adults, overrides, undos, moves, two tags and reprints. */
+export const attendanceNotes = pgTable(
+  "attendance_notes",
+  {
+    id: primaryId(),
+    ministryId: ministryId(),
+    eventId: uuid().notNull(),
+    kind: attendanceNoteKind().notNull(),
+    personId: uuid(),
+    roomId: uuid(),
+    adultName: text(),
+    memberId: uuid(),
+    at: instant().notNull(),
+    /** The client's uuid for a check-out, which a room may send a second time if it heard no answer. */
+    tapId: uuid(),
+  },
+  (t) => [
+    sameMinistry(t, t.eventId, events).onDelete("cascade"),
+    sameMinistry(t, t.personId, people).onDelete("cascade"),
+    sameMinistry(t, t.roomId, rooms),
+    sameMinistry(t, t.memberId, members),
+    unique("attendance_notes_tap_key").on(t.eventId, t.tapId, t.personId, t.kind),
+    index("attendance_notes_by_person").on(t.personId),
   ],
 );

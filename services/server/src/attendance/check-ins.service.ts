@@ -1,212 +1,115 @@
-import { randomInt } from "node:crypto";
 import type { CheckInAnswer, Input } from "@lambkin/contract";
-import { admissionFor, allClaimCodes, type Admission, type Arrival } from "@lambkin/domain";
+import { admissionFor, type Admission, type Arrival, type CheckInOutcome } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { count, eq, isNotNull } from "drizzle-orm";
 import { uniqBy } from "es-toolkit";
 import type { MinistryCaller } from "../auth/caller";
-import { now } from "../database/columns";
-import { Database } from "../database/database";
-import { anyId, ownRow, ownRows } from "../database/scope";
-import { eventRooms, events } from "../events/events.tables";
-import { people } from "../families/families.tables";
-import { FamilyRecords } from "../families/family-records";
 import { Refusal } from "../http/refusal";
-import { kioskCodes } from "../kiosk/kiosk.tables";
-import { rooms } from "../setup/setup.tables";
-import { attendance, checkIns } from "./attendance.tables";
+import { AttendanceRecord, type NewNote } from "./attendance-record";
+import { CheckInStore } from "./check-in-store";
+import { Door, type DoorView, type Stay } from "./door";
 
 export interface CheckIn extends Input<"checkIn">, Pick<Arrival, "printed"> {
   /** One that a kiosk drew from its own. */
   claimCode?: string | null;
 }
 
-type AttendanceRow = typeof attendance.$inferSelect;
+/** A kid whom this request lets in. */
+type Entry = Extract<Admission, { outcome: "admitted" }> & { personId: string; roomId: string; stay?: Stay };
 
-const codeDraws = 200;
+function decide(checkIn: CheckIn, door: DoorView): Pick<CheckInAnswer, "kids"> & { entries: Entry[] } {
+  const arrival = { ...checkIn, at: door.at };
+  const outcomes = new Map<string, CheckInOutcome>(door.earlier?.personIds.map((id) => [id, "admitted"]));
+  const entries: Entry[] = [];
+
+  function outcomeFor(askedId: string, roomId: string): CheckInOutcome {
+    const [kid, room] = [door.kids.get(askedId), door.rooms.get(roomId)];
+    const settled = kid && outcomes.get(kid.id);
+    if (settled || !kid || !room) return settled ?? "not_found";
+
+    const admission = admissionFor(arrival, room, kid.stay);
+    outcomes.set(kid.id, admission.outcome);
+    if (admission.outcome === "admitted") {
+      entries.push({ ...admission, personId: kid.id, roomId, stay: kid.stay });
+      if (admission.as === "in") room.kidsIn += 1;
+    }
+    return admission.outcome;
+  }
+
+  const asked = uniqBy(checkIn.kids, (kid) => kid.personId);
+  const kids = asked.map(({ personId, roomId }) => ({ personId, outcome: outcomeFor(personId, roomId) }));
+  return { kids, entries };
+}
+
+function notesOn({ overrideCapacity }: CheckIn, { personId, roomId, ...entry }: Entry): NewNote[] {
+  if (entry.as === "two_tags") return [{ kind: "two_tags", personId }];
+  if (entry.as !== "in" || !entry.overCapacity) return [];
+  return [{ kind: overrideCapacity ? "override" : "over_capacity", personId, roomId }];
+}
 
 @Injectable()
 export class CheckInsService {
   constructor(
-    private readonly db: Database,
-    private readonly records: FamilyRecords,
+    private readonly door: Door,
+    private readonly store: CheckInStore,
+    private readonly record: AttendanceRecord,
   ) {}
 
-  /** Answers for each kid, and never refuses the whole: the route decides what "nobody" means. */
+  /** Answers for each kid, and leaves it to the route to say what "nobody" means. */
   async admit(caller: MinistryCaller, checkIn: CheckIn): Promise<CheckInAnswer> {
-    const { orm } = this.db;
-    const { id, eventId } = checkIn;
-    const arrival = { ...checkIn, at: checkIn.at ?? now() };
-    const kept = await this.records.keptIds(
-      caller,
-      checkIn.kids.map((kid) => kid.personId),
-    );
-    const kids = uniqBy(
-      checkIn.kids.map((kid) => ({ ...kid, kidId: kept.get(kid.personId) ?? kid.personId })),
-      (kid) => kid.kidId,
-    );
-    const kidIds = kids.map((kid) => kid.kidId);
-
-    // Kids, then rooms, each in id order. What was true is read only after both locks are held.
-    const known = await orm
-      .select({ id: people.id })
-      .from(people)
-      .where(ownRows(caller, people, anyId(people.id, kidIds), eq(people.kind, "kid")))
-      .orderBy(people.id)
-      .for("no key update");
-    const open = await orm
-      .select({ id: rooms.id, capacity: rooms.capacity, cancelled: events.cancelled })
-      .from(eventRooms)
-      .innerJoin(rooms, eq(rooms.id, eventRooms.roomId))
-      .innerJoin(events, eq(events.id, eventRooms.eventId))
-      .where(
-        ownRows(
-          caller,
-          eventRooms,
-          eq(events.id, eventId),
-          anyId(
-            rooms.id,
-            kids.map((kid) => kid.roomId),
-          ),
-        ),
-      )
-      .orderBy(rooms.id)
-      .for("no key update", { of: eventRooms });
-    if (open[0]?.cancelled && !checkIn.printed) throw new Refusal("conflict", "This event is cancelled.");
-
-    const atEvent = ownRows(caller, attendance, eq(attendance.eventId, eventId));
-    const [earlier] = await orm
-      .select()
-      .from(checkIns)
-      .where(ownRow(caller, checkIns, id));
-    if (earlier && earlier.eventId !== eventId)
+    const { eventId } = checkIn;
+    const door = await this.door.open(caller, checkIn);
+    if (door.event?.cancelled && !checkIn.printed) throw new Refusal("conflict", "This event is cancelled.");
+    if (door.earlier && door.earlier.eventId !== eventId)
       throw new Refusal("conflict", "That check-in is for another event.");
-    const rows = await orm
-      .select()
-      .from(attendance)
-      .where(ownRows(caller, attendance, atEvent, anyId(attendance.personId, kidIds)));
-    const counts = await orm
-      .select({ roomId: attendance.roomId, kids: count() })
-      .from(attendance)
-      .where(
-        ownRows(
-          caller,
-          attendance,
-          atEvent,
-          eq(attendance.status, "checked_in"),
-          isNotNull(attendance.personId),
-        ),
-      )
-      .groupBy(attendance.roomId);
-    const places = open.map((room) => ({
-      ...room,
-      kidsIn: counts.find((it) => it.roomId === room.id)?.kids ?? 0,
-    }));
 
-    const decided = kids
-      .filter((kid) => !earlier?.personIds.includes(kid.kidId))
-      .map((kid) => {
-        const room = places.find((it) => it.id === kid.roomId);
-        const row = rows.find((it) => it.personId === kid.kidId);
-        const admission: Admission =
-          room && known.some((it) => it.id === kid.kidId)
-            ? admissionFor(arrival, room, row)
-            : { outcome: "not_found" };
-        if (room && "as" in admission && admission.as === "in") room.kidsIn += 1;
-        return { ...kid, row, admission };
-      });
+    const { kids, entries } = decide(checkIn, door);
+    if (entries.length === 0) return { claimCode: door.earlier?.claimCode ?? null, kids };
 
-    const admitted = decided.filter((kid) => kid.admission.outcome === "admitted");
-    const personIds = [...(earlier?.personIds ?? []), ...admitted.map((kid) => kid.kidId)];
-    let claimCode = earlier?.claimCode ?? null;
-    if (admitted.length > 0) {
-      if (earlier)
-        await orm
-          .update(checkIns)
-          .set({ personIds })
-          .where(ownRow(caller, checkIns, id));
-      else claimCode = await this.insertCheckIn(caller, checkIn, personIds);
-      for (const kid of admitted) await this.record(caller, arrival, kid);
-    }
-    return {
-      claimCode,
-      kids: kids.map(({ personId }) => ({
-        personId,
-        outcome: decided.find((kid) => kid.personId === personId)?.admission.outcome ?? "admitted",
-      })),
-    };
+    const claimCode = await this.confirm(caller, checkIn, door, entries);
+    for (const entry of entries) await this.enter(caller, checkIn, door, entry);
+    const notes = entries.flatMap((entry) => notesOn(checkIn, entry));
+    await this.record.add(caller, { eventId, at: door.at }, notes);
+    return { claimCode, kids };
   }
 
-  private async insertCheckIn(
+  /** Stores the check-in itself, and gives its code. */
+  private async confirm(
     caller: MinistryCaller,
-    checkIn: CheckIn,
-    personIds: string[],
+    { id, eventId, claimCode, withoutCode, offline, printed }: CheckIn,
+    { at, earlier }: DoorView,
+    entries: Entry[],
   ): Promise<string | null> {
-    const { orm } = this.db;
-    const insert = async (claimCode: string | null): Promise<boolean> => {
-      const { rowCount } = await orm
-        .insert(checkIns)
-        .values({
-          id: checkIn.id,
-          ministryId: caller.ministry.id,
-          eventId: checkIn.eventId,
-          claimCode,
-          personIds,
-        })
-        .onConflictDoNothing({ target: [checkIns.eventId, checkIns.claimCode] });
-      return rowCount === 1;
-    };
-
-    if (checkIn.claimCode && (await insert(checkIn.claimCode))) return checkIn.claimCode;
-    // A code drawn now would be on no tag.
-    if ((checkIn.withoutCode || checkIn.printed) && (await insert(null))) return null;
-
-    const codes = allClaimCodes();
-    for (let draw = 0; draw < codeDraws; draw++) {
-      const code = codes[randomInt(codes.length)] ?? "";
-      const reserved = await orm.$count(kioskCodes, ownRows(caller, kioskCodes, eq(kioskCodes.code, code)));
-      if (!reserved && (await insert(code))) return code;
+    const personIds = entries.map((entry) => entry.personId);
+    if (earlier) {
+      await this.store.setKids(caller, id, [...earlier.personIds, ...personIds]);
+      return earlier.claimCode;
     }
-    throw new Refusal("conflict", "This event has run out of claim codes.");
+    const checkIn = { id, eventId, personIds, tappedAt: at };
+    if (claimCode && (await this.store.addWithCode(caller, checkIn, claimCode))) return claimCode;
+    if (!withoutCode && !offline && !printed) return this.store.addWithNewCode(caller, checkIn);
+    // A code drawn now would be on no tag.
+    await this.store.addWithCode(caller, checkIn, null);
+    return null;
   }
 
-  private async record(
+  private async enter(
     caller: MinistryCaller,
-    { id: checkInId, eventId, at }: CheckIn & Arrival,
-    {
-      kidId,
-      roomId,
-      row,
-      admission,
-    }: { kidId: string; roomId: string; row?: AttendanceRow; admission: Admission },
+    { id: checkInId, eventId }: CheckIn,
+    { at, event }: DoorView,
+    entry: Entry,
   ): Promise<void> {
-    const { orm } = this.db;
-    if (admission.outcome !== "admitted") return;
-    if (admission.as === "in") {
-      const via = caller.kiosk ? ("kiosk" as const) : ("manual" as const);
-      const stay = {
-        ...{ roomId, checkInId, via, checkinAt: at, arrivedAt: caller.kiosk ? null : at },
-        ...{
-          status: "checked_in" as const,
-          checkoutAt: null,
-          overCapacity: admission.overCapacity,
-          twoTags: false,
-        },
-      };
-      await orm
-        .insert(attendance)
-        .values({ ...stay, ministryId: caller.ministry.id, eventId, personId: kidId })
-        .onConflictDoUpdate({ target: [attendance.eventId, attendance.personId], set: stay });
-    } else if (row) {
-      const earliest = at < row.checkinAt ? at : row.checkinAt;
-      const fact =
-        admission.as === "two_tags"
-          ? { twoTags: true }
-          : { checkInId: row.checkInId ?? checkInId, checkinAt: earliest };
-      await orm
-        .update(attendance)
-        .set(fact)
-        .where(ownRow(caller, attendance, row.id));
+    const { personId, roomId, stay } = entry;
+    if (entry.as === "in") {
+      const checkinAt = caller.kiosk ? at : (event?.entryAt ?? at);
+      await this.store.beginStay(caller, {
+        ...{ eventId, personId, roomId, checkInId, checkinAt, overCapacity: entry.overCapacity },
+        ...(caller.kiosk ? { via: "kiosk", arrivedAt: null } : { via: "manual", arrivedAt: checkinAt }),
+      });
+    } else if (stay && entry.as === "two_tags") {
+      await this.store.changeStay(caller, stay, { twoTags: true });
+    } else if (stay) {
+      const checkinAt = at < stay.checkinAt ? at : stay.checkinAt;
+      await this.store.changeStay(caller, stay, { checkInId: stay.checkInId ?? checkInId, checkinAt });
     }
   }
 }

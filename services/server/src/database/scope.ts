@@ -5,9 +5,12 @@ export interface Scope {
   ministry: { id: string };
 }
 
+/** The scope of a prepared query, which is given its `ministryId` when it runs. */
+export const givenMinistry = { ministry: { id: sql.placeholder("ministryId") } };
+
 /** The caller's own rows of a table. Every query starts from this or from `ownRow`. */
 export function ownRows(
-  { ministry }: Scope,
+  { ministry }: Scope | typeof givenMinistry,
   table: { ministryId: AnyPgColumn },
   ...conditions: (SQLWrapper | undefined)[]
 ): SQL {

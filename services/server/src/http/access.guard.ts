@@ -1,4 +1,4 @@
-import { mayCall } from "@lambkin/contract";
+import { deviceTimeHeader, mayCall } from "@lambkin/contract";
 import { Injectable, type CanActivate, type ExecutionContext } from "@nestjs/common";
 import { Callers } from "../auth/callers";
 import { Refusal } from "./refusal";
@@ -18,7 +18,8 @@ export class AccessGuard implements CanActivate {
     if (!mayCall(spec, caller.grants)) {
       throw new Refusal("forbidden", "You don't have permission to do that. Ask an admin.");
     }
-    request.caller = caller;
+    const deviceTime = Date.parse(String(request.headers[deviceTimeHeader]));
+    request.caller = { ...caller, deviceAheadMs: deviceTime - Date.now() || 0 };
     return true;
   }
 }
