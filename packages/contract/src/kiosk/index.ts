@@ -1,0 +1,3 @@
+export * from "./check-in";
+export * from "./records";
+export * from "./routes";
