@@ -1,0 +1,59 @@
+import { guestFamily, mostGuestKids } from "@lambkin/contract";
+import { newId } from "@lambkin/device";
+import { guestOnRoster, type Guest } from "@lambkin/domain";
+import { FieldError, Grid } from "@lambkin/ui";
+import type { ReactElement } from "react";
+import { useSchemaForm } from "../../../components/forms";
+import { useClock } from "../../../components/use-clock";
+import { KioskButton } from "../parts/kiosk-button";
+import { KioskField } from "../parts/kiosk-field";
+import { StepPage } from "../parts/step-page";
+import { goTo, idleSeconds, useStartOverAfter } from "../visit";
+import { GuestKidFields } from "./guest-kid-fields";
+
+const blankKid = (): Guest["kids"][number] => ({
+  ...{ id: newId(), first: "", last: "" },
+  ...{ age: null, grade: null, hasAllergies: null, allergies: "" },
+});
+
+export function GuestStep(): ReactElement {
+  const { today } = useClock();
+  const form = useSchemaForm<Guest, Guest>(guestFamily, {
+    id: newId(),
+    adult: { id: newId(), first: "", last: "", phone: "" },
+    kids: [blankKid()],
+  });
+  const { kids } = form.values;
+  const setKids = form.field("kids").onChange;
+  useStartOverAfter(idleSeconds.typing, JSON.stringify(form.values));
+
+  const next = (): Promise<boolean> =>
+    form.submit((guest) => goTo({ name: "kids", guest, family: guestOnRoster(guest, today) }));
+
+  return (
+    <StepPage title="So glad you're here!" action={<KioskButton label="Next" onPress={next} />}>
+      <Grid cellWidth={230} mostColumns={3}>
+        <KioskField label="Your first name" kind="name" {...form.field("adult.first")} />
+        <KioskField label="Your last name" kind="name" {...form.field("adult.last")} />
+        <KioskField label="Your mobile phone" kind="phone" {...form.field("adult.phone")} />
+      </Grid>
+      {kids.map(({ id }, index) => (
+        <GuestKidFields
+          key={id}
+          form={form}
+          index={index}
+          onRemove={kids.length > 1 ? () => setKids(kids.filter((kid) => kid.id !== id)) : undefined}
+        />
+      ))}
+      {kids.length < mostGuestKids && (
+        <KioskButton
+          variant="dashed"
+          icon="add"
+          label="Add another kid"
+          onPress={() => setKids([...kids, blankKid()])}
+        />
+      )}
+      <FieldError message={form.failure} />
+    </StepPage>
+  );
+}

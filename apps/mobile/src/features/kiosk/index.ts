@@ -1,0 +1,1 @@
+export { StrayCheckIns } from "./setup/stray-check-ins";
