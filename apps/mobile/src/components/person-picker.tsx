@@ -1,13 +1,13 @@
 import { derived, useDirectoryQuery } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
-import { fold, fullName, matchesTerms, searchTerms, type PersonKind } from "@lambkin/domain";
+import { fold, fullName, matchesTerms, searchTerms, type Named, type PersonKind } from "@lambkin/domain";
 import { EmptyState, List, Loaded, SearchField, Sheet, type SheetProps } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { PersonRow } from "./person-row";
 
-const searchTextOf = derived((person: Person) => fold(fullName(person)));
+const searchTextOf = derived((person: Named) => fold(fullName(person)));
 
-export function peopleNamed(search: string, people: readonly Person[]): Person[] {
+export function peopleNamed<Someone extends Named>(search: string, people: readonly Someone[]): Someone[] {
   const terms = searchTerms(search);
   return people.filter((person) => matchesTerms(searchTextOf(person), terms));
 }

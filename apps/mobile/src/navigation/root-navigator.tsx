@@ -1,5 +1,6 @@
 import { ministryOf, useAccountSync, useStanding } from "@lambkin/api";
 import type { ReactElement } from "react";
+import { lockedKioskScreens } from "../features/kiosk/screens";
 import { joinScreens, signInScreens } from "../features/sign-in/screens";
 import { ScreenStack } from "./screen-stack";
 import { StaffNavigator } from "./staff-navigator";
@@ -10,6 +11,7 @@ export function RootNavigator(): ReactElement {
   useAccountSync();
 
   if (!session) return <ScreenStack screens={signInScreens} />;
+  if (session.kind === "kiosk") return <ScreenStack screens={lockedKioskScreens} />;
   if (!ministryOf(session)) return <ScreenStack screens={joinScreens} />;
   return <StaffNavigator />;
 }

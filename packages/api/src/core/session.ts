@@ -1,6 +1,6 @@
 import type { Account, Ministry } from "@lambkin/contract";
 import type { DeviceServices } from "@lambkin/device";
-import type { Grant } from "@lambkin/domain";
+import type { Grant, PickedEvent } from "@lambkin/domain";
 
 export interface AccountSession {
   kind: "account";
@@ -12,6 +12,9 @@ export interface KioskSession {
   kind: "kiosk";
   token: string;
   ministry: Ministry;
+  event: PickedEvent;
+  /** The admin's email, which sign-in is given when the kiosk is unlocked. */
+  lockedBy: string;
   /** The server no longer knows the token. The device stays locked, and keeps its queue. */
   revoked?: boolean;
 }

@@ -1,6 +1,6 @@
 import type { KioskPlan, KioskTurnout } from "@lambkin/contract";
 import { dateIn, guestOnRoster, type RosterFamily } from "@lambkin/domain";
-import { isEqual, unionBy, unionWith } from "es-toolkit";
+import { isEqual, unionBy } from "es-toolkit";
 import { useEffect } from "react";
 import { allOf, defineRead, partOf, useRead, useStanding, withAdded, type Read } from "../core";
 import { catchUp, type Copy } from "../families";

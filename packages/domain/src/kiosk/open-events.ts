@@ -1,10 +1,13 @@
 import { addMinutes } from "date-fns";
 import { sortBy } from "es-toolkit";
-import type { Instant, LocalDate } from "../time";
+import { shiftDate, type DateRange, type Instant, type LocalDate } from "../time";
 
 export const opensMinutesBefore = 60;
-/** How far ahead a kiosk knows the calendar, and so how long it can go without a network. */
-export const kioskDaysAhead = 35;
+
+/** The days whose events a kiosk holds, and so how long it can go without a network. */
+export function kioskCalendar(today: LocalDate): DateRange {
+  return { from: shiftDate(today, { days: -1 }), to: shiftDate(today, { weeks: 5 }) };
+}
 
 /** The event that a leader picked. It is remembered whole, since the kiosk runs on long after it is over. */
 export interface PickedEvent {

@@ -1,3 +1,4 @@
+import { textSteps } from "@lambkin/theme";
 import { clsx } from "clsx";
 import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
@@ -14,9 +15,17 @@ const kinds = {
   notes: { multiline: true, textAlignVertical: "top" },
 } satisfies Record<string, TextInputProps>;
 
+const largeInput = {
+  minHeight: 64,
+  fontSize: textSteps["kiosk-body"].size,
+  lineHeight: textSteps["kiosk-body"].line,
+};
+
 export interface TextFieldProps extends ValueProps<string>, Omit<TextInputProps, "value" | "onChange"> {
   /** Chooses the keyboard. */
   kind?: keyof typeof kinds;
+  /** For a kiosk. */
+  large?: boolean;
   inputRef?: Ref<TextInput>;
 }
 
@@ -28,6 +37,7 @@ export function TextField({
   value,
   onChange,
   kind = "text",
+  large,
   inputRef,
   ...input
 }: TextFieldProps): ReactElement {
@@ -38,6 +48,7 @@ export function TextField({
         aria-label={label}
         autoComplete="off"
         placeholderTextColor={usePalette().soft}
+        style={large && largeInput}
         {...kinds[kind]}
         {...input}
         value={value ?? ""}

@@ -1,5 +1,5 @@
 import type { KioskPlan, KioskTurnout, Output } from "@lambkin/contract";
-import { dateIn, kioskDaysAhead, rosterFamilyOf, shiftDate } from "@lambkin/domain";
+import { dateIn, kioskCalendar, rosterFamilyOf } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { subDays, subSeconds } from "date-fns";
 import { eq, gt, inArray, isNotNull, isNull, lt, or, sql, type SQLWrapper } from "drizzle-orm";
@@ -35,11 +35,7 @@ export class KioskFeed {
 
   async plan(caller: KioskCaller): Promise<KioskPlan> {
     const { ministry } = caller;
-    const today = dateIn(ministry.timezone, now());
-    const coming = await this.events.list(caller, {
-      from: shiftDate(today, { days: -1 }),
-      to: shiftDate(today, { days: kioskDaysAhead }),
-    });
+    const coming = await this.events.list(caller, kioskCalendar(dateIn(ministry.timezone, now())));
     const { rooms, eventTypes } = await this.setup.read(caller);
     const codes = await this.ownCodes(caller);
     await this.noteSync(caller);

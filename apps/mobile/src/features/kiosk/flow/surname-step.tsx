@@ -1,4 +1,4 @@
-import { findBySurname, limits } from "@lambkin/domain";
+import { findBySurname } from "@lambkin/domain";
 import { Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { KioskButton } from "../parts/kiosk-button";
@@ -37,7 +37,7 @@ export function SurnameStep({ families, offered }: SearchStepProps): ReactElemen
         autoFocus
         label="Last name"
         kind="name"
-        maxLength={limits.name}
+
         value={typed}
         onChange={setTyped}
       />

@@ -1,5 +1,5 @@
 import { useEventsQuery, useKioskDraft, useSetup } from "@lambkin/api";
-import { canStillOpen, kioskDaysAhead, shiftDate } from "@lambkin/domain";
+import { canStillOpen, kioskCalendar } from "@lambkin/domain";
 import { Button, EmptyState, Loaded, Page } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { useClock } from "../../../components/use-clock";
