@@ -7,6 +7,7 @@ CREATE TYPE "public"."person_kind" AS ENUM('kid', 'parent');--> statement-breakp
 CREATE TYPE "public"."pickup_kind" AS ENUM('allowed', 'barred');--> statement-breakpoint
 CREATE TYPE "public"."group_audience" AS ENUM('kids', 'parents');--> statement-breakpoint
 CREATE TYPE "public"."group_kind" AS ENUM('smart', 'managed');--> statement-breakpoint
+CREATE TYPE "public"."missing_part" AS ENUM('kid', 'event', 'room');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'staff', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TYPE "public"."moment_type" AS ENUM('conversation', 'decision', 'prayer', 'other');--> statement-breakpoint
@@ -245,11 +246,24 @@ CREATE TABLE "kiosks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ministry_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"token_hash" text,
+	"token_hash" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"last_synced_at" timestamp with time zone,
 	CONSTRAINT "kiosks_token_key" UNIQUE("token_hash"),
 	CONSTRAINT "kiosks_ministry_key" UNIQUE("ministry_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stray_check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"check_in_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"person_id" uuid,
+	"missing" "missing_part" NOT NULL,
+	"kid_name" text NOT NULL,
+	"room_name" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "stray_check_ins_kid_key" UNIQUE("ministry_id","check_in_id","kid_name")
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -481,6 +495,8 @@ ALTER TABLE "replays" ADD CONSTRAINT "replays_ministry_id_ministries_id_fk" FORE
 ALTER TABLE "kiosk_codes" ADD CONSTRAINT "kiosk_codes_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosk_codes" ADD CONSTRAINT "kiosk_codes_kiosk_id_fk" FOREIGN KEY ("ministry_id","kiosk_id") REFERENCES "public"."kiosks"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stray_check_ins" ADD CONSTRAINT "stray_check_ins_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stray_check_ins" ADD CONSTRAINT "stray_check_ins_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_kid_id_fk" FOREIGN KEY ("ministry_id","kid_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +553,7 @@ CREATE INDEX "checklist_items_by_group" ON "checklist_items" USING btree ("group
 CREATE INDEX "checklist_ticks_by_person" ON "checklist_ticks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "group_members_by_person" ON "group_members" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "replays_by_age" ON "replays" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "stray_check_ins_by_person" ON "stray_check_ins" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "moments_by_date" ON "moments" USING btree ("ministry_id","happened_on","created_at","id");--> statement-breakpoint
 CREATE INDEX "moments_by_kid" ON "moments" USING btree ("kid_id","happened_on","created_at","id");--> statement-breakpoint
 CREATE INDEX "moments_by_author" ON "moments" USING btree ("author_id");--> statement-breakpoint

@@ -45,16 +45,16 @@ export function useKioskCheckInMutation(
 }
 
 /** Records a reprint. Call it before printing. */
-export function useKioskReprintMutation(): (stub: Stub, personIds: string[]) => Promise<void> {
+export function useKioskReprintMutation(): (stub: Stub) => Promise<void> {
   const { workspace } = useStanding();
   const { outbox } = workspace;
-  return async ({ id, eventId }, personIds) => {
+  return async ({ id, eventId }) => {
     // Where the app died before printing, these are the first tags, and they make the check-in a fact.
     for (const entry of outbox.entries.getState()) {
       if (isEntryFor("kioskCheckIn", entry) && entry.input.id === id && !entry.input.printed)
         await outbox.put(checkInEntry(workspace, { ...entry.input, printed: true }));
     }
-    const reprint = { eventId, personIds, at: new Date().toISOString() };
+    const reprint = { eventId, checkInId: id, at: new Date().toISOString() };
     await outbox.put(
       workspace.entryFor("kioskReprint", reprint, () => ({ label: "Record a reprint", records: [] })),
     );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { checkInAnswer } from "../attendance";
 import { changePage, sinceRevision } from "../families";
-import { id, listOf, requiredName, text } from "../fields";
+import { id, instant, listOf, requiredName, text } from "../fields";
 import { route } from "../route";
 import { kioskCheckInFields } from "./check-in";
 import { kioskPlan, kioskTurnout, pairedKiosk, rosterFamily, strayCheckIn } from "./records";
@@ -42,6 +42,11 @@ export const kioskRoutes = {
     callers,
     input: kioskCheckInFields,
     output: checkInAnswer,
+    topics: ["attendance"],
+  }),
+  kioskReprint: route("POST /kiosk/events/:eventId/reprints", {
+    callers,
+    input: z.object({ eventId: id, checkInId: id, at: instant }),
     topics: ["attendance"],
   }),
   unlockKiosk: route("POST /kiosk/unlock", { callers, ...ending }),

@@ -2,9 +2,10 @@ import type { CheckInAnswer, Input } from "@lambkin/contract";
 import { guestRecordOf, type Guest } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
+import { AttendanceRecord } from "../attendance/attendance-record";
+import { attendance } from "../attendance/attendance.tables";
 import { CheckInsService } from "../attendance/check-ins.service";
 import type { KioskCaller } from "../auth/caller";
-import { now } from "../database/columns";
 import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
 import { directoryEntries } from "../families/directory.tables";
@@ -17,13 +18,12 @@ export class KioskCheckIns {
     private readonly db: Database,
     private readonly checkIns: CheckInsService,
     private readonly families: FamiliesService,
+    private readonly record: AttendanceRecord,
     private readonly strays: StrayCheckIns,
   ) {}
 
   /** Answers for each kid even where nobody got in, since the family's screen gives each their own reason. */
-  async checkIn(caller: KioskCaller, { guest, ...input }: Input<"kioskCheckIn">): Promise<CheckInAnswer> {
-    // A kiosk whose clock runs fast must not put a check-in after the pickup that follows it.
-    const checkIn = { ...input, at: input.at && input.at < now() ? input.at : now() };
+  async checkIn(caller: KioskCaller, { guest, ...checkIn }: Input<"kioskCheckIn">): Promise<CheckInAnswer> {
     if (guest) await this.register(caller, guest);
     const answer = await this.checkIns.admit(caller, checkIn);
 
@@ -33,6 +33,27 @@ export class KioskCheckIns {
     if (checkIn.printed && unplaced.length > 0)
       await this.strays.keep(caller, { ...checkIn, kids: unplaced });
     return answer;
+  }
+
+  async recordReprint(caller: KioskCaller, reprint: Input<"kioskReprint">): Promise<void> {
+    const { eventId, checkInId, personId, status } = attendance;
+    const kids = await this.db.orm
+      .select({ personId })
+      .from(attendance)
+      .where(
+        ownRows(
+          caller,
+          attendance,
+          eq(eventId, reprint.eventId),
+          eq(checkInId, reprint.checkInId),
+          eq(status, "checked_in"),
+        ),
+      );
+    await this.record.add(
+      caller,
+      reprint,
+      kids.map((kid) => ({ ...kid, kind: "reprint" })),
+    );
   }
 
   /** Once, however often it is sent. The directory also remembers a family that was since merged or deleted. */

@@ -38,6 +38,11 @@ export class LockedKioskController {
     return this.checkIns.checkIn(caller, input);
   }
 
+  @Route("kioskReprint")
+  reprint(@Who() caller: KioskCaller, @Given() input: Input<"kioskReprint">): Promise<void> {
+    return this.checkIns.recordReprint(caller, input);
+  }
+
   @Route("unlockKiosk")
   unlock(@Who() caller: KioskCaller): Promise<void> {
     return this.kiosks.remove(caller, caller.kiosk.id);

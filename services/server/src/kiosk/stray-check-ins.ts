@@ -1,8 +1,8 @@
 import type { Input, StrayCheckIn } from "@lambkin/contract";
-import type { Instant } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq, getTableColumns } from "drizzle-orm";
 import type { KioskCaller, MemberCaller } from "../auth/caller";
+import { now } from "../database/columns";
 import { Database } from "../database/database";
 import { ownRow, ownRows } from "../database/scope";
 import { events } from "../events/events.tables";
@@ -19,10 +19,7 @@ export class StrayCheckIns {
     private readonly changes: Changes,
   ) {}
 
-  async keep(
-    caller: KioskCaller,
-    { id, eventId, at, kids }: Input<"kioskCheckIn"> & { at: Instant },
-  ): Promise<void> {
+  async keep(caller: KioskCaller, { id, eventId, at = now(), kids }: Input<"kioskCheckIn">): Promise<void> {
     const { orm } = this.db;
     const otherwise = (await orm.$count(events, ownRow(caller, events, eventId))) ? "room" : "event";
     const kept = await this.records.keptIds(

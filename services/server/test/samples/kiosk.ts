@@ -30,5 +30,12 @@ export default {
     input: async (ministry) =>
       kioskCheckIn(await ministry.addEvent(), [await ministry.addKid()], { printed: true }),
   },
+  kioskReprint: {
+    by: kiosks,
+    async input(ministry) {
+      const { id, eventId } = await ministry.checkIn(await ministry.addEvent(), [await ministry.addKid()]);
+      return { eventId, checkInId: id, at: new Date().toISOString() };
+    },
+  },
   unlockKiosk: { by: kiosks },
 };

@@ -40,10 +40,7 @@ export function ReprintList({ feed }: { feed: KioskFeed }): ReactElement {
   const matches = all.filter(({ kids }) => peopleNamed(search, kids).length > 0).slice(0, mostShown);
 
   async function reprint(checkIn: Reprintable): Promise<void> {
-    await record(
-      checkIn.stub,
-      checkIn.kids.map((kid) => kid.id),
-    );
+    await record(checkIn.stub);
     const outcome = await printTags(checkIn);
     announcePrint(outcome);
     setUnprintedId(outcome === "sent" ? undefined : checkIn.checkInId);
