@@ -1,6 +1,6 @@
 import type { Draft, EventType, KidStreak, StreakReport } from "@lambkin/contract";
 import { useEffect, useEffectEvent } from "react";
-import { defineRead, derived, partOf, useRead, type Read } from "../core";
+import { defineRead, derived, partOf, useRead, type Read, type ReadOptions } from "../core";
 import { useSetup } from "../setup";
 import { pendingStreakLists, pendingStreaks } from "./pending-streaks";
 
@@ -23,8 +23,8 @@ function useRecountOnTime({ retry, updatedAt }: Read<unknown>, reports: readonly
   }, [dueAt]);
 }
 
-export function useStreaksQuery(asked: Draft<"listStreaks">): Read<StreakReport> {
-  const read = useRead(streaksRead, asked);
+export function useStreaksQuery(asked: Draft<"listStreaks">, options?: ReadOptions): Read<StreakReport> {
+  const read = useRead(streaksRead, asked, options);
   useRecountOnTime(read, read.data && [read.data]);
   return read;
 }

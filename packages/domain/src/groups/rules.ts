@@ -32,7 +32,7 @@ export function isAttendanceRule(rule: GroupRule): rule is AttendanceRule {
 }
 
 /** Who counts as a regular, for the starter group and for kids whom nobody is connected to. */
-export function regularsRule(eventTypeId: string): AttendanceRule {
+export function regularsRule(eventTypeId: string): Extract<AttendanceRule, { kind: "attended" }> {
   return { kind: "attended", eventTypeId, bound: "least", times: 3, last: 6 };
 }
 

@@ -13,6 +13,14 @@ import {
 export const periods = ["4-weeks", "12-weeks", "school-year", "this-year", "12-months"] as const;
 export type Period = (typeof periods)[number];
 
+export const periodNames: Record<Period, string> = {
+  "4-weeks": "4 weeks",
+  "12-weeks": "12 weeks",
+  "school-year": "This school year",
+  "this-year": "This year",
+  "12-months": "12 months",
+};
+
 /** A period, or else two dates. */
 export interface RangeChoice extends Partial<DateRange> {
   period?: Period;

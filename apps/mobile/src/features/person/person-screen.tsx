@@ -4,6 +4,8 @@ import { Loaded, Page } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
 import { ArchivedNotice, BarredNotice } from "../families";
+import { PersonGroups } from "../groups";
+import { KidActions, PersonConnections, PersonMoments } from "../moments";
 import { CareSection } from "./care-section";
 import { FamilySection } from "./family-section";
 import { Actions, Column, Columns } from "./layout";
@@ -24,12 +26,16 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
         <CareSection kid={kid} />
         <Actions>
           <TextParentButton person={kid} />
+          <KidActions kid={kid} />
         </Actions>
         <PickupSection kid={kid} family={family} />
         <ProfileSection kid={kid} />
       </Column>
       <Column>
         <FamilySection person={kid} family={family} />
+        <PersonMoments kid={kid} />
+        <PersonConnections kid={kid} />
+        <PersonGroups person={kid} />
       </Column>
     </Columns>
   );
@@ -47,6 +53,7 @@ function ParentRecord({ person: parent, family }: RecordProps): ReactElement {
       </Column>
       <Column>
         <FamilySection person={parent} family={family} />
+        <PersonGroups person={parent} />
       </Column>
     </Columns>
   );

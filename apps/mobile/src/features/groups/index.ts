@@ -1,0 +1,1 @@
+export { PersonGroups } from "./person-groups";

@@ -1,0 +1,126 @@
+import { useDirectoryQuery, useMay, type GroupView } from "@lambkin/api";
+import { isAttendanceRule } from "@lambkin/domain";
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListPage,
+  SearchField,
+  Text,
+  tones,
+  type PageFrameProps,
+} from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { peopleNamed } from "../../components/person-picker";
+import { PersonRow } from "../../components/person-row";
+import { StreakBadge } from "../../components/streak-badge";
+import { textAudienceOf, useTextParents } from "../../components/use-text-parents";
+import { useNavigator } from "../../navigation/screens";
+import { describeRules } from "./editor/sentences";
+import { useRuleChoices } from "./editor/use-rule-choices";
+import { groupLooks } from "./group-words";
+import { MembersPicker } from "./members-picker";
+
+const searchableFrom = 15;
+
+function Nobody({ group }: { group: GroupView }): ReactElement {
+  if (group.members.length > 0)
+    return <EmptyState icon="search-outline" title="No matches" message="Nobody here has that name." />;
+  if (group.kind === "managed")
+    return (
+      <EmptyState title="Nobody here yet" message={`An admin chooses the ${group.audience} in this group.`} />
+    );
+  if (group.attendanceMatches === null && group.rules.some(isAttendanceRule)) {
+    const message = "This group counts attendance, so its members show once the server has it.";
+    return <EmptyState icon="time-outline" tone="honey" title="Not worked out yet" message={message} />;
+  }
+  return <EmptyState title="Nobody right now" message="Whoever meets the rules will show up here." />;
+}
+
+export interface MembersTabProps {
+  frame: PageFrameProps;
+  group: GroupView;
+  onReport: () => void;
+}
+
+export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactElement {
+  const navigator = useNavigator();
+  const choices = useRuleChoices();
+  const textParents = useTextParents();
+  const mayEdit = useMay("updateGroup");
+  const [search, setSearch] = useState("");
+  const [picking, setPicking] = useState(false);
+  const { id: groupId, kind, audience, members } = group;
+  const { tone } = groupLooks[kind];
+  const small = { variant: "quiet", size: "small", className: "grow" } as const;
+
+  const before = (
+    <>
+      {kind === "smart" && (
+        <Card tone={tone}>
+          <Text variant="strong" color={tones[tone].ink}>
+            {describeRules(group, choices)}
+          </Text>
+        </Card>
+      )}
+      {mayEdit && (
+        <View className="flex-row flex-wrap gap-2">
+          {kind === "smart" ? (
+            <Button
+              {...small}
+              icon="options-outline"
+              label="Edit rules"
+              onPress={() => navigator.navigate("EditGroup", { groupId })}
+            />
+          ) : (
+            <Button
+              {...small}
+              icon="person-add-outline"
+              label={members.length > 0 ? "Add or remove" : `Add ${audience}`}
+              onPress={() => setPicking(true)}
+            />
+          )}
+          {members.length > 0 && (
+            <Button {...small} icon="share-outline" label="Export report" onPress={onReport} />
+          )}
+        </View>
+      )}
+      {(members.length >= searchableFrom || search !== "") && (
+        <SearchField label="Search members" value={search} onChange={setSearch} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ListPage
+        {...frame}
+        joined
+        query={useDirectoryQuery()}
+        before={before}
+        items={peopleNamed(search, members)}
+        keyOf={({ id }) => id}
+        renderItem={(person) => (
+          <PersonRow
+            person={person}
+            trailing={person.kind === "kid" ? <StreakBadge kidId={person.id} /> : undefined}
+            onPress={() => navigator.navigate("Person", { personId: person.id })}
+          />
+        )}
+        empty={<Nobody group={group} />}
+        footer={
+          textParents &&
+          members.length > 0 && (
+            <Button
+              icon="chatbubble"
+              label="Message parents"
+              onPress={() => textParents(textAudienceOf(group))}
+            />
+          )
+        }
+      />
+      {picking && <MembersPicker group={group} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

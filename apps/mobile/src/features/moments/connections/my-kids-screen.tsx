@@ -1,0 +1,33 @@
+import { useMe, useSetup } from "@lambkin/api";
+import { Segmented, type PageFrameProps } from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
+import type { ScreenProps } from "../../../navigation/screens";
+import { KidsOfMember } from "./kids-of-member";
+import { TeamTab } from "./team-tab";
+import { UnconnectedTab } from "./unconnected-tab";
+
+const tabs = [
+  { value: "mine", label: "My kids" },
+  { value: "team", label: "Team" },
+  { value: "unconnected", label: "Nobody yet" },
+];
+
+export function MyKidsScreen(): ReactElement {
+  const me = useMe();
+  const [tab, setTab] = useState("mine");
+  if (me.role !== "admin") return <KidsOfMember frame={{ title: "My kids" }} memberId={me.id} />;
+
+  const frame: PageFrameProps = {
+    title: "Connections",
+    pinned: <Segmented options={tabs} value={tab} onChange={setTab} />,
+  };
+  if (tab === "mine") return <KidsOfMember frame={frame} memberId={me.id} />;
+  return tab === "team" ? <TeamTab frame={frame} /> : <UnconnectedTab frame={frame} />;
+}
+
+export function StaffKidsScreen({ route }: ScreenProps<"StaffKids">): ReactElement {
+  const { memberId } = route.params;
+  return (
+    <KidsOfMember frame={{ above: "Connected to", title: useSetup().nameOf(memberId) }} memberId={memberId} />
+  );
+}
