@@ -20,6 +20,12 @@ export function testDevice(overrides = {}) {
     crashes: { record: jest.fn() },
     files: { share: jest.fn(async () => {}), pick: jest.fn(async () => undefined) },
     network: { onChange: () => () => {} },
+    photos: {
+      mayUseLibrary: jest.fn(async () => true),
+      pick: jest.fn(async () => "file:///cache/picked.jpg"),
+      measure: async (uri) => ({ uri, width: 3000, height: 4000 }),
+      finish: jest.fn(async () => new Uint8Array([0xff, 0xd8, 0xff])),
+    },
     push: {
       register: jest.fn(async () => null),
       onReceive: jest.fn(() => () => {}),

@@ -6,6 +6,7 @@ import type { Demo } from "./demo";
 import { addFamilies } from "./families";
 import { addHistory } from "./history";
 import { ensureOpenEvent } from "./open-event";
+import { addPhotos } from "./photos";
 import { addSetup } from "./setup";
 import { addTexts } from "./texting";
 
@@ -13,6 +14,7 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   // Each may use what the ones before it made.
   addSetup,
   addFamilies,
+  addPhotos,
   addHistory,
   addTexts,
 ];

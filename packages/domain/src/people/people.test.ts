@@ -51,3 +51,56 @@ test("a barred parent may not know of that kid, and the other parent still may",
   expect(people.mayKnowOf("rosa", kid)).toBe(true);
   expect(people.hasPickupAlert(kid)).toBe(true);
 });
+
+test("a birthdate suggests the grade for this school year, and none before Pre-K", () => {
+  const gradeOn = (today) =>
+    ["2018-09-01", "2018-09-02", "2024-01-01"].map((born) => people.suggestedGrade(born, today));
+  expect(gradeOn("2027-01-10")).toEqual([3, 2, null]);
+  expect(gradeOn("2027-08-15")).toEqual([4, 3, null]);
+});
+
+test.each([
+  ["", "Dairy"],
+  ["None", "Dairy"],
+  ["Eggs", "Eggs, Dairy"],
+  ["Eggs. EpiPen in her bag.", "Eggs. EpiPen in her bag. Dairy"],
+  ["Eggs, dairy, Soy", "Eggs, Soy"],
+  ["Eggs, Dairy", "Eggs"],
+  ["Dairy gives him hives", "Dairy gives him hives, Dairy"],
+])("the Dairy chip turns %j into %j", (before, after) => {
+  expect(people.toggleAllergen(before, "Dairy")).toBe(after);
+});
+
+test("an edit clashes only with text that its author neither saw nor wrote", () => {
+  const edit = { from: "Eggs", to: "Soy" };
+  expect(["Eggs", "Soy", "Fish", null].map((saved) => people.clashesWith(saved, edit))).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
+});
+
+test("a kid is a likely duplicate by name and birthdate together, so twins and namesakes are not", () => {
+  const keysOf = (fields) =>
+    people.duplicateKeys({ kind: "kid", first: "Zoë", last: "O’Brien", birthdate: "2019-03-01", ...fields });
+  expect(keysOf({ first: "ZOE", last: "O Brien" })).toEqual(keysOf({}));
+  expect(keysOf({ first: "Maeve" })).not.toEqual(keysOf({}));
+  expect(keysOf({ birthdate: null })).toEqual([]);
+});
+
+test("a crop stays inside the picture however far it is dragged or zoomed", () => {
+  const picture = { width: 3000, height: 4000 };
+  expect(people.cropOf(picture, { aspect: 1, zoom: 0.2, x: 1500, y: 2000 })).toEqual({
+    originX: 0,
+    originY: 500,
+    width: 3000,
+    height: 3000,
+  });
+  expect(people.cropOf(picture, { aspect: 1.5, zoom: 2, x: -90, y: 9000 })).toEqual({
+    originX: 0,
+    originY: 3000,
+    width: 1500,
+    height: 1000,
+  });
+});

@@ -90,6 +90,7 @@ export class DeletionService {
       })
       .where(ownRows(scope, checkIns, arrayOverlaps(checkIns.personIds, ids)));
     await orm.delete(people).where(theirRows);
+    await this.portalLinks.forget(scope, leaving);
     return touched;
   }
 

@@ -1,5 +1,12 @@
 import { tooManyPeople, type CareChange, type Input } from "@lambkin/contract";
-import { careFields, clashesWith, limits, type CareEdit, type CareField } from "@lambkin/domain";
+import {
+  careFieldNames,
+  careFields,
+  clashesWith,
+  limits,
+  type CareEdit,
+  type CareField,
+} from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
@@ -104,8 +111,11 @@ export class PeopleService {
     const { id: personId, ministryId, first, [field]: before } = person;
     if (before === to) return;
     if (clashesWith(before, { from, to })) {
-      const message = `Someone else changed this note about ${first} in the meantime.`;
-      throw new Refusal("care_conflict", message, { [field]: message });
+      const note = `${first}'s ${careFieldNames[field].toLowerCase()}`;
+      throw new Refusal(
+        "care_conflict",
+        `Someone else changed ${note} in the meantime. Choose what to keep.`,
+      );
     }
     const { orm } = this.db;
     await orm

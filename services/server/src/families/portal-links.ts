@@ -1,7 +1,9 @@
 import { Injectable } from "@nestjs/common";
+import { eq, inArray, notExists } from "drizzle-orm";
 import { Sessions } from "../auth/sessions";
 import { Database } from "../database/database";
 import { anyId, ownRows, type Scope } from "../database/scope";
+import { members } from "../members/members.tables";
 import { people } from "./families.tables";
 import type { PersonRow } from "./family-records";
 
@@ -21,5 +23,21 @@ export class PortalLinks {
       .set({ portalMemberId: null })
       .where(ownRows(scope, people, anyId(people.portalMemberId, memberIds)));
     await this.sessions.accessChanged(scope, memberIds);
+  }
+
+  /** Empties the portal accounts of deleted people, unless the email is a volunteer's or another parent's too. */
+  async forget(scope: Scope, deleted: readonly Pick<PersonRow, "email">[]): Promise<void> {
+    const { orm } = this.db;
+    const theirs = inArray(
+      members.email,
+      deleted.flatMap((person) => person.email ?? []),
+    );
+    const unlinked = notExists(
+      orm.select({ id: people.id }).from(people).where(eq(people.portalMemberId, members.id)),
+    );
+    await orm
+      .update(members)
+      .set({ email: null, phone: null, name: "Former parent", status: "disabled" })
+      .where(ownRows(scope, members, eq(members.role, "parent"), theirs, unlinked));
   }
 }

@@ -1,10 +1,11 @@
-import { useMinistry, useSetup } from "@lambkin/api";
+import { useMay, useMinistry, useSetup } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
 import { formatDate, formatGrade, formatPhone, genderNames } from "@lambkin/domain";
 import { Card, IconButton, Rows, Section } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Fact } from "../../components/fact";
+import { PortalInviteSwitch } from "../../components/portal-invite-switch";
 import { call, writeTo } from "../families";
 
 export function ProfileSection({
@@ -39,11 +40,9 @@ export function ProfileSection({
   );
 }
 
-export function ContactSection({
-  parent: { first, phone, email, noTexts },
-}: {
-  parent: Person;
-}): ReactElement {
+export function ContactSection({ parent }: { parent: Person }): ReactElement {
+  const { first, phone, email, noTexts, archived } = parent;
+  const mayInvite = useMay("setPortalAccess") && !archived;
   const { country } = useMinistry();
   return (
     <Section title="Contact">
@@ -62,6 +61,11 @@ export function ContactSection({
             <IconButton icon="mail-outline" label={`Email ${first}`} onPress={() => writeTo(email)} />
           ) : null}
         </Fact>
+        {mayInvite && (
+          <View className="-mx-1 py-2.5">
+            <PortalInviteSwitch person={parent} />
+          </View>
+        )}
       </Rows>
     </Section>
   );

@@ -10,6 +10,7 @@ import { usePhotoDrafts } from "../photos/use-photo-drafts";
 import { HomeFields } from "./home-fields";
 import { NewPeople } from "./new-people";
 import { blankPerson } from "./person-draft";
+import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
 
 export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): ReactElement {
@@ -18,6 +19,7 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
   const addFamily = useAddFamilyMutation();
   const lookalikesOf = useLookalikes();
   const photos = usePhotoDrafts();
+  const invites = useInviteDrafts();
   const form = useRouteForm("addFamily", {
     id: newId(),
     people: [blankPerson("parent"), blankPerson("kid")],
@@ -28,6 +30,7 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
     if (!(await despiteLookalikes(family.people.flatMap(lookalikesOf)))) return false;
     await addFamily(family);
     await photos.save([family, ...family.people]);
+    await invites.send(family.people);
     return true;
   }
 
@@ -40,8 +43,8 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
       onSaved={() => (wide ? openTab("Families", { familyId }) : navigation.replace("Family", { familyId }))}
     >
       <Text color="soft">Only names are needed. The rest can wait.</Text>
-      <NewPeople title="Parents" kind="parent" form={form} photos={photos} />
-      <NewPeople title="Kids" kind="kid" form={form} photos={photos} />
+      <NewPeople title="Parents" kind="parent" form={form} photos={photos} invites={invites} />
+      <NewPeople title="Kids" kind="kid" form={form} photos={photos} invites={invites} />
       <FieldError message={form.field("people").error} />
       <Section title="Home">
         <Card className="gap-3">

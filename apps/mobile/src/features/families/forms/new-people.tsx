@@ -8,6 +8,7 @@ import { PhotoField } from "../photos/photo-field";
 import type { PhotoDrafts } from "../photos/use-photo-drafts";
 import { blankPerson, type PersonDraft, type PersonForm } from "./person-draft";
 import { PersonFields } from "./person-fields";
+import type { InviteDrafts } from "./use-invite-drafts";
 
 type FamilyForm = Pick<Form<Draft<"addFamily">, never>, "values" | "field">;
 
@@ -32,10 +33,11 @@ export interface NewPeopleProps {
   kind: PersonKind;
   form: FamilyForm;
   photos: PhotoDrafts;
+  invites: InviteDrafts;
 }
 
 /** A new family's parents, or its kids: a card of fields for each. */
-export function NewPeople({ title, kind, form, photos }: NewPeopleProps): ReactElement {
+export function NewPeople({ title, kind, form, photos, invites }: NewPeopleProps): ReactElement {
   const { people } = form.values;
   const setPeople = form.field("people").onChange;
   const these = people.filter((person) => person.kind === kind);
@@ -61,6 +63,7 @@ export function NewPeople({ title, kind, form, photos }: NewPeopleProps): ReactE
               <IconButton icon="close" label={`Remove ${label}`} onPress={() => void remove(person, label)} />
             </PhotoField>
             <PersonFields form={partFor(form, person)} />
+            {invites.switchFor(person)}
           </Card>
         );
       })}

@@ -5,11 +5,13 @@ import { Callout, Segmented, type Option } from "@lambkin/ui";
 import { difference } from "es-toolkit";
 import type { ReactElement } from "react";
 import { FormSheet, useRouteForm } from "../../../components/forms";
+import { PortalInviteSwitch } from "../../../components/portal-invite-switch";
 import { PhotoField } from "../photos/photo-field";
 import { usePhotoDrafts } from "../photos/use-photo-drafts";
 import { blankPerson, type PersonForm } from "./person-draft";
 import { PersonFields } from "./person-fields";
 import { useCareEdits } from "./use-care-edits";
+import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
 
 const kinds: Option<PersonKind>[] = [
@@ -36,6 +38,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
   const updatePerson = useUpdatePersonMutation();
   const lookalikesOf = useLookalikes();
   const photos = usePhotoDrafts();
+  const invites = useInviteDrafts();
   const form = useRouteForm(
     "addPerson",
     person
@@ -43,6 +46,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
       : { ...blankPerson("kid", family.people), familyId: family.id },
   );
   const { edits, conflictIn } = useCareEdits(form as PersonForm, person);
+  const newEmail = (form.values.email?.trim().toLowerCase() || null) !== person?.email;
   const owner = person ?? form.values;
 
   function chooseKind(kind: PersonKind): void {
@@ -58,6 +62,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
     else if (form.dirty || Object.values(edits).some(Boolean))
       await updatePerson({ ...form.changesIn(checked), ...edits, id: person.id });
     await photos.save([owner]);
+    await invites.send([checked]);
     return true;
   }
 
@@ -71,10 +76,11 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
       {!person && <Segmented options={kinds} value={form.values.kind} onChange={chooseKind} />}
       <PhotoField label="Photo" {...photos.field(owner)} />
       <PersonFields form={form as PersonForm} conflictIn={conflictIn} />
-      {person && person.portal !== "off" && form.values.email !== person.email && (
+      {person && !newEmail ? <PortalInviteSwitch person={person} /> : invites.switchFor(form.values)}
+      {person && person.portal !== "off" && newEmail && (
         <Callout
           tone="honey"
-          text={`A new email takes ${person.first} off the parent portal until you invite them again.`}
+          text={`A new email takes ${person.first} off the parent portal until they are invited again.`}
         />
       )}
     </FormSheet>
