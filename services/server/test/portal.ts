@@ -18,3 +18,9 @@ export const announce = (ministry, fields = {}) =>
   ministry.add("sendAnnouncement", { title: "Picnic on Sunday", body: "Bring a blanket.", ...fields });
 
 export const newMessage = (body = "Hello", fields = {}) => ({ id: uuid(), body, ...fields });
+
+export const addGradeGroup = (ministry, grade) =>
+  ministry.add("addGroup", {
+    ...{ name: `Grade ${grade}`, kind: "smart", audience: "parents" },
+    rules: [{ kind: "grade", from: grade, to: grade }],
+  });

@@ -5,17 +5,24 @@ import { Button, confirm, SwitchField, toast } from "@lambkin/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+/** The kids that a parent must not collect, such as "Mia and Eli". Empty where there are none. */
+export function useBarredFrom(): (parent: Person) => string {
+  const kids = useDirectoryQuery().data?.kids ?? [];
+  return ({ id }) => joinWithAnd(kids.filter((kid) => !mayKnowOf(id, kid)).map((kid) => kid.first));
+}
+
 /** Mails one parent an invitation, after a question where they are barred from a kid. */
 export function useInviteParent(): (parent: Person) => Promise<void> {
   const setAccess = useSetPortalAccessMutation();
-  const { data: directory } = useDirectoryQuery();
-  return async ({ id, first, email }) => {
-    const barredFrom = directory?.kids.filter((kid) => !mayKnowOf(id, kid)).map((kid) => kid.first) ?? [];
+  const barredFromOf = useBarredFrom();
+  return async (parent) => {
+    const { id, first, email } = parent;
+    const barredFrom = barredFromOf(parent);
     const agreed =
-      barredFrom.length === 0 ||
+      barredFrom === "" ||
       (await confirm({
         title: `Let ${first} into the portal?`,
-        message: `${first} must not collect ${joinWithAnd(barredFrom)}, and won't see announcements that are sent only on their account.`,
+        message: `${first} must not collect ${barredFrom}, and won't see announcements meant only for their parents.`,
         yes: "Send invitation",
       }));
     if (!agreed) return;

@@ -6,16 +6,17 @@ import { findKey } from "es-toolkit";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOwnScreens } from "./own-screens";
 import type { StackLayout } from "./screen-stack";
-import { useStaffScreens } from "./staff-screens";
 
 export function SideRail({ state, navigation }: Omit<Parameters<StackLayout>[0], "children">): ReactElement {
   const { top, bottom, left } = useSafeAreaInsets();
-  const sections = useStaffScreens((screen) => screen.section);
-  const screens = useStaffScreens(() => true);
+  const sections = useOwnScreens((screen) => screen.section);
+  const screens = useOwnScreens(() => true);
+  const [firstTab = ""] = Object.keys(sections);
   // A screen belongs to the section that its path starts with, or else to wherever it was opened from.
   const current = state.routes
-    .map((route) => (route.name === "Tabs" ? (getFocusedRouteNameFromRoute(route) ?? "Home") : route.name))
+    .map((route) => (route.name === "Tabs" ? (getFocusedRouteNameFromRoute(route) ?? firstTab) : route.name))
     .map((name) => findKey(sections, ({ path }) => path === screens[name]?.path.split("/")[0]))
     .findLast(Boolean);
 

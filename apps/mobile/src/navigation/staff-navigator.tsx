@@ -1,26 +1,8 @@
 import { useDirectoryQuery, useSetupQuery } from "@lambkin/api";
-import { InsideInsets, Loaded, useIsWide } from "@lambkin/ui";
+import { Loaded } from "@lambkin/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { WithSyncBar } from "../features/sync/sync-bar";
-import { ScreenStack, type StackLayout } from "./screen-stack";
-import { SideRail } from "./side-rail";
+import { SectionedNavigator } from "./sectioned-navigator";
 import { useStaffScreens } from "./staff-screens";
-import { StaffTabs } from "./staff-tabs";
-
-function StaffFrame({ children, ...stack }: Parameters<StackLayout>[0]): ReactElement {
-  const wide = useIsWide();
-  return (
-    <View className="flex-1 flex-row">
-      {wide && <SideRail {...stack} />}
-      <InsideInsets left={wide}>
-        <View role="main" className="flex-1">
-          <WithSyncBar>{children}</WithSyncBar>
-        </View>
-      </InsideInsets>
-    </View>
-  );
-}
 
 /** Keeps every family on the device from sign-in on, whichever screen is open. */
 function KeepDirectory(): null {
@@ -29,14 +11,12 @@ function KeepDirectory(): null {
 }
 
 export function StaffNavigator(): ReactElement {
-  const tabs = useStaffScreens((screen) => screen.section?.tab);
-  const pushed = useStaffScreens((screen) => !screen.section?.tab);
-  const screens = { Tabs: { component: StaffTabs, path: "", title: "" }, ...pushed };
+  const screens = useStaffScreens();
   return (
     <>
       <KeepDirectory />
       <Loaded query={useSetupQuery()} as="page">
-        {() => <ScreenStack screens={screens} tabs={tabs} layout={(stack) => <StaffFrame {...stack} />} />}
+        {() => <SectionedNavigator screens={screens} />}
       </Loaded>
     </>
   );

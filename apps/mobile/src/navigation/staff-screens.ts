@@ -15,7 +15,8 @@ import { statsScreens } from "../features/stats/screens";
 import { syncScreens } from "../features/sync/screens";
 import { textingScreens } from "../features/texting/screens";
 import { upkeepScreens } from "../features/upkeep/screens";
-import type { ScreenSpec, ScreenTable } from "./screens";
+import { screensWhere } from "./own-screens";
+import type { ScreenTable } from "./screens";
 
 // Tabs and the rail list their sections in this order.
 const staffScreens: ScreenTable = {
@@ -36,11 +37,8 @@ const staffScreens: ScreenTable = {
   ...syncScreens,
 };
 
-/** Those of the staff screens that this member may use, and that pass a test. */
-export function useStaffScreens(test: (screen: ScreenSpec) => unknown): ScreenTable {
+/** The staff screens that this member may use. */
+export function useStaffScreens(): ScreenTable {
   const grants = grantsIn(useStanding().session);
-  const usable = (screen: ScreenSpec): boolean => !screen.needs || mayCall(specOf(screen.needs), grants);
-  return Object.fromEntries(
-    Object.entries(staffScreens).filter(([, screen]) => usable(screen) && test(screen)),
-  );
+  return screensWhere(staffScreens, ({ needs }) => !needs || mayCall(specOf(needs), grants));
 }

@@ -1,6 +1,8 @@
+import { useThreadsQuery } from "@lambkin/api";
 import { Segmented, type PageFrameProps } from "@lambkin/ui";
 import type { ComponentType, ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
+import { PortalTab } from "../portal";
 import { TextsTab } from "../texting";
 
 interface MessagesTab {
@@ -10,9 +12,12 @@ interface MessagesTab {
   Tab: ComponentType<PageFrameProps>;
 }
 
-const tabs: [MessagesTab, ...MessagesTab[]] = [{ value: "texts", label: "Texts", Tab: TextsTab }];
-
 export function MessagesScreen({ route, navigation }: ScreenProps<"Messages">): ReactElement {
+  const unread = useThreadsQuery().data?.unread;
+  const tabs: [MessagesTab, MessagesTab] = [
+    { value: "texts", label: "Texts", Tab: TextsTab },
+    { value: "portal", label: unread ? `Portal · ${unread}` : "Portal", Tab: PortalTab },
+  ];
   const { value, Tab } = tabs.find((tab) => tab.value === route.params?.tab) ?? tabs[0];
   return (
     <Tab

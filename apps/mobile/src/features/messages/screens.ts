@@ -1,4 +1,5 @@
 import { defineScreens } from "../../navigation/screens";
+import { ThreadsMarker } from "../portal";
 import { MessagesScreen } from "./messages-screen";
 
 declare module "../../navigation/screens" {
@@ -13,6 +14,6 @@ export const messageScreens = defineScreens({
     path: "messages",
     title: "Messages",
     needs: "listTexts",
-    section: { icon: "chatbubbles-outline", activeIcon: "chatbubbles", tab: true },
+    section: { icon: "chatbubbles-outline", activeIcon: "chatbubbles", tab: true, Marker: ThreadsMarker },
   },
 });

@@ -3,9 +3,9 @@ import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigat
 import { clsx } from "clsx";
 import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
+import { useOwnScreens } from "./own-screens";
 import { Scene } from "./scene";
 import type { ScreenTable } from "./screens";
-import { useStaffScreens } from "./staff-screens";
 
 const Tabs = createBottomTabNavigator();
 
@@ -52,9 +52,9 @@ function TabBar({
   );
 }
 
-export function StaffTabs(): ReactElement {
+export function SectionTabs(): ReactElement {
   const wide = useIsWide();
-  const tabs = useStaffScreens((screen) => screen.section?.tab);
+  const tabs = useOwnScreens((screen) => screen.section?.tab);
   return (
     <Tabs.Navigator
       backBehavior="history"

@@ -1,0 +1,2 @@
+export { PortalTab } from "./staff/portal-tab";
+export { ThreadsMarker } from "./unread-markers";
