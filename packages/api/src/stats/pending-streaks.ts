@@ -2,7 +2,7 @@ import type { Input, KidStreak, StreakReport } from "@lambkin/contract";
 import { streakCounter, type Presence } from "@lambkin/domain";
 import { mapValues } from "es-toolkit";
 
-type Correction = "checkIn" | "updateEvent" | "deleteEvent";
+type Correction = "checkIn" | "undoCheckIn" | "updateEvent" | "deleteEvent";
 type Rules<Data> = { [Write in Correction]: (data: Data, write: Input<Write>) => Data };
 
 const spliced = (presence: Presence, position: number, mark: string): Presence =>
@@ -52,6 +52,7 @@ export const pendingStreaks: Rules<StreakReport> = {
       kids.map((kid) => kid.personId),
       "1",
     ),
+  undoCheckIn: (report, { eventId, personId }) => withPresence(report, eventId, [personId], "0"),
   updateEvent: (report, change) => (change.cancelled ? withoutEvent(report, change) : report),
   deleteEvent: withoutEvent,
 };

@@ -1,5 +1,5 @@
 import type { MinistryEvent } from "@lambkin/contract";
-import { counted, formatDate, formatTime } from "@lambkin/domain";
+import { counted, formatDate, formatTime, stageOf } from "@lambkin/domain";
 import { Avatar, Badge, Row, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { EventMenu } from "../../components/event-menu";
@@ -18,8 +18,8 @@ export function EventRow({ event, dated }: EventRowProps): ReactElement {
   const { now, timezone } = useClock();
   const navigator = useNavigator();
   const tone = useTypeTone()(event.eventTypeId);
-  const { cancelled, startsAt, endsAt } = event;
-  const live = !cancelled && startsAt <= now.toISOString() && now.toISOString() < endsAt;
+  const { cancelled, endsAt } = event;
+  const live = !cancelled && stageOf(event, now.toISOString(), timezone) === "running";
   const when = dated ? formatDate(event.date) : `Until ${formatTime(endsAt, timezone)}`;
   return (
     <Row

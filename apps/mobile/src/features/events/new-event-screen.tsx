@@ -19,7 +19,7 @@ export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): 
           message="An event needs a type, such as Sunday, and at least one room."
         >
           {eventTypes.length === 0 && (
-            <Button icon="add" label="Add an event type" onPress={() => navigation.navigate("Settings")} />
+            <Button icon="add" label="Add an event type" onPress={() => navigation.navigate("EventTypes")} />
           )}
           {rooms.length === 0 && (
             <Button

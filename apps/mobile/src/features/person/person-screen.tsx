@@ -6,6 +6,7 @@ import type { ScreenProps } from "../../navigation/screens";
 import { ArchivedNotice, BarredNotice } from "../families";
 import { PersonGroups } from "../groups";
 import { KidActions, PersonConnections, PersonMoments } from "../moments";
+import { PersonStreaks } from "../stats";
 import { CareSection } from "./care-section";
 import { FamilySection } from "./family-section";
 import { Actions, Column, Columns } from "./layout";
@@ -33,6 +34,7 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
       </Column>
       <Column>
         <FamilySection person={kid} family={family} />
+        {!kid.archived && <PersonStreaks kid={kid} />}
         <PersonMoments kid={kid} />
         <PersonConnections kid={kid} />
         <PersonGroups person={kid} />

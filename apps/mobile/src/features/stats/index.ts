@@ -1,0 +1,2 @@
+export { DriftingPrompt } from "./streaks/drifting-prompt";
+export { PersonStreaks } from "./streaks/person-streaks";

@@ -1,0 +1,67 @@
+import { useMinistry } from "@lambkin/api";
+import { dateIn, formatDate, milestoneOf, shiftDate, type Streak } from "@lambkin/domain";
+import { Badge, Icon, Text } from "@lambkin/ui";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+/** The flame, or for a drifting kid how many they have missed. */
+export function CurrentStreak({ streak: { current, driftingFor } }: { streak: Streak }): ReactElement {
+  if (driftingFor > 0) return <Badge tone="honey" label={`Missed ${driftingFor}`} />;
+  const color = current > 0 ? "clay" : "soft";
+  return (
+    <View className="flex-row items-center gap-0.5">
+      <Icon name={current > 0 ? "flame" : "flame-outline"} color={color} size={18} />
+      <Text variant="figure" color={color}>
+        {current}
+      </Text>
+    </View>
+  );
+}
+
+export function Milestone({ streak }: { streak: Streak }): ReactNode {
+  const milestone = milestoneOf(streak.current);
+  return (
+    milestone !== undefined && (
+      <View className="flex-row items-center gap-0.5 rounded-full bg-meadow-wash px-1.5 py-0.5">
+        <Icon name="ribbon" color="meadow" size={12} />
+        <Text variant="tiny" color="meadow">
+          {milestone}
+        </Text>
+      </View>
+    )
+  );
+}
+
+export interface StreakWords {
+  /** "9 of 12". */
+  attended: string;
+  /** "Dec 20", or "Never". */
+  lastSeen: string;
+  /** Both, as one line. */
+  record: string;
+  /** Every figure, for a screen reader. */
+  spoken: string;
+}
+
+export function useStreakWords({ current, longest, driftingFor, ...streak }: Streak): StreakWords {
+  const recentFrom = shiftDate(dateIn(useMinistry().timezone, new Date()), { months: -10 });
+  const day =
+    streak.lastSeen && formatDate(streak.lastSeen, streak.lastSeen > recentFrom ? "short" : "withYear");
+  const attended = `${streak.attended} of ${streak.outOf}`;
+  const seen = day ? `Last seen ${day}` : "Not seen yet";
+  const milestone = milestoneOf(current);
+  const sentences = [
+    `Current streak ${current}`,
+    `Longest ${longest}`,
+    `Attended ${attended}`,
+    seen,
+    milestone && `Reached ${milestone} in a row`,
+    driftingFor && `Drifting: missed ${driftingFor}`,
+  ];
+  return {
+    attended,
+    lastSeen: day ?? "Never",
+    record: `${attended} · ${seen}`,
+    spoken: sentences.filter(Boolean).join(". "),
+  };
+}

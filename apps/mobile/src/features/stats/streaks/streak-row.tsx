@@ -1,0 +1,118 @@
+import { formatGrade, fullName, marksOf, type Gathering } from "@lambkin/domain";
+import { Text, Touchable, useIsWide } from "@lambkin/ui";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { PersonAvatar } from "../../../components/person-avatar";
+import { Dots, dotsOf, type Dot } from "./dots";
+import type { ListedKid } from "./listing";
+import { CurrentStreak, Milestone, useStreakWords, type StreakWords } from "./streak-figures";
+
+interface RowBodyProps extends ListedKid {
+  dots: Dot[];
+  words: StreakWords;
+}
+
+const mostDots = { phone: 12, wide: 53 };
+
+function PhoneBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="strong" className="flex-1">
+          {fullName(kid)}
+        </Text>
+        <CurrentStreak streak={streak} />
+      </View>
+      <View className="flex-row items-center gap-1">
+        <View className="-ml-0.5 flex-1">
+          <Dots dots={dots.slice(-mostDots.phone)} />
+        </View>
+        <Text variant="small" className="min-w-[72px] text-right">{`Longest ${streak.longest}`}</Text>
+      </View>
+      <View className="flex-row items-center gap-1">
+        <Text variant="small" className="flex-1">
+          {words.record}
+        </Text>
+        <Milestone streak={streak} />
+      </View>
+    </View>
+  );
+}
+
+const columns = {
+  attended: "w-20 text-right",
+  lastSeen: "w-[88px] text-right",
+  longest: "w-[68px] text-right",
+};
+
+function WideBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
+  const shown = dots.slice(-mostDots.wide);
+  return (
+    <>
+      <View className="w-1/5">
+        <Text variant="strong">{fullName(kid)}</Text>
+        <View className="flex-row items-center gap-2">
+          {kid.grade !== null && <Text variant="small">{formatGrade(kid.grade)}</Text>}
+          <Milestone streak={streak} />
+        </View>
+      </View>
+      <View className="flex-1">
+        <Dots dots={shown} across={Math.min(shown.length, Math.ceil(mostDots.wide / 2))} />
+      </View>
+      <Text className={columns.attended}>{words.attended}</Text>
+      <Text className={columns.lastSeen}>{words.lastSeen}</Text>
+      <Text className={columns.longest}>{streak.longest}</Text>
+      <View className="w-[84px] items-end">
+        <CurrentStreak streak={streak} />
+      </View>
+    </>
+  );
+}
+
+/** The headings over a wide screen's rows. */
+export function StreakColumns(): ReactElement {
+  return (
+    <View aria-hidden className="-mb-1 flex-row gap-3 px-4">
+      <Text variant="caps" className="flex-1">
+        Kid
+      </Text>
+      <Text variant="caps" className={columns.attended}>
+        Attended
+      </Text>
+      <Text variant="caps" className={columns.lastSeen}>
+        Last seen
+      </Text>
+      <Text variant="caps" className={columns.longest}>
+        Longest
+      </Text>
+      <Text variant="caps" className="w-[84px] text-right">
+        Current
+      </Text>
+    </View>
+  );
+}
+
+export interface StreakRowProps extends ListedKid {
+  gatherings: readonly Gathering[];
+  onOpen: (kidId: string) => void;
+}
+
+export const StreakRow = memo(function StreakRow({
+  kid,
+  streak,
+  gatherings,
+  onOpen,
+}: StreakRowProps): ReactElement {
+  const words = useStreakWords(streak);
+  const Body = useIsWide() ? WideBody : PhoneBody;
+  return (
+    <Touchable
+      aria-label={`${fullName(kid)}. ${words.spoken}`}
+      onPress={() => onOpen(kid.id)}
+      className="flex-row items-center gap-3 rounded-field py-2.5"
+    >
+      <PersonAvatar person={kid} />
+      <Body {...{ kid, streak, words }} dots={dotsOf(marksOf(streak.presence, gatherings))} />
+    </Touchable>
+  );
+});

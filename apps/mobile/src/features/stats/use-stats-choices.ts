@@ -1,0 +1,29 @@
+import { useRemembered } from "@lambkin/api";
+import type { RangeChoice, StreakCounting } from "@lambkin/domain";
+import { everyKid, type KidFilter, type StreakOrder } from "./streaks/listing";
+
+interface StatsChoices {
+  tab: string;
+  range: RangeChoice;
+  order: StreakOrder;
+  filter: KidFilter;
+  streakTypeId?: string;
+  trendTypeId?: string;
+  /** By event type, where this member looks at it another way than its default. */
+  countings: Partial<Record<string, StreakCounting>>;
+}
+
+export const usualRange: RangeChoice = { period: "12-weeks" };
+
+const usual: StatsChoices = {
+  tab: "streaks",
+  range: usualRange,
+  order: "current",
+  filter: everyKid,
+  countings: {},
+};
+
+export function useStatsChoices(): [StatsChoices, (changes: Partial<StatsChoices>) => void] {
+  const [saved, save] = useRemembered<Partial<StatsChoices>>("stats");
+  return [{ ...usual, ...saved }, (changes) => void save({ ...saved, ...changes })];
+}
