@@ -1,0 +1,129 @@
+import { shiftDate } from "@lambkin/domain";
+import { button, choose, expect, field, heading, shown, test } from "../support/fixtures";
+
+const cards = (page) => page.getByRole("article");
+const addMoment = (ministry, kid, body, fields) =>
+  ministry.add("addMoment", { kidId: kid.id, type: "other", happenedOn: "2024-03-03", body, ...fields });
+
+test("acceptance 09: a moment is found by its text, however old it is", async ({ open, ministry }) => {
+  const [mia, eli] = [await ministry.addKid("Mia"), await ministry.addKid("Eli")];
+  await addMoment(ministry, mia, "Asked about being baptized.", {
+    type: "decision",
+    happenedOn: "2023-01-01",
+  });
+  for (let days = 0; days < 52; days++)
+    await addMoment(ministry, eli, `Note ${days}`, { happenedOn: shiftDate("2024-01-01", { days }) });
+  const page = await open((await ministry.addStaff()).email, "/moments");
+  await expect(shown(page, "53 moments")).toBeVisible();
+
+  await field(page, "Search moments").pressSequentially("bapt");
+  await expect(cards(page)).toHaveText([/Mia Alvarez.*Decision.*Asked about being baptized.*Hannah Reed/]);
+  await expect(cards(page).getByText("bapt", { exact: true })).toBeVisible();
+  await expect(button(page, "Edit moment")).toHaveCount(0);
+
+  await field(page, "Search moments").fill("eli bapt");
+  await button(page, "Show all moments").click();
+  await button(page, "Filter").click();
+  await choose(page, "Kid", "Eli Alvarez");
+  await expect(button(page, "Show 52 moments")).toBeVisible();
+  await field(page, "To").fill("2024-01-02");
+  await button(page, "Show 2 moments").click();
+  await expect(cards(page)).toHaveCount(2);
+
+  for (const name of ["Eli Alvarez", "To Jan 2, 2024"]) await page.getByRole("checkbox", { name }).click();
+  await shown(page, "Note 51").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(shown(page, "baptized")).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test("a moment written offline shows at once, and is kept from other volunteers while sensitive", async ({
+  open,
+  ministry,
+}) => {
+  await addMoment(ministry, await ministry.addKid("Mia"), "Loves horses.");
+  const [sam, priya] = [await ministry.addStaff(), await ministry.addStaff({ name: "Priya Raman" })];
+  const page = await open(sam.email, "/moments");
+  await expect(cards(page)).toHaveCount(1);
+
+  await page.route("**/api/**", (request) => request.abort());
+  await button(page, "Add moment").click();
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toHaveText([/Choose one/, /Write down what happened/]);
+  await choose(page, "Kid", "Mia Alvarez");
+  await field(page, "What happened").fill("Her dad moved out.");
+  await page.getByRole("radio", { name: "Prayer" }).click();
+  await page.getByRole("switch", { name: "Sensitive" }).click();
+  await button(page, "Save").click();
+  await expect(shown(page, "Saved when back online")).toBeVisible();
+  await field(page, "Search moments").fill("moved");
+  await expect(cards(page)).toHaveText([/Prayer.*Her dad moved out.*Sam Lee.*Sensitive/]);
+
+  await page.unrouteAll();
+  await expect.poll(async () => (await ministry.admin.latestMoments()).items).toHaveLength(2);
+  const other = await open(priya.email, "/moments");
+  await expect(cards(other)).toHaveText([/Loves horses/]);
+
+  await button(page, "Edit moment").click();
+  await page.getByRole("switch", { name: "Sensitive" }).click();
+  await button(page, "Save").click();
+  await expect(cards(other)).toHaveCount(2);
+
+  await button(page, "Edit moment").click();
+  await button(page, "Delete moment").click();
+  await button(page, "Delete").click();
+  await expect(cards(other)).toHaveText([/Loves horses/]);
+});
+
+test("a regular whom nobody knows is connected, and shows among that volunteer's kids", async ({
+  open,
+  ministry,
+}) => {
+  const [mia, eli, sam] = [
+    await ministry.addKid("Mia"),
+    await ministry.addKid("Eli"),
+    await ministry.addStaff(),
+  ];
+  const { id: eventTypeId } = await ministry.addEventType();
+  for (const days of [21, 14, 7]) {
+    const event = await ministry.addEvent({
+      eventTypeId,
+      startsAt: new Date(Date.now() - days * 86_400_000).toISOString(),
+    });
+    await ministry.checkIn(event, days === 7 ? [mia, eli] : [mia]);
+  }
+  await ministry.add("addGroup", { name: "Everyone", kind: "smart", audience: "kids" });
+
+  const admin = await open(ministry.adminEmail, "/moments");
+  await button(admin, "My kids").click();
+  await admin.getByRole("tab", { name: "Nobody yet" }).click();
+  await expect(shown(admin, "Nobody is connected to 1 regular.")).toBeVisible();
+  await button(admin, "Connect staff to Mia").click();
+  await choose(admin, "Staff member", "Sam Lee");
+  await field(admin, "Note").fill("Ask about soccer");
+  await button(admin, "Save").click();
+  await expect(heading(admin, "Every regular has someone")).toBeVisible();
+  await admin.getByRole("tab", { name: "Team" }).click();
+  await expect(admin.getByRole("button", { name: "Sam Lee" })).toContainText("Mia");
+
+  const page = await open(sam.email, "/moments/my-kids");
+  const card = page.getByRole("group", { name: "Mia Alvarez" });
+  await expect(card).toHaveText(/Last seen .*No moments yet.*Ask about soccer/);
+  await expect(card.getByRole("img", { name: "Sunday streak: 3" })).toBeVisible();
+
+  await card.getByRole("button", { name: "Mia Alvarez" }).click();
+  await expect(button(page, "Everyone")).toBeVisible();
+  await button(page, "Add moment").click();
+  await field(page, "What happened").fill("Scored a goal.");
+  await button(page, "Save").click();
+  await expect(cards(page)).toHaveText([/Scored a goal/]);
+  await page.getByRole("button", { name: "Ask about soccer" }).click();
+  await button(page, "Remove connection").click();
+  await button(page, "Remove").click();
+  await expect(shown(page, "Nobody on staff is connected to Mia yet.")).toBeVisible();
+  await button(page, "Connect staff").click();
+  await button(page, "Save").click();
+  await button(page, "Back").click();
+  await expect(card).toContainText("Conversation");
+});
