@@ -1,4 +1,5 @@
 import "./global.css";
+import "./src/runtime";
 import { httpTransport } from "@lambkin/api";
 import * as drivers from "@lambkin/device/drivers";
 import { registerRootComponent } from "expo";

@@ -1,4 +1,5 @@
 import "./global.css";
+import "@lambkin/mobile/runtime";
 import { registerRootComponent } from "expo";
 import { DevApp } from "./src/dev-app";
 

@@ -1,4 +1,3 @@
-import "./time-zones";
 import { Client, ClientScope, explainFailure, Refused, Unreachable, type AppServices } from "@lambkin/api";
 import { CrashGuard, toast, UiRoot } from "@lambkin/ui";
 import { Image } from "expo-image";

@@ -7,6 +7,7 @@ import { FamiliesModule } from "./families/families.module";
 import { GroupsModule } from "./groups/groups.module";
 import { HttpModule } from "./http/http.module";
 import { Jobs } from "./jobs/jobs";
+import { Sweeper } from "./jobs/sweeper";
 import { KioskModule } from "./kiosk/kiosk.module";
 import { Changes } from "./live/changes";
 import { LiveModule } from "./live/live.module";
@@ -38,6 +39,7 @@ import { UpkeepModule } from "./upkeep/upkeep.module";
     PortalModule,
     UpkeepModule,
   ],
+  providers: [Sweeper],
 })
 export class AppModule {
   /** What the entry hands in, and the plumbing, are open to every feature without an import. */

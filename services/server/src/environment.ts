@@ -11,6 +11,8 @@ const address = (scheme: RegExp, example: string): z.ZodString => {
 const portHelp = "must be a port number";
 const senderHelp = "must be a sender like Grace Kids <kids@example.org>";
 
+const proxy = z.union([z.enum(["loopback", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const environment = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, "postgres://lambkin:password@localhost/lambkin"),
   SMTP_URL: address(/^smtps?:\/\/./, "smtps://user:password@mail.example.org"),
@@ -21,6 +23,14 @@ const environment = z.object({
   PUSH_RELAY_URL: address(/^(https?:\/\/[\w.-]+(:\d+)?(\/\S*)?)?$/, "http://gorush:8088").optional(),
   PORT: z.coerce.number(portHelp).int(portHelp).min(0, portHelp).max(65_535, portHelp).default(3000),
   HOST: z.string().min(1).default("127.0.0.1"),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((it) => proxy.safeParse(it).success),
+      "must be loopback, uniquelocal, or addresses and ranges with commas between",
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent")
     .default("info"),

@@ -1,14 +1,18 @@
 import { randomBytes } from "node:crypto";
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
 import { apiPrefix, routes } from "@lambkin/contract";
 import { limits } from "@lambkin/domain";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
 import { uniq } from "es-toolkit";
 import { LogController, type FastifyInstance } from "fastify";
-import { serveWebApp } from "./web-app";
+import { pagePolicy, serveWebApp } from "./web-app";
 
 export interface HttpOptions {
   /** The exported web app, where this process serves it. */
   webRoot?: string;
+  /** The proxies whose word is taken for the client's address. */
+  trustProxy?: string[];
   log: { level: string; stream?: { write(line: string): void } };
 }
 
@@ -20,14 +24,22 @@ function acceptUploads(fastify: FastifyInstance): void {
   });
 }
 
-export async function createHttpAdapter({ webRoot, log }: HttpOptions): Promise<FastifyAdapter> {
+export async function createHttpAdapter({ webRoot, trustProxy, log }: HttpOptions): Promise<FastifyAdapter> {
   const adapter = new FastifyAdapter({
+    trustProxy,
     logger: log,
     // Fastify's own request lines hold the URL, and with it any search text.
     logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: "reference" }),
     genReqId: () => randomBytes(4).toString("hex"),
   });
   const fastify = adapter.getInstance<FastifyInstance>();
+  await fastify.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: pagePolicy } });
+  await fastify.register(compress, {
+    threshold: 8192,
+    encodings: ["gzip"],
+    zlibOptions: { level: 4 },
+    globalDecompression: false,
+  });
   acceptUploads(fastify);
   fastify.addHook("onRequest", (request, reply, done) => {
     // Children's records must not outlive a sign-out in a browser's cache.
