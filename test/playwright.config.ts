@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: "journeys", testDir: "journeys" },
+    { name: "release", testDir: "release" },
     { name: "screens", testDir: "screens", testMatch: "*.screens.ts" },
   ],
 });

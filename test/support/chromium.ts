@@ -1,6 +1,7 @@
 import which from "which";
 
-const names = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell, where there is one, opens a page in half the time.
+const names = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 const executablePath =
   process.env.CHROMIUM ?? names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
 if (!executablePath)

@@ -7,7 +7,7 @@ import getPort from "get-port";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-const main = fileURLToPath(new URL("../../services/server/dist/main.js", import.meta.url));
+export const productionEntry = fileURLToPath(new URL("../../services/server/dist/main.js", import.meta.url));
 
 async function startMailSink() {
   const [mails, port] = [[], await getPort()];
@@ -32,7 +32,7 @@ async function startMailSink() {
 export async function startProduction(databaseUrl, env = {}) {
   const [sink, port] = [await startMailSink(), await getPort()];
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [main], {
+  const child = spawn(process.execPath, [productionEntry], {
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       ...process.env,
@@ -65,8 +65,9 @@ export async function startProduction(databaseUrl, env = {}) {
     },
     async stop(signal = "SIGTERM") {
       child.kill(signal);
-      await exited;
+      const [code] = await exited;
       await sink.stop();
+      return code;
     },
   };
 }
