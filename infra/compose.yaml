@@ -1,0 +1,43 @@
+# From the repository's root: docker compose --env-file .env -f infra/compose.yaml up -d --build
+name: lambkin
+
+services:
+  database:
+    image: postgres:15
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: lambkin
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: pg_isready --host localhost --username lambkin
+      interval: 5s
+
+  server:
+    build: { context: .., dockerfile: infra/Dockerfile }
+    restart: unless-stopped
+    init: true
+    env_file: ../.env
+    environment:
+      DATABASE_URL: postgres://lambkin:${POSTGRES_PASSWORD}@database/lambkin
+      HOST: 0.0.0.0
+      PORT: 3000
+      # Only Caddy can reach this port, over the private network.
+      TRUST_PROXY: uniquelocal
+    depends_on:
+      database: { condition: service_healthy }
+
+  caddy:
+    image: caddy:2
+    restart: unless-stopped
+    environment:
+      PUBLIC_URL: ${PUBLIC_URL}
+    ports: ["80:80", "443:443"]
+    volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
+      - certificates:/data
+
+volumes:
+  database:
+  certificates:
