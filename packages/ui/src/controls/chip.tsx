@@ -25,13 +25,14 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { run } = useAction(onPress);
   const ink = selected ? "on-clay" : "soft";
-  const toggles = selected !== undefined && !opens;
+  const toggles = selected !== undefined && !opens && role !== "tab";
   return (
     <Touchable
       aria-label={label}
       {...props}
       role={role ?? (toggles ? "checkbox" : "button")}
       aria-checked={toggles ? selected : undefined}
+      aria-selected={role === "tab" ? selected : undefined}
       onPress={run}
       className={clsx(
         "min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4",

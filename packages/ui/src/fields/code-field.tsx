@@ -30,6 +30,8 @@ export function CodeField({
         aria-label={label}
         inputMode="numeric"
         autoComplete="off"
+        // A scanner ends each code with Enter, and the next code must land here too.
+        blurOnSubmit={false}
         {...input}
         value={value ?? ""}
         onChangeText={(typed) => onChange(typed.replace(/\D/g, "").slice(0, length))}

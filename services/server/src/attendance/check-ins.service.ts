@@ -20,13 +20,15 @@ function decide(checkIn: CheckIn, door: DoorView): Pick<CheckInAnswer, "kids"> &
   const arrival = { ...checkIn, at: door.at };
   const outcomes = new Map<string, CheckInOutcome>(door.earlier?.personIds.map((id) => [id, "admitted"]));
   const entries: Entry[] = [];
+  // Kids who were never checked out keep a room full for good, which must not stop a correction.
+  const correcting = checkIn.withoutCode && door.event?.past;
 
   function outcomeFor(askedId: string, roomId: string): CheckInOutcome {
     const [kid, room] = [door.kids.get(askedId), door.rooms.get(roomId)];
     const settled = kid && outcomes.get(kid.id);
     if (settled || !kid || !room) return settled ?? "not_found";
 
-    const admission = admissionFor(arrival, room, kid.stay);
+    const admission = admissionFor(arrival, correcting ? { ...room, capacity: null } : room, kid.stay);
     outcomes.set(kid.id, admission.outcome);
     if (admission.outcome === "admitted") {
       entries.push({ ...admission, personId: kid.id, roomId, stay: kid.stay });

@@ -114,11 +114,11 @@ test("a move keeps the code, respects the new room's capacity, and is recorded",
   expect((await notes()).map((note) => note.kind).sort()).toEqual(["move", "move", "override"]);
 });
 
-test("attendance entered days later is put at the event's start, and shows in the kid's history", async () => {
-  const { ministry, admin, eventId, checkIn, rowOf, mia } = await sundayMorning(site);
+test("attendance entered days later ignores capacity, and shows in history at the event's start", async () => {
+  const { ministry, admin, eventId, checkIn, rowOf, mia, eli, nook } = await sundayMorning(site);
   await checkIn([mia]);
-  const past = await ministry.addEvent({ startsAt: minutesAgo(7 * 24 * 60) });
-  await ministry.checkIn(past, [mia], { withoutCode: true });
+  const past = await ministry.addEvent({ startsAt: minutesAgo(7 * 24 * 60), roomIds: [nook.id] });
+  await ministry.checkIn(past, [eli, mia], { withoutCode: true });
 
   expect((await admin.getKidHistory({ personId: mia.id })).visits).toMatchObject([
     { eventId },

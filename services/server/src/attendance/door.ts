@@ -25,7 +25,7 @@ export interface DoorView {
   /** The time of the tap, by the server's clock. */
   at: Instant;
   /** `entryAt` is the check-in time to show: attendance entered on a later day is put at the event's start. */
-  event?: { cancelled: boolean; entryAt: Instant };
+  event?: { cancelled: boolean; past: boolean; entryAt: Instant };
   /** By the id that was asked for, which after a merge is not the kid's own. */
   kids: Map<string, { id: string; familyId: string; stay?: Stay }>;
   rooms: Map<string, { capacity: number | null; kidsIn: number }>;
@@ -108,11 +108,13 @@ export class Door {
     const stays = facts.flatMap(({ stay, claimCodes }) => (stay ? { ...stay, claimCodes } : []));
     const stayOf = (kidId: string): Stay | undefined => stays.find((stay) => stay.personId === kidId);
     const kidsIn = (roomId: string): number => facts[0]?.kidsInRooms?.[roomId] ?? 0;
+    const past = stageOf(held, at, timezone) === "past";
     return {
       at,
       event: {
         cancelled: held.cancelled,
-        entryAt: stageOf(held, at, timezone) === "past" ? held.startsAt : at,
+        past,
+        entryAt: past ? held.startsAt : at,
       },
       kids: new Map(held.kids.map((kid) => [kid.askedId, { ...kid, stay: stayOf(kid.id) }])),
       rooms: new Map(held.rooms.map((room) => [room.id, { ...room, kidsIn: kidsIn(room.id) }])),

@@ -35,7 +35,7 @@ export function EventRow({ event, dated }: EventRowProps): ReactElement {
         </>
       }
       trailing={dated ? undefined : <EventMenu event={event} />}
-      onPress={() => navigator.navigate(...(["Event", { eventId: event.id }] as unknown as ["Home"]))}
+      onPress={() => navigator.navigate("Event", { eventId: event.id })}
     />
   );
 }

@@ -3,6 +3,5 @@ export { ArchivedNotice, BarredNotice } from "./detail/notices";
 export { CareSheet } from "./forms/care-sheet";
 export { PersonSheet } from "./forms/person-sheet";
 export { PhotoButton } from "./photos/photo-button";
-export { call, writeTo } from "./reach-out";
 export { RemovalSheet } from "./removal/removal-sheet";
 export { ReviewPrompt } from "./review-prompt";

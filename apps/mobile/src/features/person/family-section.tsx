@@ -4,7 +4,8 @@ import { Button, IconButton, Rows, Section } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { PersonRow } from "../../components/person-row";
 import { useNavigator } from "../../navigation/screens";
-import { call, EmergencyContact } from "../families";
+import { call } from "../../components/reach-out";
+import { EmergencyContact } from "../families";
 
 function Relative({ relative, of }: { relative: Person; of: Person }): ReactElement {
   const navigator = useNavigator();

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Fact } from "../../components/fact";
 import { PortalInviteSwitch } from "../../components/portal-invite-switch";
-import { call, writeTo } from "../families";
+import { call, writeTo } from "../../components/reach-out";
 
 export function ProfileSection({
   kid: { birthdate, gender, grade, school, tagIds },

@@ -4,7 +4,7 @@ import { formatPhone } from "@lambkin/domain";
 import { IconButton, Rows } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { Fact } from "../../../components/fact";
-import { call, showOnMap } from "../reach-out";
+import { call, showOnMap } from "../../../components/reach-out";
 
 export function EmergencyContact({
   family: { emergencyName: name, emergencyPhone: phone },

@@ -8,7 +8,7 @@ import { usePersonLine } from "../../../components/person-row";
 import { StreakBadge } from "../../../components/streak-badge";
 import { useTextParents } from "../../../components/use-text-parents";
 import { useNavigator } from "../../../navigation/screens";
-import { call, writeTo } from "../reach-out";
+import { call, writeTo } from "../../../components/reach-out";
 import { BarredNotice } from "./notices";
 
 interface CardProps {

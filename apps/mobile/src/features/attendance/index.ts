@@ -1,0 +1,2 @@
+export { AttendanceHistory } from "./record/attendance-history";
+export { TodayEvents } from "./today/today-events";

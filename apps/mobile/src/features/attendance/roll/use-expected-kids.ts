@@ -1,0 +1,17 @@
+import { useSetup } from "@lambkin/api";
+import type { Person, Room } from "@lambkin/contract";
+import { isOffered, suggestRoom } from "@lambkin/domain";
+import { useMemo } from "react";
+import type { Roster } from "../roster";
+
+/** The kids whom a kiosk would offer this event, and could send to this room. */
+export function useExpectedKids({ event, directory }: Roster, room?: Room): ReadonlySet<Person> {
+  const { rooms } = useSetup().all;
+  return useMemo(() => {
+    const open = rooms.filter(({ id }) => event.roomIds.includes(id));
+    // Calling this room the emptiest makes it win wherever it suits a kid as well as another does.
+    const suits = (kid: Person): boolean =>
+      !room || suggestRoom(kid, open, event.date, (each) => (each === room ? -1 : 0)) === room;
+    return new Set(directory.kids.filter((kid) => isOffered(kid, event) && suits(kid)));
+  }, [directory, event, rooms, room]);
+}

@@ -1,0 +1,34 @@
+import type { Room } from "@lambkin/contract";
+import { Chip, ChipRow } from "@lambkin/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+export interface RoomTabsProps {
+  rooms: readonly Room[];
+  room?: Room;
+  withoutAll?: boolean;
+  onChange: (roomId: string | undefined) => void;
+}
+
+/** The room that a screen's `roomId` stands for. An event with one room has no "All rooms". */
+export function chosenRoom(rooms: readonly Room[], roomId?: string): Room | undefined {
+  return rooms.find((room) => room.id === roomId || rooms.length === 1);
+}
+
+export function RoomTabs({ rooms, room, withoutAll, onChange }: RoomTabsProps): ReactElement {
+  return (
+    <View role="tablist" aria-label="Rooms">
+      <ChipRow>
+        {(rooms.length > 1 && !withoutAll ? [undefined, ...rooms] : rooms).map((tab) => (
+          <Chip
+            key={tab?.id ?? "all"}
+            role="tab"
+            label={tab?.name ?? "All rooms"}
+            selected={tab?.id === room?.id}
+            onPress={() => onChange(tab?.id)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
