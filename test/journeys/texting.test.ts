@@ -8,9 +8,8 @@ const family = (last, parentName, line, ...kidNames) => [
   ...kidNames.map((first) => kid(first, { last, grade: 3 })),
 ];
 
-/** In the order of "Every family": Ada, Claire, Linh. */
 async function addThreeFamilies(ministry) {
-  await ministry.addFamily(family("Okafor", "Ada", "11", "Ben"));
+  await ministry.addFamily(family("Adler", "Ada", "11", "Ben"));
   await ministry.addFamily(family("Bennett", "Claire", "12", "Dot"));
   await ministry.addFamily(family("Nguyen", "Linh", "13", "Zoë"));
 }
@@ -33,7 +32,7 @@ test("acceptance 10: each composer has that parent's kid's name, and a parent wi
   await expect(page.getByRole("group", { name: "Skipped" })).toContainText(/Marc Dubois\s*No phone/);
   await button(page, "Text 2 parents, one by one").click();
   expect(await answerComposer(page)).toEqual(["To: +16155550142", "We missed Mia and Eli!"]);
-  await expect(heading(page, "2 of 2")).toBeVisible();
+  await expect(shown(page, /^2 of 2$/)).toBeVisible();
   await button(page, "Next").click();
   expect(await answerComposer(page)).toEqual(["To: +16155550143", "We missed Owen!"]);
 
@@ -179,7 +178,7 @@ test("a reworded template reaches a colleague, whose text then shows on the kid"
   await button(hannah, "Save").click();
   await expect(hannah.getByRole("dialog")).toHaveCount(0);
 
-  const sam = await open((await ministry.addStaff({ canText: true })).email, `/people/${mia.id}`);
+  const sam = await open((await ministry.addStaff({ canText: true })).email, `/families/people/${mia.id}`);
   await button(sam, "Text parent").click();
   await button(sam, "Templates").click();
   await sam.getByRole("button", { name: "Welcome, {kid_first}" }).click();

@@ -20,7 +20,7 @@ async function phoneWithRun() {
     },
   };
   const sender = new TextSender(around);
-  const id = await sender.begin("Choir", ["Rosa", "Ada", "Linh"].map(stepTo));
+  const id = await sender.begin({ label: "Choir", steps: ["Rosa", "Ada", "Linh"].map(stepTo) });
   const run = () => around.runs().find((it) => it.id === id);
   return {
     ...{ id, sender, run, store: around.store, compose: around.texting.compose },
@@ -133,7 +133,7 @@ test("a second turn goes to the skipped and cancelled, never to someone already 
 test("an urgent text in the middle of a run leaves that run where it was", async () => {
   const { id, sender, run, log } = await phoneWithRun();
   await sender.open(id, 0);
-  const urgent = await sender.begin("Nursery", [stepTo("Erin")]);
+  const urgent = await sender.begin({ label: "Nursery", steps: [stepTo("Erin")] });
   await sender.open(urgent, 0);
   await sender.finish(urgent);
   expect([positionOf(run()), log()]).toEqual([1, ["Hi Rosa: sent", "Hi Erin: sent"]]);

@@ -6,7 +6,6 @@ import {
   withOutcome,
   withStep,
   type Opening,
-  type RunStep,
   type TextOutcome,
   type TextingRun,
 } from "@lambkin/domain";
@@ -22,7 +21,7 @@ interface Surroundings {
   log: (text: Draft<"logText">) => Promise<void>;
 }
 
-/** What this launch of the app knows of a run's composer. An opening with no word here is in doubt. */
+/** `failed` is about the text that is next. An opening whose composer isn't `open` is in doubt. */
 export type ComposerState = "open" | "failed" | undefined;
 
 /** Takes runs through the phone's composer, one text at a time and only ever at a person's tap. */
@@ -33,27 +32,27 @@ export class TextSender {
   constructor(private readonly around: Surroundings) {}
 
   /** Gives the run's id. Earlier runs that aren't through stay, so an urgent text costs no one their place. */
-  async begin(label: string, steps: RunStep[]): Promise<string> {
+  async begin(plan: Pick<TextingRun, "label" | "steps" | "unreached">): Promise<string> {
     const { newId, runs, store } = this.around;
     const id = newId();
-    await store([{ id, label, steps }, ...runs().filter((run) => positionOf(run) !== undefined)]);
+    await store([{ ...plan, id }, ...runs().filter((run) => positionOf(run) !== undefined)]);
     return id;
   }
 
   /** Stores its place, opens the composer, and records the answer if one ever comes. */
-  async open(runId: string, index: number): Promise<void> {
+  async open(runId: string, index: number): Promise<TextOutcome | "failed" | undefined> {
     const { texting, newId } = this.around;
     const run = this.find(runId);
     const step = run?.steps[index];
-    if (!run || !step || run.opening) return;
+    if (!run || !step || run.opening) return undefined;
 
     const opening = { index, at: new Date().toISOString(), logIds: step.to.map(() => newId()) };
     this.composers.setState({ [runId]: "open" });
     await this.change(runId, (now) => ({ ...now, opening }));
     const answer = await texting.compose(uniq(step.to.map((it) => it.phone)), step.body);
-    if (answer !== "failed") return this.settle(run, opening, answer);
-    await this.settle(run, opening, undefined);
-    this.composers.setState({ [runId]: "failed" });
+    await this.settle(run, opening, answer === "failed" ? undefined : answer);
+    if (answer === "failed" && !step.outcome) this.composers.setState({ [runId]: "failed" });
+    return answer;
   }
 
   /** For a composer that never answers: its text is then in doubt, as after a kill. */

@@ -1,5 +1,5 @@
 import { compact, groupBy, maxBy, uniq } from "es-toolkit";
-import { mayKnowOf, type Named, type PersonKind, type PickupKind } from "../people";
+import { alphabetical, familyName, mayKnowOf, type Named, type PersonKind, type PickupKind } from "../people";
 
 /** Who a text is for. Both lists together mean those parents, about those kids. */
 export interface TextAudience {
@@ -44,15 +44,17 @@ export interface Skipped<Person extends Textable> {
 
 type Choice = Pick<TextAudience, "kidIds" | "parentIds">;
 
-/** The chosen part of each family, in the order chosen. Within a family, people keep its order. */
+/** The chosen part of each family, A to Z. Within a family, people keep its order. */
 function householdsOf<Person extends Textable>(
   { kidIds = [], parentIds = [] }: Choice,
   { familyById, personById }: PhoneBook<Person>,
 ): { parents: Person[]; kids: Person[] }[] {
   const chosen = { kid: new Set(kidIds), parent: new Set(parentIds) };
   const named = compact((parentIds.length > 0 ? parentIds : kidIds).map((id) => personById.get(id)));
-  return uniq(named.filter((person) => !person.archived).map((person) => person.familyId)).map((familyId) => {
-    const people = (familyById.get(familyId)?.people ?? []).filter(
+  const familyIds = uniq(named.filter((person) => !person.archived).map((person) => person.familyId));
+  const families = familyIds.map((id) => familyById.get(id)?.people ?? []);
+  return alphabetical(families, familyName).map((everyone) => {
+    const people = everyone.filter(
       ({ id, kind, archived }) => !archived && (chosen[kind].size === 0 || chosen[kind].has(id)),
     );
     return {

@@ -1,6 +1,6 @@
 import { chunk } from "es-toolkit";
 import type { Instant } from "../time";
-import { recipientsOf, type PhoneBook, type Textable } from "./audience";
+import { recipientsOf, type PhoneBook, type SkipReason, type Textable } from "./audience";
 import type { TextOutcome } from "./log";
 import type { PersonalText } from "./personal-texts";
 
@@ -26,6 +26,8 @@ export interface TextingRun {
   id: string;
   label: string;
   steps: RunStep[];
+  /** Those who had no text to begin with. The summary names them, so that somebody can call. */
+  unreached: { personId: string; reason: SkipReason }[];
   opening?: Opening;
   /** The step that was last dealt with. */
   previous?: number;

@@ -24,7 +24,7 @@ export function AudienceCard({ draft, composition }: AudienceCardProps): ReactEl
       <Rows>
         <Row
           title={audience?.label ?? "Choose who to text"}
-          detail={audience ? tally.filter(Boolean).join(" · ") : "A group, some families, or everyone"}
+          detail={audience ? tally.filter(Boolean).join(" · ") : "A group, a few, or everyone"}
           leading={<Avatar icon={audience ? "people-outline" : "person-add-outline"} tone="care" />}
           onPress={() => setOpen(candidates.length > 0 ? "recipients" : "picker")}
         />

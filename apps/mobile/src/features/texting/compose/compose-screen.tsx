@@ -1,19 +1,21 @@
-import { useDirectoryQuery, useTextDrafts, type Directory, type TextDraft } from "@lambkin/api";
+import { useDirectoryQuery, useMay, useTextDrafts, type Directory, type TextDraft } from "@lambkin/api";
+import type { Person } from "@lambkin/contract";
 import { fieldsFor, longestInTexts } from "@lambkin/domain";
 import { EmptyState, Loaded, Page, useIsWide } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { ScreenProps } from "../../../navigation/screens";
 import { BodyEditor } from "../editor/body-editor";
+import { SkippedParents } from "../skipped-parents";
 import { TemplatePicker } from "../templates/template-picker";
+import { AddPhoneSheet } from "./add-phone-sheet";
 import { AudienceCard } from "./audience-card";
 import { PreviewPager } from "./preview-pager";
 import { SendFooter } from "./send-footer";
-import { SkippedParents } from "./skipped-parents";
 import { useComposition, type Composition } from "./use-composition";
 
-function lengthNote({ body, texts }: Composition): string {
-  if (body.trim() === "" || texts.length === 0) return "";
+function lengthNote({ sound, texts }: Composition): string {
+  if (!sound || texts.length === 0) return "";
   const longest = longestInTexts(texts.map((text) => text.body));
   if (longest === 1) return "Fits in 1 text";
   return texts.length === 1 ? `Takes ${longest} texts` : `Takes up to ${longest} texts each`;
@@ -23,6 +25,8 @@ function Compose({ draft, directory }: { draft: TextDraft; directory: Directory 
   const wide = useIsWide();
   const { change } = useTextDrafts();
   const composition = useComposition(draft, directory);
+  const mayAddPhone = useMay("updatePerson");
+  const [phoneless, setPhoneless] = useState<Person>();
   // A new key for each template, so that the editor forgets where the cursor was in the old words.
   const [editorKey, setEditorKey] = useState(0);
   const write = (body: string): void => change({ id: draft.id, body });
@@ -54,10 +58,11 @@ function Compose({ draft, directory }: { draft: TextDraft; directory: Directory 
           />
         </View>
         <View className="gap-3 wide:flex-1">
-          <PreviewPager texts={composition.texts} />
-          <SkippedParents skipped={composition.skipped} />
+          <PreviewPager composition={composition} />
+          <SkippedParents skipped={composition.skipped} onAddPhone={mayAddPhone ? setPhoneless : undefined} />
         </View>
       </View>
+      {phoneless && <AddPhoneSheet parent={phoneless} onClose={() => setPhoneless(undefined)} />}
     </Page>
   );
 }

@@ -1,12 +1,13 @@
 import { useTextingAbility } from "@lambkin/api";
-import { stepFor, type PersonalText } from "@lambkin/domain";
+import { stepFor } from "@lambkin/domain";
 import { Card, IconButton, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { CopyButton, TextCard } from "../text-card";
+import type { Composition } from "./use-composition";
 
 /** Pages through the texts as their parents will get them. */
-export function PreviewPager({ texts }: { texts: readonly PersonalText[] }): ReactElement {
+export function PreviewPager({ composition: { texts, sound } }: { composition: Composition }): ReactElement {
   const ability = useTextingAbility();
   const [wanted, setWanted] = useState(0);
   const index = Math.min(wanted, texts.length - 1);
@@ -28,7 +29,7 @@ export function PreviewPager({ texts }: { texts: readonly PersonalText[] }): Rea
       </View>
       {text ? (
         <TextCard step={stepFor([text])}>
-          {ability === "none" && text.body !== "" && (
+          {ability === "none" && sound && (
             <>
               <CopyButton what="number" text={text.phone} />
               <CopyButton what="text" text={text.body} />

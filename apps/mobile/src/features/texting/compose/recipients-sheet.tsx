@@ -36,9 +36,7 @@ export function RecipientsSheet({
 
   function row({ phone, parents, kids }: TextRecipient): ReactElement {
     const parentIds = parents.map((parent) => parent.id);
-    const about = compact([formatPhone(phone, country), joinWithAnd(kids.map((kid) => kid.first))]).join(
-      " · ",
-    );
+    const about = joinWithAnd(kids.map((kid) => kid.first)) || formatPhone(phone, country);
     return (
       <Row
         {...addressee(parentIds)}

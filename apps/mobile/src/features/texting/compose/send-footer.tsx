@@ -1,12 +1,5 @@
 import { useTextDrafts, useTextingAbility, useTextSender, type TextDraft } from "@lambkin/api";
-import {
-  counted,
-  fieldMistakeIn,
-  joinWithAnd,
-  stepFor,
-  type PersonalText,
-  type RunStep,
-} from "@lambkin/domain";
+import { counted, joinWithAnd, stepFor, type PersonalText, type RunStep } from "@lambkin/domain";
 import { Button, Callout, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
@@ -25,20 +18,22 @@ export interface SendFooterProps {
   composition: Composition;
 }
 
-export function SendFooter({ draft, composition: { body, parts, texts } }: SendFooterProps): ReactElement {
+export function SendFooter({ draft, composition }: SendFooterProps): ReactElement {
+  const { sound, hasFields, texts, skipped } = composition;
   const ability = useTextingAbility();
   const sender = useTextSender();
   const navigator = useNavigator();
   const { discard } = useTextDrafts();
   const [grouping, setGrouping] = useState(false);
 
-  const ready = ability !== undefined && texts.length > 0 && body.trim() !== "" && !fieldMistakeIn(parts);
-  const sameForAll = texts.length > 1 && parts.every((part) => part.kind === "words");
+  const ready = ability !== undefined && sound && texts.length > 0;
+  const mayGroup = ready && ability === "group" && !hasFields && texts.length > 1;
 
   async function send(steps: RunStep[]): Promise<void> {
     Keyboard.dismiss();
     setGrouping(false);
-    const runId = await sender.begin(draft.audience?.label ?? "Parents", steps);
+    const unreached = skipped.map(({ person, reason }) => ({ personId: person.id, reason }));
+    const runId = await sender.begin({ label: draft.audience?.label || "Parents", steps, unreached });
     navigator.replace("SendTexts", { runId });
     await discard(draft.id);
     await sender.open(runId, 0);
@@ -62,7 +57,7 @@ export function SendFooter({ draft, composition: { body, parts, texts } }: SendF
         disabled={!ready}
         onPress={() => send(texts.map((text) => stepFor([text])))}
       />
-      {ready && sameForAll && ability === "group" ? (
+      {mayGroup ? (
         <Button
           variant="text"
           size="small"

@@ -1,12 +1,12 @@
 import { useMe, useMinistry, useTextTemplates, type Directory, type TextDraft } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
 import {
+  fieldMistakeIn,
   fieldsFor,
   onePerFamily,
   partsOf,
   personalize,
   recipientsOf,
-  type BodyPart,
   type PersonalText,
   type Skipped,
   type TextRecipient,
@@ -15,7 +15,9 @@ import { useMemo } from "react";
 
 export interface Composition {
   body: string;
-  parts: BodyPart[];
+  /** There are words, and no field is mistyped. */
+  sound: boolean;
+  hasFields: boolean;
   /** Everyone who could be texted, ticked or not. */
   candidates: TextRecipient<Person>[];
   texts: PersonalText<Person>[];
@@ -35,5 +37,12 @@ export function useComposition(draft: TextDraft, directory: Directory): Composit
   const leftOut = new Set(draft.leftOut);
   const ticked = candidates.filter(({ phone }) => !leftOut.has(phone));
   const { texts, skipped } = personalize(parts, ticked, context);
-  return { body, parts, candidates, texts, skipped: [...everyone.skipped, ...skipped] };
+  return {
+    body,
+    sound: body.trim() !== "" && !fieldMistakeIn(parts),
+    hasFields: parts.some((part) => part.kind !== "words"),
+    candidates,
+    texts,
+    skipped: [...everyone.skipped, ...skipped],
+  };
 }

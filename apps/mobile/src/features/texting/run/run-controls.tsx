@@ -52,15 +52,10 @@ function InDoubt({ run, step }: RunControlsProps): ReactElement {
   const sender = useTextSender();
   const { title } = useAddressee()(step.to.map((it) => it.parentId));
   return (
-    <Card tone="clay" className="gap-3">
+    <Card highlighted className="gap-3">
       <View className="gap-1">
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          color="clay-deep"
-        >{`Did the text to ${title} go?`}</Text>
-        <Text variant="small" color="clay-deep">
+        <Text role="heading" aria-level={2} variant="heading">{`Did the text to ${title} go?`}</Text>
+        <Text variant="small">
           Messages was opened, but didn't say. If you aren't sure, look there first.
         </Text>
       </View>

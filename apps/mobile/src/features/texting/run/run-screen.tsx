@@ -6,8 +6,9 @@ import {
   type Directory,
 } from "@lambkin/api";
 import { isStillAllowed, positionOf, type RunStep, type TextingRun } from "@lambkin/domain";
-import { Button, Callout, Chip, EmptyState, Loaded, Meter, Page, Section } from "@lambkin/ui";
+import { Button, Callout, Chip, EmptyState, Loaded, Meter, Page, Section, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import type { ScreenProps } from "../../../navigation/screens";
 import { CopyButton, TextCard } from "../text-card";
 import { PreviousText } from "./previous-text";
@@ -32,9 +33,16 @@ function Stepper({ run, index, step, directory }: StepperProps): ReactElement {
     <Page
       narrow
       above={run.label}
-      title={`${index + 1} of ${run.steps.length}`}
+      title="Sending"
       actions={<Chip label="Stop" onPress={() => sender.stop(run.id)} />}
-      pinned={<Meter value={run.steps.filter((it) => it.outcome).length} of={run.steps.length} />}
+      pinned={
+        <View className="flex-row items-center gap-3">
+          <Text aria-live="polite" variant="figure">{`${index + 1} of ${run.steps.length}`}</Text>
+          <View className="flex-1">
+            <Meter value={run.steps.filter((it) => it.outcome).length} of={run.steps.length} />
+          </View>
+        </View>
+      }
       footer={<RunControls run={run} index={index} step={step} allowed={allowed} />}
     >
       {failed && (

@@ -1,9 +1,10 @@
 import { useTextSender, type Directory } from "@lambkin/api";
 import { counted, positionOf, wentOut, type TextingRun } from "@lambkin/domain";
-import { Avatar, Button, Card, confirm, List, PageFrame, Text, columnOf } from "@lambkin/ui";
+import { Avatar, Button, Card, columnOf, confirm, List, PageFrame, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useNavigator } from "../../../navigation/screens";
+import { SkippedParents } from "../skipped-parents";
 import { StepRow } from "./step-row";
 
 const outcomeWords = [
@@ -30,6 +31,10 @@ export function RunSummary({ run, directory }: { run: TextingRun; directory: Dir
   const through = positionOf(run) === undefined;
   const toGo = run.steps.filter((step) => !step.outcome).length;
   const missed = run.steps.filter((step) => !wentOut(step)).length;
+  const unreached = run.unreached.flatMap(({ personId, reason }) => {
+    const person = directory.personById.get(personId);
+    return person ? { person, reason } : [];
+  });
   const tone = missed === 0 ? "meadow" : "honey";
 
   async function finish(): Promise<void> {
@@ -78,6 +83,7 @@ export function RunSummary({ run, directory }: { run: TextingRun; directory: Dir
             </View>
           </Card>
         }
+        after={<SkippedParents skipped={unreached} />}
         items={run.steps}
         keyOf={({ to }) => to[0]?.phone ?? ""}
         renderItem={(step, index) => <StepRow {...{ run, index, step, directory }} />}

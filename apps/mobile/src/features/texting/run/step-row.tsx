@@ -25,7 +25,8 @@ export function StepRow({ run, index, step, directory }: StepRowProps): ReactEle
       message: "This one was sent.",
       yes: "Text again",
     };
-    if (step.outcome !== "sent" || (await confirm(question))) await sender.open(run.id, index);
+    if (step.outcome === "sent" && !(await confirm(question))) return;
+    if ((await sender.open(run.id, index)) === "failed") toast("That text didn't go. Try again.", "alarm");
   }
 
   return (
