@@ -1,4 +1,4 @@
-import { useDirectoryQuery, useSetupQuery } from "@lambkin/api";
+import { useDirectoryQuery, useMay, useSetupQuery, useTextTemplates } from "@lambkin/api";
 import { Loaded } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { SectionedNavigator } from "./sectioned-navigator";
@@ -10,11 +10,18 @@ function KeepDirectory(): null {
   return null;
 }
 
+/** Likewise the ministry's wording, since a leader's first text may well be sent offline. */
+function KeepTextTemplates(): null {
+  useTextTemplates();
+  return null;
+}
+
 export function StaffNavigator(): ReactElement {
   const screens = useStaffScreens();
   return (
     <>
       <KeepDirectory />
+      {useMay("listTextTemplates") && <KeepTextTemplates />}
       <Loaded query={useSetupQuery()} as="page">
         {() => <SectionedNavigator screens={screens} />}
       </Loaded>

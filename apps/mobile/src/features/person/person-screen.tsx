@@ -7,6 +7,7 @@ import { ArchivedNotice, BarredNotice } from "../families";
 import { PersonGroups } from "../groups";
 import { KidActions, PersonConnections, PersonMoments } from "../moments";
 import { PersonStreaks } from "../stats";
+import { PersonTexts } from "../texting";
 import { CareSection } from "./care-section";
 import { FamilySection } from "./family-section";
 import { Actions, Column, Columns } from "./layout";
@@ -36,6 +37,7 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
         <FamilySection person={kid} family={family} />
         {!kid.archived && <PersonStreaks kid={kid} />}
         <PersonMoments kid={kid} />
+        <PersonTexts person={kid} />
         <PersonConnections kid={kid} />
         <PersonGroups person={kid} />
       </Column>
@@ -55,6 +57,7 @@ function ParentRecord({ person: parent, family }: RecordProps): ReactElement {
       </Column>
       <Column>
         <FamilySection person={parent} family={family} />
+        <PersonTexts person={parent} />
         <PersonGroups person={parent} />
       </Column>
     </Columns>
