@@ -8,6 +8,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each worker holds a server's connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    execArgv: ["--import", new URL("services/server/test/typescript-in-threads.mjs", import.meta.url).href],
     // Far from the ministries under test, so code that leans on the machine's zone fails.
     env: { TZ: "Pacific/Kiritimati" },
   },

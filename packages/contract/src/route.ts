@@ -17,7 +17,7 @@ interface RouteOptions<In extends z.ZodType, Out extends z.ZodType> {
   /** A read goes stale when one of these changes. A write changes them. */
   topics?: readonly Topic[];
   /** The body is the input's `bytes`, and its other fields go in the query. */
-  upload?: { contentType: string; maxBytes: number };
+  upload?: { contentType: string; maxBytes: number; whenTooLarge?: string };
   /** A write runs as one transaction unless it opts out here, to keep a failed try or to work at length first. */
   ownTransactions?: true;
   /** Each network address gets a limited number of calls. */

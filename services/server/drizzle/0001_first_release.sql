@@ -141,6 +141,7 @@ CREATE TABLE "families" (
 --> statement-breakpoint
 CREATE TABLE "merged_people" (
 	"old_id" uuid PRIMARY KEY NOT NULL,
+	"old_name" text,
 	"ministry_id" uuid NOT NULL,
 	"kept_id" uuid NOT NULL
 );
@@ -443,6 +444,32 @@ CREATE TABLE "texts" (
 	CONSTRAINT "texts_ministry_key" UNIQUE("ministry_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "distinct_pairs" (
+	"ministry_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	CONSTRAINT "distinct_pairs_ministry_id_person_id_other_id_pk" PRIMARY KEY("ministry_id","person_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "grade_moves" (
+	"ministry_id" uuid NOT NULL,
+	"promotion_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"from_grade" integer NOT NULL,
+	"to_grade" integer,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "grade_moves_promotion_id_person_id_pk" PRIMARY KEY("promotion_id","person_id")
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"top_grade" integer NOT NULL,
+	"ran_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "promotions_ministry_key" UNIQUE("ministry_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_room_fk" FOREIGN KEY ("event_id","room_id","ministry_id") REFERENCES "public"."event_rooms"("event_id","room_id","ministry_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_fk" FOREIGN KEY ("ministry_id","event_id") REFERENCES "public"."events"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -532,6 +559,14 @@ ALTER TABLE "text_templates" ADD CONSTRAINT "text_templates_ministry_id_ministri
 ALTER TABLE "texts" ADD CONSTRAINT "texts_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "texts" ADD CONSTRAINT "texts_sender_id_fk" FOREIGN KEY ("ministry_id","sender_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "texts" ADD CONSTRAINT "texts_parent_id_fk" FOREIGN KEY ("ministry_id","parent_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "distinct_pairs" ADD CONSTRAINT "distinct_pairs_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "distinct_pairs" ADD CONSTRAINT "distinct_pairs_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "distinct_pairs" ADD CONSTRAINT "distinct_pairs_other_id_fk" FOREIGN KEY ("ministry_id","other_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_moves" ADD CONSTRAINT "grade_moves_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_moves" ADD CONSTRAINT "grade_moves_promotion_id_fk" FOREIGN KEY ("ministry_id","promotion_id") REFERENCES "public"."promotions"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_moves" ADD CONSTRAINT "grade_moves_person_id_fk" FOREIGN KEY ("ministry_id","person_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_member_id_fk" FOREIGN KEY ("ministry_id","member_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id","event_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_check_in" ON "attendance" USING btree ("check_in_id");--> statement-breakpoint
 CREATE INDEX "attendance_notes_by_person" ON "attendance_notes" USING btree ("person_id");--> statement-breakpoint
@@ -566,4 +601,6 @@ CREATE INDEX "portal_messages_unread" ON "portal_messages" USING btree ("ministr
 CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("ministry_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "text_kids_by_kid" ON "text_kids" USING btree ("kid_id");--> statement-breakpoint
 CREATE INDEX "texts_by_parent" ON "texts" USING btree ("parent_id","at");--> statement-breakpoint
-CREATE INDEX "texts_by_run" ON "texts" USING btree ("ministry_id","run_id","at");
+CREATE INDEX "texts_by_run" ON "texts" USING btree ("ministry_id","run_id","at");--> statement-breakpoint
+CREATE INDEX "distinct_pairs_by_other" ON "distinct_pairs" USING btree ("other_id");--> statement-breakpoint
+CREATE INDEX "grade_moves_by_person" ON "grade_moves" USING btree ("person_id");

@@ -1,4 +1,4 @@
-import type { Person } from "@lambkin/contract";
+import type { Person, PickupAdult } from "@lambkin/contract";
 import { hasPickupAlert } from "@lambkin/domain";
 import { Badge, Callout } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
@@ -35,8 +35,14 @@ export function CareBadges({ people }: { people: readonly Person[] }): ReactNode
   );
 }
 
+export interface CareNotesProps {
+  person: Pick<Person, "allergies" | "specialNeeds"> & {
+    pickups: readonly Pick<PickupAdult, "kind" | "name">[];
+  };
+}
+
 /** The long form, never cut. */
-export function CareNotes({ person }: { person: Person }): ReactElement {
+export function CareNotes({ person }: CareNotesProps): ReactElement {
   const barred = person.pickups.filter((adult) => adult.kind === "barred").map((adult) => adult.name);
   return (
     <>

@@ -7,7 +7,12 @@ import { CareBadges } from "./care-badges";
 import { PersonAvatar } from "./person-avatar";
 
 /** "8 years · Grade 3" for a kid, and the phone number for a parent. */
-export function usePersonLine({ kind, birthdate, grade, phone }: Person): string {
+export function usePersonLine({
+  kind,
+  birthdate,
+  grade,
+  phone,
+}: Pick<Person, "kind" | "birthdate" | "grade" | "phone">): string {
   const { timezone, country } = useMinistry();
   if (kind === "parent") return phone ? formatPhone(phone, country) : "No phone";
   const age = birthdate && formatAge(birthdate, dateIn(timezone, new Date()));

@@ -18,7 +18,11 @@ export function memoryStorage(values = new Map()) {
 export function testDevice(overrides = {}) {
   return {
     crashes: { record: jest.fn() },
-    files: { share: jest.fn(async () => {}), pick: jest.fn(async () => undefined) },
+    files: {
+      share: jest.fn(async () => {}),
+      shareFrom: jest.fn(async () => true),
+      pick: jest.fn(async () => undefined),
+    },
     network: { onChange: () => () => {} },
     photos: {
       mayUseLibrary: jest.fn(async () => true),

@@ -100,6 +100,23 @@ export const pendingFamilies: PendingRules<"syncDirectory", Families> = {
     return { ...copy, items: items.filter((family) => family.people.length > 0) };
   },
 
+  movePerson: (copy, { id, familyId, isNew }) => {
+    const person = copy.items.find(holding(id))?.people.find((it) => it.id === id);
+    const families = isNew ? withAdded(copy.items, { ...blankFamily, id: familyId }) : copy.items;
+    if (!person || person.familyId === familyId || !families.some((it) => it.id === familyId)) return copy;
+    const { items } = changeFamily(
+      { ...copy, items: families },
+      (family) => family.id === familyId || family.id === person.familyId,
+      (family) => ({
+        people:
+          family.id === familyId
+            ? parentsFirst([...family.people, { ...person, familyId }])
+            : withRemoved(family.people, id),
+      }),
+    );
+    return { ...copy, items: items.filter((family) => family.people.length > 0) };
+  },
+
   setPhoto: (copy, { photoKey, of, ownerId }) =>
     of === "person"
       ? changePerson(copy, ownerId, () => ({ photoKey }))

@@ -1,1 +1,4 @@
-export {};
+export * from "./duplicates";
+export * from "./files";
+export * from "./moves";
+export * from "./promotions";

@@ -23,9 +23,12 @@ export function clashesWith(saved: string | null, { from, to }: CareEdit): boole
   return saved !== from && saved !== to;
 }
 
-/** Two versions of a note as one that loses nothing. */
+const linesOf = (note: string): string[] => note.split("\n").map((line) => line.trim().toLowerCase());
+
+/** Two versions of a note as one that loses nothing. Only whole lines count as repeats: "Peanuts" doesn't cover "nuts". */
 export function bothNotes(first: string | null, second: string | null): string | null {
-  return [...new Set([first, second])].filter(Boolean).join("\n") || null;
+  if (!first || !second) return first || second || null;
+  return linesOf(second).every((line) => linesOf(first).includes(line)) ? first : `${first}\n${second}`;
 }
 
 export const commonAllergens = [

@@ -1,1 +1,4 @@
-export {};
+export * from "./import-template";
+export * from "./likely-pairs";
+export * from "./merge";
+export * from "./school-year";

@@ -2,11 +2,12 @@ import { AsyncLocalStorage } from "node:async_hooks";
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
+import type { PgTable } from "drizzle-orm/pg-core";
 import { chunk, noop } from "es-toolkit";
 import pg from "pg";
 import { Addresses } from "../addresses";
 import { Log } from "../log";
+import { bulkInsert } from "./bulk-insert";
 
 export type Orm = NodePgDatabase;
 
@@ -63,9 +64,9 @@ export class Database implements OnApplicationShutdown {
     return () => builtOn(this.orm);
   }
 
-  /** Any number of rows, none included, within PostgreSQL's limit on parameters. */
-  async insertAll<Table extends PgTable>(table: Table, rows: PgInsertValue<Table>[]): Promise<void> {
-    for (const batch of chunk(rows, 500)) await this.orm.insert(table).values(batch);
+  /** Any number of rows of plain values, none included. */
+  async insertAll<Table extends PgTable>(table: Table, rows: Table["$inferInsert"][]): Promise<void> {
+    for (const batch of chunk(rows, 1_000)) await this.orm.execute(bulkInsert(table, batch));
   }
 
   async onApplicationShutdown(): Promise<void> {

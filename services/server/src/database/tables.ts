@@ -15,3 +15,5 @@ export * from "../push/push.tables";
 export * from "../setup/ministries.tables";
 export * from "../setup/setup.tables";
 export * from "../texting/texting.tables";
+export * from "../upkeep/merges/merges.tables";
+export * from "../upkeep/promotions/promotions.tables";

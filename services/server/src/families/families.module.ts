@@ -16,6 +16,6 @@ import { RemovalController } from "./removal.controller";
   imports: [AuthModule, DirectoryModule, PhotosModule],
   controllers: [FamiliesController, PeopleController, RemovalController],
   providers: [ArchiveService, DeletionService, FamiliesService, PeopleService, PickupsService, PortalLinks],
-  exports: [DirectoryModule, FamiliesService, PeopleService, PortalLinks],
+  exports: [DirectoryModule, FamiliesService, PeopleService, PickupsService, PortalLinks],
 })
 export class FamiliesModule {}

@@ -136,6 +136,6 @@ export const careChanges = pgTable(
 /** Left by a merge, so that a write or an import that names the old person reaches the kept one. */
 export const mergedPeople = pgTable(
   "merged_people",
-  { oldId: uuid().primaryKey(), ministryId: ministryId(), keptId: uuid().notNull() },
+  { oldId: uuid().primaryKey(), oldName: text(), ministryId: ministryId(), keptId: uuid().notNull() },
   (t) => [sameMinistry(t, t.keptId, people).onDelete("cascade"), index("merged_people_by_kept").on(t.keptId)],
 );

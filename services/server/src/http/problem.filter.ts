@@ -40,7 +40,9 @@ export class ProblemFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const { id: reference, method, routeOptions, log } = reply.request;
-    const { code, message: detail, fields } = asRefusal(error) ?? ourFault;
+    const refusal = asRefusal(error) ?? ourFault;
+    const { code, message, fields } = refusal;
+    const detail = (refusal === byStatus[413] && routeOptions.config.spec?.upload?.whenTooLarge) || message;
     const status = problemStatuses[code];
 
     const entry = { method, route: routeOptions.url, code };

@@ -26,10 +26,11 @@ export class RouteInterceptor implements NestInterceptor {
     const { request, spec } = callOf(context);
     const handle = async (): Promise<unknown> => {
       const output: unknown = await lastValueFrom(next.handle());
-      return spec.output?.parse(output);
+      // A download that is too large to hold comes as a stream.
+      return output instanceof StreamableFile ? output : spec.output?.parse(output);
     };
     const answer = spec.method === "GET" ? handle() : this.write(request, spec, handle);
-    return from(spec.output === download ? answer.then((file) => asFile(file as Download)) : answer);
+    return from(spec.output === download ? answer.then(asFile) : answer);
   }
 
   private write(request: FastifyRequest, spec: RouteSpec, handle: () => Promise<unknown>): Promise<unknown> {
@@ -53,6 +54,8 @@ export class RouteInterceptor implements NestInterceptor {
   }
 }
 
-function asFile({ bytes, contentType }: Download): StreamableFile {
+function asFile(file: unknown): StreamableFile {
+  if (file instanceof StreamableFile) return file;
+  const { bytes, contentType } = file as Download;
   return new StreamableFile(bytes, { type: contentType });
 }

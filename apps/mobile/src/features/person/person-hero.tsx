@@ -4,6 +4,7 @@ import { fullName } from "@lambkin/domain";
 import { Hero, IconButton, MenuButton } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { MovePersonSheet } from "../../components/move-person-sheet";
 import { PersonAvatar } from "../../components/person-avatar";
 import { usePersonLine } from "../../components/person-row";
 import { useNavigator } from "../../navigation/screens";
@@ -13,7 +14,7 @@ export function PersonHero({ person, family }: { person: Person; family: Family 
   const navigator = useNavigator();
   const mayEdit = useMay("updatePerson");
   const line = usePersonLine(person);
-  const [sheet, setSheet] = useState<"edit" | "remove">();
+  const [sheet, setSheet] = useState<"edit" | "move" | "remove">();
   const close = (): void => setSheet(undefined);
   const name = fullName(person);
 
@@ -43,6 +44,11 @@ export function PersonHero({ person, family }: { person: Person; family: Family 
               fill="card"
               items={[
                 mayEdit && {
+                  label: "Move to another family",
+                  icon: "swap-horizontal-outline",
+                  onPress: () => setSheet("move"),
+                },
+                mayEdit && {
                   label: person.archived ? "Delete" : "Archive or delete",
                   icon: "trash-outline",
                   danger: true,
@@ -54,6 +60,7 @@ export function PersonHero({ person, family }: { person: Person; family: Family 
         }
       />
       {sheet === "edit" && <PersonSheet family={family} person={person} onClose={close} />}
+      {sheet === "move" && <MovePersonSheet family={family} person={person} onClose={close} />}
       {sheet === "remove" && (
         <RemovalSheet family={family} person={person} onClose={close} onDeleting={() => navigator.goBack()} />
       )}

@@ -17,6 +17,12 @@ export function NoFamilies(): ReactElement {
       message="Parents, kids, allergies and photos, in one place and ready for check-in."
     >
       <Button icon="add" label="Add family" onPress={() => navigator.navigate("NewFamily")} />
+      <Button
+        variant="outline"
+        icon="cloud-upload-outline"
+        label="Import a spreadsheet"
+        onPress={() => navigator.navigate("Import")}
+      />
     </EmptyState>
   );
 }

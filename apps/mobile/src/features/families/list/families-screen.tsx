@@ -8,6 +8,7 @@ import { NoFamilies, NoMatches } from "./empty-list";
 import { FamilyCard } from "./family-card";
 import { anyKid, familiesMatching, type FamilyFilter } from "./family-filter";
 import { FilterChips } from "./filter-chips";
+import { UpkeepMenu } from "./upkeep-menu";
 
 const totalsOf = derived(({ families, kids }: Directory) => {
   const current = families.filter((family) => !family.archived);
@@ -44,7 +45,12 @@ export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): 
     <ListPage
       title="Families"
       above={query.data && any ? totalsOf(query.data) : undefined}
-      actions={wide && adding && <IconButton {...adding} fill="clay" color="on-clay" />}
+      actions={
+        <>
+          <UpkeepMenu />
+          {wide && adding && <IconButton {...adding} fill="clay" color="on-clay" />}
+        </>
+      }
       floating={!wide && adding && <Button {...adding} />}
       pinned={
         any && (

@@ -1,0 +1,112 @@
+import type { ColumnChoices, ImportColumn, ImportField } from "@lambkin/contract";
+import { uniq } from "es-toolkit";
+import type { SheetRow } from "./header-row";
+import { concernOf, meaningOf, squash, type Meaning, type ParentPart } from "./headings";
+import { isBlank, readRole, readYesNo } from "./values";
+
+export const parentSlots = [1, 2, 3];
+
+export const parentField = (slot: number, part: ParentPart): ImportField =>
+  `parent${slot}${part}` as ImportField;
+
+/** Several columns can feed these. Any other field takes one. */
+const takesMany = /^(allergies|specialNeeds|tags|status|custodyNote|\w+Collect|(parent\d)?(phone|email))$/i;
+
+function samplesOf(rows: readonly SheetRow[], index: number): string[] {
+  const samples = new Set<string>();
+  for (const { cells } of rows) {
+    const cell = cells[index] ?? "";
+    if (!isBlank(cell)) samples.add(cell.slice(0, 80));
+    if (samples.size === 3) break;
+  }
+  return [...samples];
+}
+
+/** Each adult who has a name column gets a place of their own, so that Mother and Guardian stay two people. */
+function slotsOf(meanings: readonly (Meaning | undefined)[]): Map<string, number> {
+  const slots = new Map<string, number>();
+  for (const it of meanings) {
+    if (it?.adult === undefined || slots.has(it.adult) || !["Name", "First"].includes(it.part)) continue;
+    const taken = [...slots.values()];
+    slots.set(it.adult, [it.slot, 3, 2, 1].find((slot) => !taken.includes(slot)) ?? it.slot);
+  }
+  return slots;
+}
+
+/** Some headings mean one thing in one system and another in the next. Their values tell which. */
+function byValues({ header, samples, field }: ImportColumn): ImportField | null {
+  const key = squash(header);
+  const all = (test: (sample: string) => boolean): boolean => samples.length > 0 && samples.every(test);
+  const hasDigit = (sample: string): boolean => /\d/.test(sample);
+  if (/^(child|kid)$/.test(key) && all((it) => readYesNo(it) !== undefined)) return "role";
+  if (/^(family|household)$/.test(key) && all(hasDigit)) return "householdId";
+  if (/^(home|work)$/.test(key) && !all(hasDigit)) return null;
+  if (/^(role|kind|\w*type|adult)$/.test(key) && field === "role") {
+    return samples.some((it) => readRole(it, header)) ? field : null;
+  }
+  return field;
+}
+
+/** In a list of kids, a plain "Phone" or "Email" belongs to the parent named before it. */
+function giveContactsToParents(columns: readonly ImportColumn[]): void {
+  const has = (pattern: RegExp): boolean => columns.some(({ field }) => pattern.test(field ?? ""));
+  if (has(/^role$/) || (has(/^householdId$/) && !has(/^parent/))) return;
+
+  let slot = 1;
+  for (const column of columns) {
+    const key = squash(column.header);
+    slot = Number(/^parent(\d)/.exec(column.field ?? "")?.[1] ?? slot);
+    if ((column.field !== "phone" && column.field !== "email") || /^(child|kid|student)/.test(key)) continue;
+    const part = column.field === "phone" ? "Phone" : "Email";
+    const theirs = parentField(Number(/[12]$/.exec(key)?.[0] ?? slot), part);
+    const spare = /^(home|family)/.test(key) || columns.some(({ field }) => field === theirs);
+    const afterEmergency = columns[column.index - 1]?.field === "emergencyName" && !has(/^emergencyPhone$/);
+    if (part === "Phone" && afterEmergency) column.field = "emergencyPhone";
+    else column.field = spare ? parentField(1, part) : theirs;
+  }
+}
+
+function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): ImportColumn[] {
+  const meanings = headers.map((header) => (concernOf(header) === "sibling" ? undefined : meaningOf(header)));
+  const slots = slotsOf(meanings);
+  const columns = headers.map((header, index): ImportColumn => {
+    const it = meanings[index];
+    const field = it?.adult === undefined ? it?.field : parentField(slots.get(it.adult) ?? it.slot, it.part);
+    const column = {
+      index,
+      header: header.slice(0, 200),
+      samples: samplesOf(rows, index),
+      field: field ?? null,
+    };
+    return { ...column, field: byValues(column) };
+  });
+  giveContactsToParents(columns);
+
+  // Where one column holds all that is medical, allergies are in it, and only allergies print on a name tag.
+  const medical = columns.find(
+    ({ header, field }) => field === "specialNeeds" && /^(medical|health)/.test(squash(header)),
+  );
+  if (medical && !columns.some(({ field }) => field === "allergies")) medical.field = "allergies";
+  return columns;
+}
+
+/** What each column holds: as the person chose, or else as its heading and values suggest. */
+export function matchColumns(
+  headers: readonly string[],
+  rows: readonly SheetRow[],
+  choices: ColumnChoices,
+): ImportColumn[] {
+  const columns = guessColumns(headers, rows).map((column) => {
+    const chosen = choices[column.index];
+    return chosen === undefined ? column : { ...column, field: chosen };
+  });
+
+  for (const field of uniq(columns.flatMap((column) => column.field ?? []))) {
+    if (takesMany.test(field)) continue;
+    const rivals = columns.filter((column) => column.field === field);
+    const winner =
+      rivals.find(({ index }) => index in choices) ?? rivals.find((it) => it.samples.length > 0) ?? rivals[0];
+    for (const rival of rivals) if (rival !== winner) rival.field = null;
+  }
+  return columns.filter(({ header, samples }) => header || samples.length > 0);
+}
