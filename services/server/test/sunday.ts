@@ -1,6 +1,5 @@
 import { randomUUID as uuid } from "node:crypto";
-import { Database } from "../src";
-import { CheckInsService } from "../src/attendance/check-ins.service";
+import { kioskCheckIn, pairKiosk } from "./kiosk";
 import { kid, newMinistry, parent } from "./ministry";
 
 export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
@@ -13,6 +12,7 @@ export async function sundayMorning(site) {
   const event = await ministry.addEvent({ roomIds: [hall.id, nook.id], startsAt: minutesAgo(60) });
   const [rosa, marc, mia, eli] = [parent("Rosa"), parent("Marc"), kid("Mia"), kid("Eli")];
   await ministry.addFamily([rosa, marc, mia, eli]);
+  const kiosk = await pairKiosk(site, ministry);
 
   const eventId = event.id;
   const seats = (kids, roomId = hall.id) => kids.map(({ id }) => ({ personId: id, roomId }));
@@ -27,12 +27,6 @@ export async function sundayMorning(site) {
     bar: ({ id: kidId }, fields) => ministry.add("addPickupAdult", { kidId, kind: "barred", ...fields }),
 
     /** A kiosk's check-in whose tags are already out. */
-    printed(kids, { roomId, ...fields } = {}) {
-      const checkIn = { id: uuid(), eventId, kids: seats(kids, roomId), printed: true, ...fields };
-      const kiosk = { ministry, kiosk: { id: uuid() }, grants: ["kiosk"] };
-      return site.server
-        .get(Database)
-        .transaction(() => site.server.get(CheckInsService).admit(kiosk, checkIn));
-    },
+    printed: (kids, fields) => kiosk.kioskCheckIn(kioskCheckIn(event, kids, { printed: true, ...fields })),
   };
 }

@@ -3,6 +3,7 @@ import type { Family, Person } from "@lambkin/contract";
 import { Loaded, Page } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
+import { AttendanceHistory } from "../attendance";
 import { ArchivedNotice, BarredNotice } from "../families";
 import { PersonGroups } from "../groups";
 import { KidActions, PersonConnections, PersonMoments } from "../moments";
@@ -37,6 +38,7 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
         <FamilySection person={kid} family={family} />
         {!kid.archived && <PersonStreaks kid={kid} />}
         <PersonMoments kid={kid} />
+        <AttendanceHistory kid={kid} />
         <PersonTexts person={kid} />
         <PersonConnections kid={kid} />
         <PersonGroups person={kid} />

@@ -50,11 +50,20 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
   const footer = claim ? (
     <>
       <Stop message={step.refusal} />
-      <Button
-        label={step.names ? `Release ${step.names}` : "Tick who is leaving"}
-        disabled={!step.names}
-        onPress={finish}
-      />
+      {step.turningAway ? (
+        <Button
+          variant="danger"
+          label="Turn away and record"
+          disabled={step.refusal !== undefined}
+          onPress={finish}
+        />
+      ) : (
+        <Button
+          label={step.names ? `Release ${step.names}` : "Tick who is leaving"}
+          disabled={!step.names}
+          onPress={finish}
+        />
+      )}
       {!kidId && <Button variant="text" size="small" label="Try another code" onPress={changeClaim} />}
     </>
   ) : (

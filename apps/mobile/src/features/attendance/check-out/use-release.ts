@@ -29,6 +29,8 @@ export interface ReleaseStep {
   names: string;
   needsAdult: boolean;
   adult?: Collector;
+  /** The adult was picked from those who must not collect. */
+  turningAway: boolean;
   setAdult: (adult: Collector | undefined) => void;
   /** Why the last try released nobody. */
   refusal?: string;
@@ -63,6 +65,7 @@ export function useRelease(roster: Roster, room: Room | undefined, claim: Claim 
   const leavers = claimed.filter(({ leaving }) => leaving);
   const verdictOf = ({ stay, lists }: Claimed, named?: Collector): ReleaseVerdict =>
     releaseVerdict(stay, lists, { claimCode, adult: named });
+  const own = gravestVerdict(leavers.map((leaver) => verdictOf(leaver, adult)));
 
   async function askServer(): Promise<ReleaseVerdict> {
     const kids = leavers.map(({ kid, stay }) => ({
@@ -81,7 +84,6 @@ export function useRelease(roster: Roster, room: Room | undefined, claim: Claim 
     setRefusal(complaint);
     if (complaint) return false;
 
-    const own = gravestVerdict(leavers.map((leaver) => verdictOf(leaver, adult)));
     const verdict = own === "released" ? await askServer() : own;
     if (verdict !== "released") setRefusal(refusalFor(verdict, adult));
     if (own === "barred") {
@@ -102,6 +104,7 @@ export function useRelease(roster: Roster, room: Room | undefined, claim: Claim 
     ...{ claimed, leavers, adult, refusal, release, setAdult: choose },
     names: joinWithAnd(leavers.map(({ kid }) => kid.first)),
     needsAdult: serverDoubts || leavers.some((leaver) => verdictOf(leaver) !== "released"),
+    turningAway: adult?.id !== undefined && own === "barred",
     reset() {
       choose(undefined);
       setServerDoubts(false);
