@@ -7,6 +7,7 @@ import { addFamilies } from "./families";
 import { addHistory } from "./history";
 import { ensureOpenEvent } from "./open-event";
 import { addPhotos } from "./photos";
+import { addPortal } from "./portal";
 import { addSetup } from "./setup";
 import { addTexts } from "./texting";
 
@@ -17,6 +18,7 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   addPhotos,
   addHistory,
   addTexts,
+  addPortal,
 ];
 
 interface Site {
