@@ -2,9 +2,9 @@ import { useMinistry } from "@lambkin/api";
 import {
   chosenRange,
   formatRange,
+  periodNames,
   periods,
   type DateRange,
-  type Period,
   type RangeChoice,
 } from "@lambkin/domain";
 import { Chip, DateTimeField, Row, Rows, Sheet } from "@lambkin/ui";
@@ -12,14 +12,6 @@ import { useState, type ReactElement } from "react";
 import { FormFooter, useRouteForm } from "../../components/forms";
 import { useClock } from "../../components/use-clock";
 import { useStatsChoices } from "./use-stats-choices";
-
-const periodNames: Record<Period, string> = {
-  "4-weeks": "4 weeks",
-  "12-weeks": "12 weeks",
-  "school-year": "This school year",
-  "this-year": "This year",
-  "12-months": "12 months",
-};
 
 function RangeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [{ range }, choose] = useStatsChoices();
