@@ -76,7 +76,7 @@ test("Home, Streaks, the CSV and the kid's page agree, and follow a correction a
   }
   async function correctTheLatest(answer) {
     await kidRow(streaks, "Zoë").click();
-    await button(streaks, `Correct ${formatDate(events[6].date)}`).click();
+    await button(streaks, `Change ${formatDate(events[6].date)}`).click();
     await button(streaks, answer).click();
     await expect(shown(streaks, "Leave it")).toHaveCount(0);
     await button(streaks, "Close").click();

@@ -31,7 +31,7 @@ test("a wrongly missed Sunday is corrected offline, and the streak and its expor
   const { server, admin } = await fourSundays();
   const device = await launch(server, { as: admin, path: "stats" });
   await tap(/^Mia Alvarez. Current streak 1. Longest 2/);
-  await tap("Correct Sun, Jan 3");
+  await tap("Change Sun, Jan 3");
   await screen.findByRole("button", { name: "Came at 9:00 AM" });
   server.offline = true;
   await tap("Came at 9:00 AM");

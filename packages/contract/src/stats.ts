@@ -42,7 +42,7 @@ export type StreakReport = z.infer<typeof streakReport>;
 const trendPeriod = z.object({
   from: text,
   to: text,
-  weeks: z.array(z.object({ week: text, ended: z.boolean(), kids: z.record(text, z.number()) })),
+  weeks: z.array(z.object({ week: text, unfinished: z.array(text), kids: z.record(text, z.number()) })),
 });
 const trendReport = trendPeriod.extend({ before: trendPeriod });
 export type TrendReport = z.infer<typeof trendReport>;

@@ -1,8 +1,7 @@
 import { randomUUID as uuid } from "node:crypto";
-import { asCalendarDay, daysBetween, instantIn, shiftDate, type LocalDate } from "@lambkin/domain";
+import { daysBetween, plannedEvents, shiftDate, weekOf, type LocalDate } from "@lambkin/domain";
 import { attendance } from "@lambkin/server/tables";
 import { addMinutes } from "date-fns";
-import { range } from "es-toolkit";
 import { chance } from "./chance";
 import { idOf, type Demo } from "./demo";
 import { rota, turnout } from "./turnout";
@@ -35,27 +34,26 @@ function attends(surname: string, date: LocalDate, today: LocalDate): boolean {
   const daysAgo = daysBetween(date, today);
   if (surname in daysSinceDrifting) return daysAgo >= (daysSinceDrifting[surname] ?? 0);
   if (surname in daysSinceJoining) return daysAgo < (daysSinceJoining[surname] ?? 0);
-  const faithfulness = surname === "Alvarez" ? 1 : 0.62 + 0.42 * chance(surname);
+  const faithfulness = surname === "Alvarez" ? 1 : 0.66 + 0.26 * chance(surname);
   return chance(surname, date) < faithfulness;
 }
 
 /** Six months of regulars, newcomers and drifters, and two months of events to come. */
 export async function addHistory(demo: Demo): Promise<void> {
   const { admin, db, ministry, setup, today } = demo;
-  for (const date of range(-182, 60).map((days) => shiftDate(today, { days }))) {
-    for (const { type, time, comes } of schedule.filter(
-      (it) => it.weekday === asCalendarDay(date).getDay(),
-    )) {
-      const [eventId, startsAt] = [uuid(), instantIn(ministry.timezone, date, time)];
-      const after = (minutes: number): string => addMinutes(startsAt, minutes).toISOString();
-      const roomIds = setup.rooms.map((room) => room.id);
-      await admin.addEvent({
-        id: eventId,
+  for (const { weekday, type, time, comes } of schedule) {
+    const plan = {
+      ...{
+        id: uuid(),
         eventTypeId: idOf(type, setup.eventTypes),
-        startsAt,
-        endsAt: after(75),
-        roomIds,
-      });
+        roomIds: setup.rooms.map((room) => room.id),
+      },
+      ...{ date: shiftDate(weekOf(today), { weeks: -25, days: weekday }), times: [time], minutes: 75 },
+      repeatUntil: shiftDate(today, { days: 60 }),
+    };
+    await admin.planEvents(plan);
+    for (const { id: eventId, date, startsAt } of plannedEvents(plan, ministry.timezone)) {
+      const after = (minutes: number): string => addMinutes(startsAt, minutes).toISOString();
       if (after(75) > new Date().toISOString()) continue;
 
       const stay = {

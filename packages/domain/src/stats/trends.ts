@@ -1,4 +1,4 @@
-import { groupBy, mean } from "es-toolkit";
+import { groupBy, mean, partition, uniq } from "es-toolkit";
 import { fallsIn, weekOf, weeksIn, type EventTimes } from "../events";
 import { shiftDate, type DateRange, type Instant, type LocalDate } from "../time";
 
@@ -7,8 +7,8 @@ export const allKidsLine = "all";
 
 export interface TrendWeek {
   week: LocalDate;
-  /** False while one of its events has yet to end, so that its figures may still grow. */
-  ended: boolean;
+  /** The lines with an event that has yet to end, whose figures may still grow. */
+  unfinished: string[];
   /** Different kids, by line. A line with no event that week is left out: a gap, not a zero. */
   kids: Record<string, number>;
 }
@@ -25,6 +25,9 @@ export interface Crowd {
   kids: number;
 }
 
+const linesOf = (events: readonly TrendEvent[]): string[] =>
+  uniq(events.flatMap(({ eventTypeId, roomIds }) => [allKidsLine, eventTypeId, ...roomIds]));
+
 export function tallyWeeks(
   range: DateRange,
   { events, crowds, asOf }: { events: readonly TrendEvent[]; crowds: readonly Crowd[]; asOf: Instant },
@@ -36,14 +39,11 @@ export function tallyWeeks(
   const crowdsByWeek = groupBy(crowds, ({ week }) => week);
 
   return weeksIn(range).map((week) => {
-    const planned = eventsByWeek[week] ?? [];
-    const held = planned.filter(({ endsAt }) => endsAt <= asOf);
-    const kids: TrendWeek["kids"] = {};
-    for (const event of held)
-      for (const line of [allKidsLine, event.eventTypeId, ...event.roomIds]) kids[line] = 0;
+    const [held, toCome] = partition(eventsByWeek[week] ?? [], ({ endsAt }) => endsAt <= asOf);
+    const kids = Object.fromEntries(linesOf(held).map((line) => [line, 0]));
     for (const crowd of crowdsByWeek[week] ?? [])
       for (const line of [allKidsLine, ...crowd.lines]) kids[line] = (kids[line] ?? 0) + crowd.kids;
-    return { week, ended: held.length === planned.length, kids };
+    return { week, unfinished: linesOf(toCome), kids };
   });
 }
 
@@ -55,7 +55,9 @@ export function periodBefore(range: DateRange): DateRange {
 
 /** Gaps don't count, and nor does a week in progress, which would drag the figure down every Sunday morning. */
 export function weeklyAverage(weeks: readonly TrendWeek[], line: string): number | undefined {
-  const counts = weeks.flatMap(({ ended, kids }) => (ended ? (kids[line] ?? []) : []));
+  const counts = weeks.flatMap(({ unfinished, kids }) =>
+    unfinished.includes(line) ? [] : (kids[line] ?? []),
+  );
   return counts.length > 0 ? mean(counts) : undefined;
 }
 

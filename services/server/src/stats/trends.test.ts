@@ -32,8 +32,8 @@ test("a kid counts once in the week, once in each type and once in each room", a
 
   const range = { from: "2025-03-02", to: "2025-03-15" };
   expect((await admin.getTrends(range)).weeks).toEqual([
-    { week: "2025-03-02", ended: true, kids: { all: 2, [sunday]: 2, [club]: 1, [loft]: 2, [hall]: 1 } },
-    { week: "2025-03-09", ended: true, kids: {} },
+    { week: "2025-03-02", unfinished: [], kids: { all: 2, [sunday]: 2, [club]: 1, [loft]: 2, [hall]: 1 } },
+    { week: "2025-03-09", unfinished: [], kids: {} },
   ]);
   expect((await admin.getTrends({ ...range, eventTypeId: club })).weeks[0].kids).toEqual({
     all: 1,
@@ -73,6 +73,9 @@ test("a week in progress shows its kids so far, and stays out of the average", a
   await checkIn(await addEvent(), [mia]);
   const { weeks } = await admin.getTrends({ period: "4-weeks" });
   expect(weeks).toHaveLength(4);
-  expect(weeks.findLast(({ kids }) => kids.all)).toMatchObject({ ended: false, kids: { all: 1 } });
+  expect(weeks.findLast(({ kids }) => kids.all)).toMatchObject({
+    unfinished: expect.arrayContaining(["all"]),
+    kids: { all: 1 },
+  });
   expect(weeklyAverage(weeks, "all")).toBeUndefined();
 });

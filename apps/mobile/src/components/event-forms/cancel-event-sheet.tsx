@@ -2,6 +2,7 @@ import { useUpdateEventMutation, useUpdateSeriesMutation } from "@lambkin/api";
 import { formatDate } from "@lambkin/domain";
 import { Button, Sheet, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
+import { useEventName } from "../use-event-name";
 import { useReach, type EventSheetProps } from "./use-reach";
 
 const cancelling = {
@@ -20,6 +21,7 @@ const restoring = {
 export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElement {
   // Settled on opening, since the event itself flips as soon as the change is queued.
   const [{ cancelled, verb, effect }] = useState(event.cancelled ? restoring : cancelling);
+  const nameOf = useEventName();
   const { following, reachField } = useReach(event);
   const updateEvent = useUpdateEventMutation(event);
   const updateSeries = useUpdateSeriesMutation(event);
@@ -33,7 +35,7 @@ export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElem
 
   return (
     <Sheet
-      title={`${verb} ${formatDate(event.date)}?`}
+      title={`${verb} ${nameOf(event)} on ${formatDate(event.date, "short")}?`}
       onClose={onClose}
       footer={<Button label={`${verb} ${following ? "these events" : "this event"}`} onPress={save} />}
     >

@@ -3,6 +3,7 @@ import type { EventLoss } from "@lambkin/contract";
 import { counted, formatDate } from "@lambkin/domain";
 import { Button, Callout, Sheet, Spinner, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { useEventName } from "../use-event-name";
 import { useReach, type EventSheetProps } from "./use-reach";
 
 function describeLoss({ events, kids, staff, kidsInRooms }: EventLoss): string {
@@ -20,6 +21,7 @@ export function DeleteEventSheet({
   onClose,
   onDeleted,
 }: EventSheetProps & { onDeleted?: () => void }): ReactElement {
+  const nameOf = useEventName();
   const { following, reachField } = useReach(event);
   const { data, failure } = useEventLossQuery(event.id);
   const deleteEvent = useDeleteEventMutation(event);
@@ -34,7 +36,7 @@ export function DeleteEventSheet({
 
   return (
     <Sheet
-      title={`Delete ${formatDate(event.date)}?`}
+      title={`Delete ${nameOf(event)} on ${formatDate(event.date, "short")}?`}
       onClose={onClose}
       footer={
         <Button

@@ -2,6 +2,7 @@ import { useSetup } from "@lambkin/api";
 import { streakKinds } from "@lambkin/domain";
 import { Page, Segmented } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { ScreenProps } from "../../navigation/screens";
 import { NoEvents } from "./no-events";
 import { StreaksTab } from "./streaks/streaks-tab";
@@ -38,7 +39,11 @@ export function StatsScreen({ route: { params }, navigation }: ScreenProps<"Stat
       </Page>
     );
   }
-  const tabs = <Segmented options={tabOptions} value={tab} onChange={chooseTab} />;
+  const tabs = (
+    <View className="wide:w-96">
+      <Segmented options={tabOptions} value={tab} onChange={chooseTab} />
+    </View>
+  );
   if (tab === "trends") return <TrendsTab tabs={tabs} />;
   return (
     <StreaksTab

@@ -57,8 +57,8 @@ export function GatheringRow({
         <Button
           variant="text"
           size="small"
-          label={correcting ? "Leave it" : "Correct"}
-          aria-label={`Correct ${day}`}
+          label={correcting ? "Leave it" : "Change"}
+          aria-label={`Change ${day}`}
           aria-expanded={correcting}
           className="-mr-3"
           onPress={() => onCorrecting(!correcting)}

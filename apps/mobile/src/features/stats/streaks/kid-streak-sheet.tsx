@@ -71,7 +71,7 @@ export function KidStreakSheet({ kid, report, linked, onClose }: KidStreakSheetP
 
   function openEvent(eventId: string): void {
     onClose();
-    navigator.navigate(...(["Event", { eventId }] as unknown as ["Home"]));
+    navigator.navigate("Event", { eventId });
   }
 
   return (

@@ -16,14 +16,14 @@ const mostDots = { phone: 12, wide: 53 };
 
 function PhoneBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
   return (
-    <View className="flex-1">
+    <View className="flex-1 gap-0.5">
       <View className="flex-row items-center gap-2">
         <Text variant="strong" className="flex-1">
           {fullName(kid)}
         </Text>
         <CurrentStreak streak={streak} />
       </View>
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-2">
         <View className="-ml-0.5 flex-1">
           <Dots dots={dots.slice(-mostDots.phone)} />
         </View>
@@ -69,13 +69,27 @@ function WideBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
   );
 }
 
+const dotKey: { dot: Dot; label: string }[] = [
+  { dot: "streak", label: "Streak" },
+  { dot: "came", label: "Came" },
+  { dot: "missed", label: "Missed" },
+];
+
 /** The headings over a wide screen's rows. */
 export function StreakColumns(): ReactElement {
   return (
-    <View aria-hidden className="-mb-1 flex-row gap-3 px-4">
-      <Text variant="caps" className="flex-1">
+    <View aria-hidden className="-mb-1 flex-row items-end gap-3 px-4">
+      <Text variant="caps" className="mr-14 w-1/5">
         Kid
       </Text>
+      <View className="flex-1 flex-row flex-wrap gap-x-3">
+        {dotKey.map(({ dot, label }) => (
+          <View key={dot} className="flex-row items-center gap-1">
+            <Dots dots={[dot]} />
+            <Text variant="caps">{label}</Text>
+          </View>
+        ))}
+      </View>
       <Text variant="caps" className={columns.attended}>
         Attended
       </Text>

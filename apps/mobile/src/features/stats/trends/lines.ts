@@ -28,9 +28,9 @@ export interface TrendLines {
 /** Only the event types and rooms that had an event in the range. A lone type is the total, so it isn't repeated. */
 export function linesOf({ weeks, before }: TrendReport, { eventTypes, rooms }: Setup): TrendLines {
   function lineFor({ id, name }: { id: string; name: string }): TrendLine {
-    const pointOf = ({ week, ended, kids }: TrendWeek, position: number): TrendPoint => ({
+    const pointOf = ({ week, unfinished, kids }: TrendWeek, position: number): TrendPoint => ({
       week,
-      ended,
+      ended: !unfinished.includes(id),
       kids: kids[id],
       before: before.weeks[position]?.kids[id],
     });
