@@ -138,7 +138,7 @@ test("the form explains mistakes, suggests a grade and a school, and points out 
   await fill(page, { "First name": "Wren" });
   await button(page, "Save").click();
   await button(page, "Edit family").click();
-  await fill(page, {
+  await fill(page.getByRole("dialog"), {
     Address: "9 Cedar Row",
     "Emergency contact": "Elena Ruiz",
     "Emergency phone": "6155550109",
@@ -298,7 +298,8 @@ test("a family is archived, restored and deleted, but not while its kid is check
     await ministry.addEvent({ eventTypeId, roomIds, startsAt: "2026-01-04T15:00:00Z" }),
     [mia],
   );
-  const page = await open(ministry.adminEmail, `/families/${eli.familyId}`);
+  const page = await open(ministry.adminEmail, "/families");
+  await row(page, "Park").click();
   await button(page, "Archive or delete this family").click();
   await expect(shown(page, "Eli is checked in right now.")).toBeVisible();
   await expect(button(page, "Delete")).toHaveCount(0);

@@ -1,5 +1,12 @@
 import type { Family, Person } from "@lambkin/contract";
-import { alphabetical, familyName, fullName } from "@lambkin/domain";
+import {
+  alphabetical,
+  familyName,
+  familySearchText,
+  fullName,
+  matchesTerms,
+  searchTerms,
+} from "@lambkin/domain";
 import { defineRead, derived, partOf, useRead, type Read } from "../core";
 import { catchUp, type Copy } from "./catch-up";
 import { pendingFamilies } from "./pending-families";
@@ -39,4 +46,11 @@ const directoryOf = derived(({ items }: Copy<Family>): Directory => {
 
 export function useDirectoryQuery(): Read<Directory> {
   return partOf(useRead(directoryRead, {}), directoryOf);
+}
+
+const searchTextOf = derived((family: Family) => familySearchText(family.people));
+
+export function familiesFoundBy(search: string, families: readonly Family[]): readonly Family[] {
+  const terms = searchTerms(search);
+  return terms.length > 0 ? families.filter((family) => matchesTerms(searchTextOf(family), terms)) : families;
 }

@@ -9,8 +9,12 @@ import { PersonSheet } from "../forms/person-sheet";
 import { RemovalSheet } from "../removal/removal-sheet";
 import { KidCard, ParentRow } from "./person-cards";
 
+function KidGrid({ children }: { children: ReactElement[] }): ReactElement {
+  return children.length > 1 ? <Grid>{children}</Grid> : <>{children}</>;
+}
+
 const layouts = {
-  kid: { title: "Kids", Group: Grid, Each: KidCard },
+  kid: { title: "Kids", Group: KidGrid, Each: KidCard },
   parent: { title: "Parents", Group: Rows, Each: ParentRow },
 };
 

@@ -1,4 +1,5 @@
 import { derived, useDirectoryQuery, useMay, type Directory } from "@lambkin/api";
+import type { Family } from "@lambkin/contract";
 import { counted } from "@lambkin/domain";
 import { Button, IconButton, ListPage, SearchField, SplitView, useIsWide } from "@lambkin/ui";
 import { useCallback, useState, type ReactElement } from "react";
@@ -15,6 +16,14 @@ const totalsOf = derived(({ families, kids }: Directory) => {
   return `${counted(current.length, "family", "families")} · ${counted(kids.length, "kid")}`;
 });
 
+/** The chosen family, or else the one already on show: a change in the list must not close its open form. */
+function useFamilyBeside(directory?: Directory, chosenId = "", first?: Family): Family | undefined {
+  const [shownId, setShownId] = useState("");
+  const family = directory?.familyById.get(chosenId) ?? directory?.familyById.get(shownId) ?? first;
+  if (family && family.id !== shownId) setShownId(family.id);
+  return family;
+}
+
 export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): ReactElement {
   const wide = useIsWide();
   const query = useDirectoryQuery();
@@ -24,8 +33,8 @@ export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): 
   const filter = { ...kidFilter, show: route.params?.show };
 
   const any = families.length > 0;
-  const beside =
-    query.data?.familyById.get(route.params?.familyId ?? "") ?? families.find((it) => !it.archived);
+  const matches = familiesMatching(families, search, filter);
+  const beside = useFamilyBeside(query.data, route.params?.familyId, matches[0] ?? families[0]);
   const adding =
     useMay("addFamily") &&
     any &&
@@ -66,7 +75,7 @@ export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): 
         )
       }
       query={query}
-      items={familiesMatching(families, search, filter)}
+      items={matches}
       keyOf={(family) => family.id}
       renderItem={(family) => (
         <FamilyCard

@@ -1,6 +1,5 @@
-import { derived } from "@lambkin/api";
+import { familiesFoundBy } from "@lambkin/api";
 import type { Family, Person } from "@lambkin/contract";
-import { familySearchText, matchesTerms, searchTerms } from "@lambkin/domain";
 
 /** What one and the same kid must have. */
 export interface KidFilter {
@@ -23,15 +22,12 @@ export const isNarrowed = (filter: FamilyFilter): boolean => filter.show !== und
 
 export const awaitsReview = (family: Family): boolean => family.needsReview && !family.archived;
 
-const searchTextOf = derived((family: Family) => familySearchText(family.people));
-
 export function familiesMatching(
   families: readonly Family[],
   search: string,
   filter: FamilyFilter,
 ): Family[] {
   const { allergies, specialNeeds, grade, tagId, show } = filter;
-  const terms = searchTerms(search);
   const archived = show === "archived";
   const fits = (person: Person): boolean =>
     person.archived === archived &&
@@ -40,10 +36,9 @@ export function familiesMatching(
     (grade === null || person.grade === grade) &&
     (tagId === null || person.tagIds.includes(tagId));
 
-  return families.filter(
+  return familiesFoundBy(search, families).filter(
     (family) =>
       (archived || narrowsKids(filter) ? family.people.some(fits) : !family.archived) &&
-      (show !== "review" || family.needsReview) &&
-      matchesTerms(searchTextOf(family), terms),
+      (show !== "review" || family.needsReview),
   );
 }

@@ -27,7 +27,7 @@ export function LargePhoto({ photo, name }: { photo: PhotoSource | undefined; na
     <View className="h-80 overflow-hidden rounded-card bg-well wide:h-96">
       <Image
         source={photo}
-        alt={`Photo: ${name}`}
+        accessibilityLabel={`Photo: ${name}`}
         contentFit="contain"
         style={{ flex: 1 }}
         onError={() => setFailed(true)}
