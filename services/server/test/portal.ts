@@ -19,8 +19,8 @@ export const announce = (ministry, fields = {}) =>
 
 export const newMessage = (body = "Hello", fields = {}) => ({ id: uuid(), body, ...fields });
 
-export const addGradeGroup = (ministry, grade) =>
+export const addGradeGroup = (ministry, grade, name = `Grade ${grade}`) =>
   ministry.add("addGroup", {
-    ...{ name: `Grade ${grade}`, kind: "smart", audience: "parents" },
+    ...{ name, kind: "smart", audience: "parents" },
     rules: [{ kind: "grade", from: grade, to: grade }],
   });

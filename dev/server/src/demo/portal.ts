@@ -1,5 +1,6 @@
 import { randomUUID as uuid } from "node:crypto";
 import { fullName, instantIn, shiftDate } from "@lambkin/domain";
+import { partition } from "es-toolkit";
 import logins from "../../../logins.json";
 import { chance } from "./chance";
 import type { Demo } from "./demo";
@@ -20,29 +21,36 @@ async function announce({ admin, db, ministry, today }: Demo): Promise<void> {
 }
 
 /** Most parents joined long ago, so they are linked directly: their invitations would flood the mailbox. */
-async function joinAndRead({ as, db, families }: Demo): Promise<void> {
+async function join({ admin, db, families, ministry }: Demo): Promise<void> {
   const parents = families.flatMap((family) => family.people).filter((person) => person.email);
-  const joined = parents.filter(
+  const [joined, others] = partition(
+    parents,
     (it) => fullName(it) in conversations || chance(fullName(it), "portal") < 0.7,
   );
   await db.pool.query(
     `with added as (
-       insert into members (ministry_id, email, name, role)
-       select ministry_id, email, first || ' ' || last, 'parent' from people where id = any($1)
-       on conflict do nothing returning id, email, name)
-     update people set portal_member_id = added.id from added
-     where people.id = (select id from people where id = any($1) and email = added.email limit 1)`,
-    [joined.map(({ id }) => id)],
+       insert into members (ministry_id, email, name, role, status, joined_at)
+       select ministry_id, email, first || ' ' || last, 'parent', 'active', now() from people where id = any($2)
+       on conflict do nothing returning id, email)
+     update people set portal_member_id = added.id from added where ministry_id = $1 and people.email = added.email`,
+    [ministry.id, joined.map(({ id }) => id)],
   );
-  for (const email of joined.flatMap((parent) => parent.email ?? [])) {
-    const parent = await as(email);
-    for (const [age, { id, title }] of (await parent.listMyAnnouncements()).items.entries()) {
-      const hasRead = email === logins.parent ? age > 1 : chance(email, title) < 0.55 + 0.15 * age;
-      if (hasRead) await parent.markAnnouncementRead({ id });
-    }
-  }
-  const others = parents.filter((parent) => !joined.includes(parent));
-  await (await as(logins.admin)).inviteToPortal({ parentIds: others.slice(0, 2).map(({ id }) => id) });
+  await admin.inviteToPortal({ parentIds: others.slice(0, 2).map(({ id }) => id) });
+}
+
+/** The older an announcement, the more have read it. The demo parent has yet to see this week's. */
+async function read({ db, ministry }: Demo): Promise<void> {
+  await db.pool.query(
+    `with marked as (
+       update announcement_recipients r set read_at = a.sent_at
+       from announcements a, people p join members m on m.id = p.portal_member_id,
+         lateral (select hashtext(m.email) & 15 as slowness) habit
+       where r.ministry_id = $1 and a.id = r.announcement_id and p.id = r.parent_id and m.joined_at is not null
+         and extract(day from now() - a.sent_at) >= case when m.email = $2 then 5 else 3 * (slowness - 10) end
+       returning a.id)
+     update announcements a set read_count = (select count(*) from marked where id = a.id) where ministry_id = $1`,
+    [ministry.id, logins.parent],
+  );
 }
 
 async function converse({ admin, as, db, families, ministry, today }: Demo): Promise<void> {
@@ -88,5 +96,5 @@ async function addVolunteersFamily({ admin, today }: Demo): Promise<void> {
 }
 
 export async function addPortal(demo: Demo): Promise<void> {
-  for (const step of [addVolunteersFamily, announce, joinAndRead, converse]) await step(demo);
+  for (const step of [addVolunteersFamily, announce, join, read, converse]) await step(demo);
 }

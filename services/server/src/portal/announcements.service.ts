@@ -1,7 +1,7 @@
 import type { Input, Output } from "@lambkin/contract";
 import { announcementRecipientsIn, dateIn, peopleInGroup } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { desc, eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
+import { desc, eq, getTableColumns, isNotNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { now } from "../database/columns";
 import { Database } from "../database/database";
@@ -78,11 +78,14 @@ export class AnnouncementsService {
       .onConflictDoNothing({ target: [announcements.ministryId, announcements.id] });
     if (rowCount === 0) return;
 
-    // As one JSON parameter, since building an insert of 10,000 rows takes longer than running it.
-    const rows = JSON.stringify(sentTo.map(({ parent, kidIds }) => ({ parent: parent.id, kids: kidIds })));
-    await orm.insert(recipients).select(
-      sql`select ${ministryId}::uuid, ${wording.id}::uuid, parent, kids, null
-        from json_to_recordset(${rows}) as sent(parent uuid, kids uuid[])`,
+    await this.db.insertAll(
+      recipients,
+      sentTo.map(({ parent, kidIds }) => ({
+        ministryId,
+        announcementId: wording.id,
+        parentId: parent.id,
+        kidIds,
+      })),
     );
     const onPortal = await this.tellRecipients(caller, wording.id);
     await this.notices.add(caller, { kind: "announcement", id: wording.id }, onPortal);

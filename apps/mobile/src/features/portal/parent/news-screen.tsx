@@ -1,6 +1,6 @@
 import { useMe, useMinistry, useMyAnnouncementsQuery } from "@lambkin/api";
 import { counted, formatAgo, formatDate } from "@lambkin/domain";
-import { Badge, Card, EmptyState, ListPage, Mark, SplitView, Text, useIsWide } from "@lambkin/ui";
+import { Badge, Button, Card, EmptyState, ListPage, Mark, SplitView, Text, useIsWide } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useClock } from "../../../components/use-clock";
@@ -43,7 +43,7 @@ export function NewsScreen({ route, navigation }: ScreenProps<"News">): ReactEle
       items={items}
       keyOf={({ id }) => id}
       onEndReached={query.loadMore}
-      before={items.length > 0 && <Greeting unread={items.filter(({ readAt }) => !readAt).length} />}
+      before={query.data && <Greeting unread={items.filter(({ readAt }) => !readAt).length} />}
       renderItem={(announcement) => (
         <AnnouncementCard
           announcement={announcement}
@@ -55,9 +55,17 @@ export function NewsScreen({ route, navigation }: ScreenProps<"News">): ReactEle
       )}
       empty={
         <EmptyState
+          icon="megaphone-outline"
           title="No announcements yet"
           message={`When ${name} has news for your family, it will be here.`}
-        />
+        >
+          <Button
+            variant="outline"
+            icon="chatbubble-outline"
+            label="Write to the team"
+            onPress={() => navigation.navigate("Conversation")}
+          />
+        </EmptyState>
       }
     />
   );

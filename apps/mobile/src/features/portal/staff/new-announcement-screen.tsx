@@ -76,7 +76,7 @@ export function NewAnnouncementScreen({ route, navigation }: ScreenProps<"NewAnn
       <TextField label="Title" {...form.field("title")} />
       <TextField
         label="Announcement"
-        kind="notes"
+        kind="letter"
         hint="Your draft is kept on this device until you send it."
         {...form.field("body")}
       />
