@@ -13,6 +13,8 @@ const kinds = {
   phone: { inputMode: "tel" },
   digits: { inputMode: "numeric" },
   notes: { multiline: true, textAlignVertical: "top" },
+  /** Grows with its text. */
+  letter: { multiline: true, textAlignVertical: "top" },
 } satisfies Record<string, TextInputProps>;
 
 const largeInput = {
@@ -53,7 +55,13 @@ export function TextField({
         {...input}
         value={value ?? ""}
         onChangeText={onChange}
-        className={clsx(fieldBox(error), typedText, "py-3", kind === "notes" && "h-28")}
+        className={clsx(
+          fieldBox(error),
+          typedText,
+          "py-3",
+          kind === "notes" && "h-28",
+          kind === "letter" && "max-h-72 min-h-36 web:[field-sizing:content]",
+        )}
       />
     </Field>
   );

@@ -7,6 +7,7 @@ import { AttendanceHistory } from "../attendance";
 import { ArchivedNotice, BarredNotice } from "../families";
 import { PersonGroups } from "../groups";
 import { KidActions, PersonConnections, PersonMoments } from "../moments";
+import { PortalMessageButton } from "../portal";
 import { PersonStreaks } from "../stats";
 import { PersonTexts } from "../texting";
 import { CareSection } from "./care-section";
@@ -55,6 +56,7 @@ function ParentRecord({ person: parent, family }: RecordProps): ReactElement {
         <ContactSection parent={parent} />
         <Actions>
           <TextParentButton person={parent} />
+          <PortalMessageButton parent={parent} />
         </Actions>
       </Column>
       <Column>
