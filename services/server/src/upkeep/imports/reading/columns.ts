@@ -1,5 +1,5 @@
 import type { ColumnChoices, ImportColumn, ImportField } from "@lambkin/contract";
-import { uniq } from "es-toolkit";
+import { maxBy, uniq } from "es-toolkit";
 import type { SheetRow } from "./header-row";
 import { concernOf, meaningOf, squash, type Meaning, type ParentPart } from "./headings";
 import { isBlank, readRole, readYesNo } from "./values";
@@ -82,12 +82,25 @@ function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): Im
   });
   giveContactsToParents(columns);
 
+  const surname = columns.find(({ header }) => squash(header) === "familyname");
+  if (surname && !columns.some(({ field }) => field === "last" || field === "fullName"))
+    surname.field = "last";
+
   // Where one column holds all that is medical, allergies are in it, and only allergies print on a name tag.
   const medical = columns.find(
     ({ header, field }) => field === "specialNeeds" && /^(medical|health)/.test(squash(header)),
   );
   if (medical && !columns.some(({ field }) => field === "allergies")) medical.field = "allergies";
   return columns;
+}
+
+/** Between two columns for one field: the one chosen, then one with values, then "First name" over "Given name". */
+function claimOf({ index, header, samples }: ImportColumn, choices: ColumnChoices): number {
+  return (
+    4 * Number(index in choices) +
+    2 * Number(samples.length > 0) +
+    Number(!/given|display|mailing/i.test(header))
+  );
 }
 
 /** What each column holds: as the person chose, or else as its heading and values suggest. */
@@ -104,8 +117,7 @@ export function matchColumns(
   for (const field of uniq(columns.flatMap((column) => column.field ?? []))) {
     if (takesMany.test(field)) continue;
     const rivals = columns.filter((column) => column.field === field);
-    const winner =
-      rivals.find(({ index }) => index in choices) ?? rivals.find((it) => it.samples.length > 0) ?? rivals[0];
+    const winner = maxBy(rivals, (it) => claimOf(it, choices));
     for (const rival of rivals) if (rival !== winner) rival.field = null;
   }
   return columns.filter(({ header, samples }) => header || samples.length > 0);

@@ -64,8 +64,11 @@ export function combineRows(rows: readonly Household[], warn: Warn): Household {
   const first = <Field extends keyof Household>(field: Field): Household[Field] | null =>
     rows.find((row) => row[field] !== null)?.[field] ?? null;
   const people = distinctPeople(rows, warn);
+  const named = people.filter(({ last }) => last);
   const surname =
-    people.find(({ last }) => last)?.last ?? first("name")?.replace(/^the | (family|household)$/gi, "") ?? "";
+    (named.find(({ kind }) => kind === "kid") ?? named[0])?.last ??
+    first("name")?.replace(/^the | (family|household)$/gi, "") ??
+    "";
 
   for (const person of people) {
     if (!surname) warn(person.row, `“${person.first}” has no last name, and is left out.`);

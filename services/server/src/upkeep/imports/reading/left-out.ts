@@ -8,7 +8,7 @@ const soundsSerious =
 
 /** What must be answered about the columns before anything is imported. */
 export function columnQuestions(columns: readonly ImportColumn[], choices: ColumnChoices): ImportQuestion[] {
-  const questions = columns.flatMap(({ index, header, field, samples }): ImportQuestion[] => {
+  return columns.flatMap(({ index, header, field, samples }): ImportQuestion[] => {
     const concern = concernOf(header);
     const empty = samples.every((sample) => readYesNo(sample) === false);
     if (field || empty || index in choices || !concern || concern === "medical") return [];
@@ -18,11 +18,6 @@ export function columnQuestions(columns: readonly ImportColumn[], choices: Colum
         : `The column “${header}” seems to be about another kid. Give each kid a row of their own, or leave it out.`;
     return [{ about: "columns", column: index, message }];
   });
-
-  if (columns.some(({ field }) => field === "fullName" || field === "first")) return questions;
-  const message =
-    "No column of names was found. Choose the one that holds them, or head it “Name” in the file.";
-  return [{ about: "columns", message }, ...questions];
 }
 
 /** Names whatever looks medical or about custody in the columns that are left out. */

@@ -29,6 +29,9 @@ export interface Reading extends Pick<
   households: Household[];
 }
 
+const noNames =
+  "No column of first and last names was found. Choose where they are, or head that column “Name” in the file.";
+
 /** Those with headings that we know. Failing that, the longest. */
 function sheetsOfPeople(sheets: Sheet[]): Sheet[] {
   const known = sheets.filter(({ rows }) => rows.length > 1 && (findHeader(rows)?.known ?? 0) > 1);
@@ -45,7 +48,11 @@ function tableOf({ rows: all }: Sheet): { header: SheetRow; rows: SheetRow[] } {
   }
   if (rows.length > limits.importRows) throw tooManyRows();
 
-  const spilled = rows.find(({ cells }) => cells.findLastIndex(Boolean) >= header.cells.length);
+  // Some programs end every row but the headings with a separator, which is harmless.
+  const longer = rows.filter(({ cells }) => cells.length > header.cells.length);
+  const spilled = longer.find(
+    ({ cells }) => longer.length < rows.length || cells.slice(header.cells.length).some(Boolean),
+  );
   if (!spilled) return { header, rows };
   throw new Refusal(
     "invalid",
@@ -101,8 +108,10 @@ export async function readFile(request: ReadRequest): Promise<Reading> {
   const warn: Warn = (row, message) => warnings.push({ row, message });
   const layout = layoutOf(columns, { country, today, dateOrder: request.dateOrder ?? order, warn });
   const hasNames = layout.columns.fullName ?? layout.columns.first;
+  const listed = readHouseholds(hasNames ? rows : [], layout);
+  if (listed.households.length === 0) questions.unshift({ about: "columns", message: noNames });
   return {
-    ...readHouseholds(hasNames ? rows : [], layout),
+    ...listed,
     sheets: sheets.map(({ name }) => name).filter(Boolean),
     columns,
     doubtfulDate: doubtful ?? null,

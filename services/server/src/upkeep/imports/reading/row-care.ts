@@ -11,8 +11,9 @@ function noteOf(field: CareField, text: string, heading: string): string | null 
   const note = careNoteOf(text);
   if (!note || keyOf(heading) === keyOf(importFieldNames[field])) return note;
   const ticked = readYesNo(note);
-  if (ticked === false) return null;
-  return ticked || !/allergies|^allergy|needs|medical|health/i.test(heading) ? `${heading}: ${note}` : note;
+  const label = heading.replace(/\s*[?:([].*/s, "") || heading;
+  if (ticked !== undefined) return ticked ? label : null;
+  return /allergies|^allergy|needs|medical|health/i.test(heading) || !label ? note : `${label}: ${note}`;
 }
 
 export function readCareNote(cells: RowCells, field: CareField): string | null {
