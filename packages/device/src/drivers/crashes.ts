@@ -1,20 +1,19 @@
+import type * as Firebase from "@react-native-firebase/crashlytics";
+import { attempt } from "es-toolkit";
 import Constants from "expo-constants";
-import { noop } from "es-toolkit";
 import type { CrashReporter } from "../crashes";
 
-async function connect(): Promise<(error: Error) => void> {
-  // Firebase throws at import in a build that was made without the Google service files.
-  if (!Constants.expoConfig?.extra?.crashReports) return noop;
-  const { getCrashlytics, recordError } = await import("@react-native-firebase/crashlytics");
-  const crashlytics = getCrashlytics();
-  return (error) => recordError(crashlytics, error);
-}
-
 // Connected at launch, because that also installs Firebase's handler for crashes.
-const connection = connect().catch(() => noop);
+const [, send] = attempt(() => {
+  if (!Constants.expoConfig?.extra?.crashReports) return undefined;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws at import in a build without the Google files
+  const { getCrashlytics, recordError } = require("@react-native-firebase/crashlytics") as typeof Firebase;
+  const crashlytics = getCrashlytics();
+  return (error: Error): void => recordError(crashlytics, error);
+});
 
 export const crashes: CrashReporter = {
   record(error) {
-    if (error instanceof Error) connection.then((send) => send(error)).catch(noop);
+    if (error instanceof Error) attempt(() => send?.(error));
   },
 };
