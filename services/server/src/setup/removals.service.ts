@@ -2,6 +2,7 @@ import { counted, joinWithAnd } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
+import { attendanceNotes } from "../attendance/attendance.tables";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { ownRow, ownRows } from "../database/scope";
@@ -15,6 +16,7 @@ import { eventTypes, rooms, roomTags, tags } from "./setup.tables";
 const users: [noun: string, table: PgTable & { ministryId: AnyPgColumn }, column: AnyPgColumn][] = [
   ["event", events, events.eventTypeId],
   ["event", eventRooms, eventRooms.roomId],
+  ["attendance note", attendanceNotes, attendanceNotes.roomId],
   ["kid", personTags, personTags.tagId],
   ["room", roomTags, roomTags.tagId],
   ["kiosk filter", eventKioskTags, eventKioskTags.tagId],

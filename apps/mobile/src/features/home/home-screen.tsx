@@ -1,8 +1,17 @@
 import { formatDate, timeIn } from "@lambkin/domain";
-import { EmptyState, IconButton, Page, useIsWide } from "@lambkin/ui";
+import { IconButton, Page, useIsWide } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useClock } from "../../components/use-clock";
 import type { ScreenProps } from "../../navigation/screens";
+import { TodayEvents } from "../attendance";
+import { ReviewPrompt } from "../families";
+import { StrayCheckIns } from "../kiosk";
+import { LatestMoments } from "../moments";
+import { DriftingPrompt } from "../stats";
+import { UnfinishedTexts } from "../texting";
+import { FirstSteps } from "./first-steps";
+import { Shortcuts } from "./shortcuts";
 
 function greetingAt(time: string): string {
   if (time < "12:00") return "Good morning";
@@ -25,7 +34,21 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         )
       }
     >
-      <EmptyState title="Welcome to Lambkin" message="Start with your rooms, in Settings." />
+      <View className="gap-3 wide:flex-row wide:gap-5">
+        <View className="gap-3 wide:flex-1">
+          <StrayCheckIns />
+          <UnfinishedTexts />
+          <FirstSteps>
+            <TodayEvents />
+          </FirstSteps>
+        </View>
+        <View className="gap-3 wide:flex-1">
+          <Shortcuts />
+          <DriftingPrompt />
+          <ReviewPrompt />
+          <LatestMoments />
+        </View>
+      </View>
     </Page>
   );
 }

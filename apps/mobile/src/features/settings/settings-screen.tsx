@@ -1,34 +1,91 @@
-import { useMay, useMinistry, useSetup, useStanding } from "@lambkin/api";
+import { useKioskPin, useMay, useMinistry, usePrinterPairing, useSetup } from "@lambkin/api";
 import { counted } from "@lambkin/domain";
-import { Avatar, Button, Page, Row, Rows, Section } from "@lambkin/ui";
+import { Avatar, Page, Row, Rows, Section, type IconName, type Tone } from "@lambkin/ui";
+import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useEmptyOutbox } from "../../components/use-empty-outbox";
-import type { ScreenProps } from "../../navigation/screens";
+import { View } from "react-native";
+import { AccountSection } from "../../components/account";
+import { SwitchSideRow } from "../../components/switch-side-row";
+import { useNavigator, type ScreenName, type ScreenParams } from "../../navigation/screens";
 
-export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
-  const { client } = useStanding();
-  const { rooms } = useSetup();
-  const emptyOutbox = useEmptyOutbox();
+type ParameterlessScreen = {
+  [Name in ScreenName]: ScreenParams[Name] extends undefined ? Name : never;
+}[ScreenName];
+type Link = [screen: ParameterlessScreen, icon: IconName, title: string, detail: string];
+
+function LinkSection({ title, tone, links }: { title: string; tone: Tone; links: Link[] }): ReactElement {
+  const navigator = useNavigator();
   return (
-    <Page narrow title="Settings" above={useMinistry().name}>
-      {useMay("addRoom") && (
-        <Section title="Ministry">
-          <Rows>
-            <Row
-              title="Rooms"
-              detail={counted(rooms.length, "room")}
-              leading={<Avatar icon="enter-outline" tone="meadow" />}
-              onPress={() => navigation.navigate("Rooms")}
-            />
-          </Rows>
-        </Section>
-      )}
-      <Button
-        variant="quiet"
-        icon="log-out-outline"
-        label="Sign out"
-        onPress={async () => (await emptyOutbox()) && client.signOut()}
-      />
+    <Section title={title}>
+      <Rows>
+        {links.map(([screen, icon, name, detail]) => (
+          <Row
+            key={screen}
+            title={name}
+            detail={detail}
+            leading={<Avatar icon={icon} tone={tone} />}
+            onPress={() => navigator.dispatch(CommonActions.navigate(screen))}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+const recordLinks: Link[] = [
+  ["Import", "cloud-upload-outline", "Import", "From a spreadsheet or another system"],
+  ["Duplicates", "git-merge-outline", "Duplicates", "Merge people who are here twice"],
+  ["NewSchoolYear", "school-outline", "New school year", "Move every grade up"],
+  ["ExportAll", "download-outline", "Export everything", "A zip of spreadsheets and photos"],
+];
+
+export function SettingsScreen(): ReactElement {
+  const ministry = useMinistry();
+  const { rooms, eventTypes, tags, staff } = useSetup();
+  const isAdmin = useMay("updateMinistry");
+
+  const ministryLinks: Link[] = [
+    ["Ministry", "home-outline", ministry.name, "Name, time zone and country"],
+    ["Rooms", "enter-outline", "Rooms", counted(rooms.length, "room")],
+    ["EventTypes", "calendar-outline", "Event types", counted(eventTypes.length, "type")],
+    ["Tags", "pricetag-outline", "Tags", counted(tags.length, "tag")],
+    ["Staff", "people-outline", "Staff", counted(staff.length, "person", "people")],
+  ];
+  const printerLink: Link = [
+    "Printer",
+    "print-outline",
+    "Printer",
+    usePrinterPairing().pairing?.name ?? "None on this device",
+  ];
+  const kioskLinks: Link[] = [
+    [
+      "KioskPin",
+      "keypad-outline",
+      "Kiosk PIN",
+      useKioskPin().isSet ? "Set on this device" : "Not set on this device",
+    ],
+    ["Kiosks", "tablet-landscape-outline", "Kiosks", "When each last synced"],
+  ];
+
+  return (
+    <Page narrow={!isAdmin} title="Settings" above={ministry.name}>
+      <SwitchSideRow />
+      <View className="gap-3 wide:flex-row wide:gap-5">
+        {isAdmin && (
+          <View className="gap-3 wide:flex-1">
+            <LinkSection title="Ministry" tone="clay" links={ministryLinks} />
+            <LinkSection title="Records" tone="care" links={recordLinks} />
+          </View>
+        )}
+        <View className="gap-3 wide:flex-1">
+          <LinkSection
+            title="Check-in"
+            tone="meadow"
+            links={isAdmin ? [printerLink, ...kioskLinks] : [printerLink]}
+          />
+          <AccountSection />
+        </View>
+      </View>
     </Page>
   );
 }
