@@ -4,7 +4,9 @@ import { clientFor } from "@lambkin/server/test/client";
 import logins from "../../../logins.json";
 import type { Demo } from "./demo";
 import { addFamilies } from "./families";
+import { addGroups } from "./groups";
 import { addHistory } from "./history";
+import { addMoments } from "./moments";
 import { ensureOpenEvent } from "./open-event";
 import { addPhotos } from "./photos";
 import { addPortal } from "./portal";
@@ -17,6 +19,8 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   addFamilies,
   addPhotos,
   addHistory,
+  addGroups,
+  addMoments,
   addTexts,
   addPortal,
 ];
