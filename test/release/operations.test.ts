@@ -63,6 +63,22 @@ async function contentsOf(database) {
   );
 }
 
+function dumpAndRestore(sourceUrl, targetUrl) {
+  const dump = execFileSync("pg_dump", ["--format=custom", sourceUrl]);
+  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", targetUrl], { input: dump });
+}
+
+test("a restored database reports a new directory epoch, so that devices download every family again", async ({
+  hosting,
+}) => {
+  const [original, restored] = [await hosting.database(), await hosting.database()];
+  const { admin } = await newMinistry(await hosting.start(original));
+  dumpAndRestore(original, restored);
+
+  const restoredAdmin = clientFor((await hosting.start(restored)).url, admin.token);
+  expect((await restoredAdmin.syncDirectory()).epoch).not.toBe((await admin.syncDirectory()).epoch);
+});
+
 test("a dump restores to the very same rows, and a server on it shows the photo", async ({ hosting }) => {
   const [original, restored] = [await hosting.database(), await hosting.database()];
   const ministry = await newMinistry(await hosting.start(original));
@@ -73,8 +89,7 @@ test("a dump restores to the very same rows, and a server on it shows the photo"
     .toBuffer();
   await ministry.admin.setPhoto({ of: "person", ownerId: kid.id, photoKey, bytes });
 
-  const dump = execFileSync("pg_dump", ["--format=custom", original]);
-  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", restored], { input: dump });
+  dumpAndRestore(original, restored);
 
   expect(await contentsOf(restored)).toEqual(await contentsOf(original));
   const onRestored = clientFor((await hosting.start(restored)).url, ministry.admin.token);

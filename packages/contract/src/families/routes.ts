@@ -10,7 +10,12 @@ import { careChange, family } from "./records";
 export const sinceRevision = z.object({ since: z.coerce.number<number>().int().min(0).default(0) });
 
 /** What follows the changed records on each page of changes. */
-export const changePage = z.object({ removedIds: z.array(text), revision: z.number(), more: z.boolean() });
+export const changePage = z.object({
+  removedIds: z.array(text),
+  revision: z.number(),
+  epoch: text,
+  more: z.boolean(),
+});
 
 const read = { callers: ["staff"], topics: ["families"] } as const;
 const write = { callers: ["admin"], topics: ["families"] } as const;

@@ -1,7 +1,7 @@
 import type { Output } from "@lambkin/contract";
 import { familyName, familySearchText, fold } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { gt } from "drizzle-orm";
+import { gt, sql } from "drizzle-orm";
 import { chunk, keyBy, uniq } from "es-toolkit";
 import { Database } from "../database/database";
 import { anyId, ownRows, type Scope } from "../database/scope";
@@ -47,8 +47,20 @@ export class Directory {
       items: await this.records.load(scope, idsOf(false)),
       removedIds: idsOf(true),
       revision: entries.at(-1)?.revision ?? since,
+      epoch: await this.getEpoch(),
       more: entries.length === pageSize,
     };
+  }
+
+  /**
+   * Changes whenever revisions may have gone backwards:
+   * pg_restore recreates the table, and a file-level restore restarts PostgreSQL.
+   */
+  private async getEpoch(): Promise<string> {
+    const { rows } = await this.db.orm.execute<{ epoch: string }>(
+      sql`select md5(pg_postmaster_start_time()::text || 'directory_entries'::regclass::oid) as epoch`,
+    );
+    return rows[0]?.epoch ?? "";
   }
 
   private async reindex(scope: Scope, familyIds: string[]): Promise<void> {

@@ -18,7 +18,13 @@ export default {
   syncDirectory(_input, { db }) {
     for (const id of db.families.keys()) db.syncedFamilies.set(id, true);
     const removedIds = [...db.syncedFamilies.keys()].filter((id) => !db.families.has(id));
-    return { items: [...db.families.values()], removedIds, revision: ++revision, more: false };
+    return {
+      items: [...db.families.values()],
+      removedIds,
+      revision: ++revision,
+      epoch: "memory",
+      more: false,
+    };
   },
   getFamily: ({ id }, { db }) => rowOf(db.families, id),
   updatePerson(changes, context) {
