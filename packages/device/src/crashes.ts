@@ -1,4 +1,4 @@
 export interface CrashReporter {
-  /** Never throws. An error's message may leave the device, so it must hold nothing personal. */
+  /** Never throws. The error's type and stack frames may leave the device; its message does not. */
   record(error: unknown): void;
 }
