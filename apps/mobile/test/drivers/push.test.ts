@@ -4,7 +4,7 @@ jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock("expo-constants", () => ({ expoConfig: { ios: { bundleIdentifier: "org.example.lambkin" } } }));
 // Without getExpoPushTokenAsync, which would enrol the phone with Expo's own service.
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
@@ -52,6 +52,12 @@ test("a refusal gives no token and no second question, and a later yes in Settin
     Platform.select({ ios: { granted: false, ios: { status: 3 } }, android: { granted: true } }),
   );
   expect(await push.register("device")).toEqual(ownAddress);
+});
+
+test("a blocked notification channel gives no token on Android", async () => {
+  phone.getPermissionsAsync.mockResolvedValue({ granted: true });
+  phone.setNotificationChannelAsync.mockResolvedValue({ importance: phone.AndroidImportance.NONE });
+  expect(await push.register("device")).toEqual(Platform.select({ ios: ownAddress, android: null }));
 });
 
 test("Expo Go, where the token call throws, is left alone", async () => {

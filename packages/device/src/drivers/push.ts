@@ -24,10 +24,12 @@ export const push: PushService = {
     if (isRunningInExpoGo()) return null;
     // Android shows no permission prompt until a channel exists.
     if (Platform.OS === "android") {
-      await Notifications.setNotificationChannelAsync(pushChannel, {
+      const channel = await Notifications.setNotificationChannelAsync(pushChannel, {
         name: "Announcements and messages",
         importance: Notifications.AndroidImportance.HIGH,
       });
+      // Google reports a push to a blocked channel as delivered, which would suppress the fallback mail.
+      if (channel?.importance === Notifications.AndroidImportance.NONE) return null;
     }
     if (!(await isPermitted())) return null;
     const token = String((await Notifications.getDevicePushTokenAsync()).data);
