@@ -1,6 +1,6 @@
 import { palettes, radii } from "@lambkin/theme";
 import { escape } from "es-toolkit";
-import type { Mail } from "./mailer";
+import { logoContentId, type Mail } from "./mailer";
 
 /** What a mail says, all in plain text. */
 export interface Letter {
@@ -35,9 +35,16 @@ function htmlOf({ heading, paragraphs, code, link, footnote }: Letter): string {
       `<a href="${escape(link.url)}" style="background:${clay};color:${onClay};border-radius:99px;display:inline-block;font-weight:700;padding:14px 28px;text-decoration:none">${escape(link.label)}</a>`,
     footnote && `<p style="color:${soft};font-size:14px;margin:20px 0 0">${escape(footnote)}</p>`,
   ];
-  return `<!doctype html><html lang="en"><body style="background:${page};color:${ink};font:16px/1.45 'Nunito Sans',Helvetica,Arial,sans-serif;margin:0;padding:24px 16px">
-<div style="margin:0 auto;max-width:480px"><p style="${serif};color:${clay};font-size:24px;margin:0 0 12px 8px">Lambkin</p>
-<div style="background:${card};border-radius:${radii.card}px;padding:28px">${parts.filter(Boolean).join("\n")}</div></div></body></html>`;
+  return `<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(heading)}</title></head>
+<body style="background:${page};color:${ink};font:16px/1.45 'Nunito Sans',Helvetica,Arial,sans-serif;margin:0;padding:24px 16px">
+<div style="margin:0 auto;max-width:480px;word-break:break-word">
+<p style="${serif};color:${clay};font-size:24px;margin:0 0 16px 4px"><img src="cid:${logoContentId}" alt="" width="44" height="44" style="margin-right:10px;vertical-align:middle">Lambkin</p>
+<div style="background:${card};border-radius:${radii.card}px;padding:28px">${parts.filter(Boolean).join("\n")}</div>
+</div>
+</body>
+</html>`;
 }
 
 export function composeMail(letter: Letter): Mail {

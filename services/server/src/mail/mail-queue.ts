@@ -6,9 +6,13 @@ import { Mailer } from "./mailer";
 /** Mail that nobody is waiting on: it is sent after the commit, and retried while the mail server is down. */
 @Injectable()
 export class MailQueue {
-  readonly add: (letters: Letter | Letter[]) => Promise<void>;
+  readonly add: (letter: Letter) => Promise<void>;
+  /** Enqueues at low priority, so that thousands of letters delay no push and no single letter. */
+  readonly addBatch: (letters: Letter[]) => Promise<void>;
 
   constructor(jobs: Jobs, mailer: Mailer) {
-    this.add = jobs.define("mail", (letter: Letter) => mailer.send(composeMail(letter)));
+    const sendLetter = (letter: Letter): Promise<void> => mailer.send(composeMail(letter));
+    this.add = jobs.define("mail", sendLetter);
+    this.addBatch = jobs.define("batch-mail", sendLetter, { last: true });
   }
 }

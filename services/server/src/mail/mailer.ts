@@ -1,3 +1,6 @@
+/** The Content-ID under which `html` refers to the logo, which the mailer attaches. */
+export const logoContentId = "logo@lambkin";
+
 export interface Mail {
   to: string;
   subject: string;

@@ -38,9 +38,8 @@ export class InvitesService {
   setAccess(caller: MemberCaller, { id, on }: Input<"setPortalAccess">): Promise<void> {
     return this.directory.edit(caller, async () => {
       const person = await this.records.person(caller, id);
-      if (!on) await this.links.end(caller, [person]);
-      else if (canBeInvited(person)) await this.admit(caller, [person]);
-      else throw invalidField("email", "The portal is for current parents who have an email.");
+      if (on) await this.inviteParent(caller, person);
+      else await this.links.end(caller, [person]);
       return [person.familyId];
     });
   }
@@ -50,9 +49,19 @@ export class InvitesService {
     await this.directory.edit(caller, async () => {
       invitees = await this.notYetInvited(caller, parentIds);
       for (const batch of chunk(invitees, 500)) await this.admit(caller, batch);
+      await this.mail.addBatch(
+        invitees.map(({ email }) => invitationLetter(email, caller, this.addresses.publicUrl)),
+      );
       return invitees.map((parent) => parent.familyId);
     });
     return { invited: invitees.length };
+  }
+
+  private async inviteParent(caller: MemberCaller, person: PersonRow): Promise<void> {
+    if (!canBeInvited(person))
+      throw invalidField("email", "The portal is for current parents who have an email.");
+    await this.admit(caller, [person]);
+    await this.mail.add(invitationLetter(person.email, caller, this.addresses.publicUrl));
   }
 
   /** An email signs in one parent, so of those who share one, the first gets it. */
@@ -106,9 +115,6 @@ export class InvitesService {
     await this.sessions.accessChanged(
       caller,
       linked.map((link) => link.memberId),
-    );
-    await this.mail.add(
-      parents.map(({ email }) => invitationLetter(email, caller, this.addresses.publicUrl)),
     );
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID as uuid } from "node:crypto";
-import { afterEach, expect, test, vi } from "vitest";
-import { newMinistry } from "../../test/ministry";
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { newEmail, newMinistry, parent as newParent } from "../../test/ministry";
 import { addPortalParent, announce } from "../../test/portal";
 import { useRelay } from "../../test/relay";
 import { useSite } from "../../test/site";
@@ -138,6 +138,30 @@ test("a relay that stays down for half an hour gives way to mail", async () => {
   await allDone();
   await relay.start();
   expect(noticesTo(rosa)).toEqual(oneMail);
+});
+
+test("a push is sent ahead of a backlog of bulk invitations", async () => {
+  const ministry = await newMinistry(site);
+  const rosa = await addParentWithPhone(ministry);
+  const invitees = Array.from({ length: 20 }, () => newParent("Ada", { email: newEmail() }));
+  await ministry.addFamily(invitees);
+  await allDone();
+
+  const pendingSends = [];
+  const blockedMailer = vi
+    .spyOn(site.mailer, "send")
+    .mockImplementation(() => new Promise((resolve) => pendingSends.push(resolve)));
+  onTestFinished(() => {
+    blockedMailer.mockRestore();
+    for (const completeSend of pendingSends) completeSend();
+  });
+  await ministry.admin.inviteToPortal({ parentIds: invitees.map(({ id }) => id) });
+  await ministry.add("messageParent", { parentId: rosa.id, body: "Hello" });
+
+  // Frees one worker. If it took another invitation, it would block again and never push.
+  const completeFirstSend = await vi.waitUntil(() => pendingSends[0], 20_000);
+  completeFirstSend();
+  await expect.poll(() => noticesTo(rosa), { timeout: 20_000 }).toEqual(onePush);
 });
 
 const stopMail = () => vi.spyOn(site.mailer, "send").mockRejectedValue(new Error("connect ECONNREFUSED"));

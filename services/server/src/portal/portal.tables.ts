@@ -73,6 +73,8 @@ export const portalMessages = pgTable(
     sameMinistry(t, t.senderId, members),
     index("portal_messages_by_thread").on(t.parentId, t.position),
     index("portal_messages_by_position").on(t.ministryId, t.position),
+    // Deleting a ministry checks this foreign key once for each member.
+    index("portal_messages_by_sender").on(t.senderId),
     index("portal_messages_unread")
       .on(t.ministryId, t.parentId)
       .where(sql`${t.readAt} is null`),
