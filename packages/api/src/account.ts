@@ -71,10 +71,17 @@ export function useUpdateMinistryMutation(): QueuedWrite<"updateMinistry"> {
   return useQueuedWrite("updateMinistry", () => ({ label: "Change the ministry's details", records: [] }));
 }
 
-/** A write that ends this session along with others, after which the device returns to sign-in. */
+/**
+ * A write that ends this session along with others, after which the device returns to sign-in.
+ * The outbox is cleared only on success, so a refused or offline request loses no entry.
+ */
 export function useLeavingMutation<Name extends "signOutEverywhere" | "deleteAccount" | "deleteMinistry">(
   route: Name,
 ): (draft: Draft<Name>) => Promise<void> {
   const { client, workspace } = useStanding();
-  return (draft) => workspace.line.call(route, draft).then(() => client.enter(null));
+  return async (draft) => {
+    await workspace.line.call(route, draft);
+    for (const { id } of workspace.outbox.entries.getState()) await workspace.outbox.remove(id);
+    await client.enter(null);
+  };
 }

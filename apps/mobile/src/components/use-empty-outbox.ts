@@ -2,22 +2,29 @@ import { useOutbox } from "@lambkin/api";
 import { counted } from "@lambkin/domain";
 import { confirm } from "@lambkin/ui";
 
-/** For signing out, locking and unlocking. Resolves to true once nothing is waiting, or a person chose to discard it. */
-export function useEmptyOutbox(): () => Promise<boolean> {
-  const { entries, discard } = useOutbox();
+/** Resolves to true if the outbox is empty or the user agrees to lose its entries. It discards nothing. */
+export function useConfirmOutboxDiscard(): () => Promise<boolean> {
+  const { entries } = useOutbox();
   return async () => {
     if (entries.length === 0) return true;
-    const named = entries.slice(0, 5).map((entry) => `• ${entry.label}`);
-    const agreed = await confirm({
+    const labels = entries.slice(0, 5).map((entry) => `• ${entry.label}`);
+    return confirm({
       title: `Discard ${counted(entries.length, "unsent change")}?`,
-      message: ["These are saved only on this device. To keep them, get back online first.\n", ...named].join(
-        "\n",
-      ),
+      message: `These are saved only on this device. To keep them, get back online first.\n\n${labels.join("\n")}`,
       yes: "Discard",
       no: "Keep them",
       danger: true,
     });
-    if (agreed) await discard(entries);
-    return agreed;
+  };
+}
+
+/** For signing out, locking and unlocking. Resolves to true once nothing is waiting, or a person chose to discard it. */
+export function useEmptyOutbox(): () => Promise<boolean> {
+  const { entries, discard } = useOutbox();
+  const confirmOutboxDiscard = useConfirmOutboxDiscard();
+  return async () => {
+    const confirmed = await confirmOutboxDiscard();
+    if (confirmed) await discard(entries);
+    return confirmed;
   };
 }

@@ -1,6 +1,6 @@
 import type { Input, Ministry, StaffMember } from "@lambkin/contract";
 import { Injectable } from "@nestjs/common";
-import { eq, ne, sql } from "drizzle-orm";
+import { eq, ne, not, sql } from "drizzle-orm";
 import { Addresses } from "../addresses";
 import type { MemberCaller } from "../auth/caller";
 import { Sessions } from "../auth/sessions";
@@ -58,7 +58,7 @@ export class MembersService {
 
   updateStaff(caller: MemberCaller, { disabled, ...fields }: Input<"updateStaff">): Promise<void> {
     const status = disabled === undefined ? undefined : disabled ? "disabled" : enabledStatus;
-    const thisMember = ownRows(caller, members, eq(members.id, fields.id), isStaff);
+    const thisMember = ownRows(caller, members, eq(members.id, fields.id), isStaff, not(deletedAccount));
     return this.keepingAnAdmin(caller, async () => {
       found(
         await this.db.orm

@@ -87,3 +87,10 @@ test("signing out everywhere ends every session of the account", async () => {
   await admin.signOutEverywhere();
   await expect(tablet.getAccount()).rejects.toMatchObject({ status: 401 });
 });
+
+test("a deleted account can't be re-enabled by a stale request", async () => {
+  const ministry = await newMinistry(site);
+  const { id, client } = await ministry.addStaff();
+  await client.deleteAccount();
+  await expect(ministry.admin.updateStaff({ id, disabled: false })).rejects.toMatchObject({ status: 404 });
+});

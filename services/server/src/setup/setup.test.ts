@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { newMinistry } from "../../test/ministry";
+import { addPortalParent, announce, newMessage } from "../../test/portal";
 import { useSite } from "../../test/site";
 
 const site = useSite();
@@ -61,11 +62,25 @@ test("a tag says what uses it, and deleting it reaches devices' copies of its ki
   ]);
 });
 
-test("a ministry is deleted only after its name is typed, and then wholly", async () => {
+test("deleting a ministry requires its name", async () => {
+  const { admin } = await newMinistry(site);
+  await expect(admin.deleteMinistry({ name: "Grace" })).rejects.toMatchObject({ status: 422 });
+  expect((await admin.getAccount()).current.ministry.name).toBe("Grace Kids");
+});
+
+test("deleting a ministry removes its rows from every table", async () => {
   const ministry = await newMinistry(site);
-  await ministry.checkIn(await ministry.addEvent(), [await ministry.addKid("Mia", { allergies: "Eggs" })]);
-  await expect(ministry.admin.deleteMinistry({ name: "Grace" })).rejects.toMatchObject({ status: 422 });
+  const rosa = await addPortalParent(ministry);
+  await ministry.checkIn(await ministry.addEvent(), [rosa.kid]);
+  await announce(ministry);
+  await rosa.client.messageStaff(newMessage());
+  await rosa.client.setPushAddress({ address: { platform: "android", token: "abc" } });
+
   await ministry.admin.deleteMinistry({ name: "grace kids" });
-  expect(await site.query("select from people where ministry_id = $1", [ministry.id])).toEqual([]);
-  await expect(ministry.admin.getAccount()).rejects.toMatchObject({ status: 401 });
+  const tables = await site.query(
+    "select table_name from information_schema.columns where column_name = 'ministry_id'",
+  );
+  for (const { table_name: table } of tables) {
+    expect(await site.query(`select from ${table} where ministry_id = $1`, [ministry.id]), table).toEqual([]);
+  }
 });

@@ -1,7 +1,7 @@
 import { useLeavingMutation, useMe, useStanding } from "@lambkin/api";
 import { Avatar, confirm, Row, Rows, Section } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
-import { useEmptyOutbox } from "../use-empty-outbox";
+import { useConfirmOutboxDiscard, useEmptyOutbox } from "../use-empty-outbox";
 import { ProfileSheet } from "./profile-sheet";
 
 const everywhere = {
@@ -23,6 +23,7 @@ export function AccountSection(): ReactElement {
   const { client } = useStanding();
   const { name, email } = useMe();
   const emptyOutbox = useEmptyOutbox();
+  const confirmOutboxDiscard = useConfirmOutboxDiscard();
   const signOutEverywhere = useLeavingMutation("signOutEverywhere");
   const deleteAccount = useLeavingMutation("deleteAccount");
   const [editing, setEditing] = useState(false);
@@ -42,14 +43,18 @@ export function AccountSection(): ReactElement {
           detail="For a lost or borrowed device"
           leading={<Avatar icon="phone-portrait-outline" tone="plain" />}
           trailing={null}
-          onPress={async () => (await confirm(everywhere)) && (await emptyOutbox()) && signOutEverywhere({})}
+          onPress={async () =>
+            (await confirm(everywhere)) && (await confirmOutboxDiscard()) && signOutEverywhere({})
+          }
         />
         <Row
           title="Delete my account"
           titleColor="alarm"
           leading={<Avatar icon="person-remove-outline" tone="alarm" />}
           trailing={null}
-          onPress={async () => (await confirm(forGood)) && (await emptyOutbox()) && deleteAccount({})}
+          onPress={async () =>
+            (await confirm(forGood)) && (await confirmOutboxDiscard()) && deleteAccount({})
+          }
         />
       </Rows>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}

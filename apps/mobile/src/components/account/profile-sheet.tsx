@@ -1,12 +1,13 @@
-import { useMe, useMinistry, useUpdateProfileMutation } from "@lambkin/api";
+import { useMay, useMe, useMinistry, useUpdateProfileMutation } from "@lambkin/api";
 import { formatPhone } from "@lambkin/domain";
-import { TextField } from "@lambkin/ui";
+import { Callout, TextField } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { FormSheet, useRouteForm } from "../forms";
 
 export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { name, phone } = useMe();
   const { country } = useMinistry();
+  const isStaff = useMay("getSetup");
   const update = useUpdateProfileMutation();
   const form = useRouteForm("updateProfile", { name, phone: phone && formatPhone(phone, country) });
   return (
@@ -17,7 +18,21 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement
       onClose={onClose}
     >
       <TextField label="Name" kind="name" autoComplete="name" {...form.field("name")} />
-      <TextField label="Phone" kind="phone" autoComplete="tel" {...form.field("phone")} />
+      {isStaff ? (
+        <TextField
+          label="Phone"
+          kind="phone"
+          autoComplete="tel"
+          hint="So that admins can reach you. Parents don't see it."
+          {...form.field("phone")}
+        />
+      ) : (
+        <Callout
+          tone="care"
+          icon="information-circle"
+          text="New phone, email or address? Write to the team under Messages, and they'll update your family's record."
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,37 +1,14 @@
-import { useLeavingMutation, useMinistry, useUpdateMinistryMutation } from "@lambkin/api";
+import { useMinistry, useUpdateMinistryMutation } from "@lambkin/api";
 import { Button, Callout, Section, TextField } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
-import { FormPage, FormSheet, useRouteForm } from "../../components/forms";
+import { FormPage, useRouteForm } from "../../components/forms";
 import { PlaceFields } from "../../components/place-fields";
-import { useEmptyOutbox } from "../../components/use-empty-outbox";
-
-function DeleteMinistrySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { name } = useMinistry();
-  const emptyOutbox = useEmptyOutbox();
-  const deleteMinistry = useLeavingMutation("deleteMinistry");
-  const form = useRouteForm("deleteMinistry", { name: "" });
-  return (
-    <FormSheet
-      title={`Delete ${name}?`}
-      form={form}
-      saveLabel="Delete everything"
-      onSave={async (typed) => (await emptyOutbox()) && deleteMinistry(typed)}
-      onClose={onClose}
-    >
-      <Callout
-        tone="alarm"
-        icon="warning"
-        lead="This can't be undone."
-        text="Every family, photo, event, moment and message goes, and all staff, parents and kiosks are signed out. To keep a copy, export everything first."
-      />
-      <TextField label="Ministry name" hint={`Type ${name} to confirm.`} {...form.field("name")} />
-    </FormSheet>
-  );
-}
+import { DeleteMinistrySheet } from "./delete-ministry-sheet";
 
 export function MinistryScreen(): ReactElement {
   const update = useUpdateMinistryMutation();
-  const form = useRouteForm("updateMinistry", useMinistry());
+  const ministry = useMinistry();
+  const form = useRouteForm("updateMinistry", ministry);
   const [deleting, setDeleting] = useState(false);
   return (
     <FormPage title="Ministry" form={form} onSave={(checked) => update(form.changesIn(checked))}>
@@ -42,6 +19,14 @@ export function MinistryScreen(): ReactElement {
         {...form.field("name")}
       />
       <PlaceFields timezone={form.field("timezone")} country={form.field("country")} />
+      {form.values.timezone !== ministry.timezone && (
+        <Callout
+          tone="honey"
+          icon="time"
+          lead="Check your events afterwards."
+          text="Their times shift with the clock: 9:00 in Chicago shows as 10:00 in New York."
+        />
+      )}
       <Section title="Closing down">
         <Button
           variant="danger"

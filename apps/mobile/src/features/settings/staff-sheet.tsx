@@ -48,6 +48,7 @@ export function StaffSheet({ member, signsIn, onClose }: StaffSheetProps): React
           {"A helper can't sign in, but can be checked in to a room, so that its ratio is right."}
         </Text>
       )}
+      {member?.email && <Text color="soft">{`Signs in with ${member.email}`}</Text>}
       <TextField label="Name" kind="name" {...form.field("name")} />
       {inviting && <TextField label="Email" kind="email" {...form.field("email")} />}
       {signsIn && (
@@ -61,7 +62,7 @@ export function StaffSheet({ member, signsIn, onClose }: StaffSheetProps): React
       {signsIn && form.values.role === "staff" && (
         <SwitchField
           label="May text parents"
-          hint="From their own number, and in portal threads."
+          hint="From their own number, and in portal conversations."
           {...form.field("canText")}
         />
       )}

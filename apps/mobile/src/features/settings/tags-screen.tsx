@@ -32,7 +32,7 @@ function TagSheet({ item, onClose }: EditorProps<Tag>): ReactElement {
           noun="tag"
           item={item}
           remove={remove}
-          consequence="They will lose it, and a group rule about it will match nobody."
+          consequence="A room or kiosk limited only by this tag will take any kid, and a group rule about it will match nobody."
           onDone={onClose}
         />
       )}
