@@ -597,6 +597,7 @@ CREATE INDEX "announcement_recipients_by_parent" ON "announcement_recipients" US
 CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("ministry_id","sent_at");--> statement-breakpoint
 CREATE INDEX "portal_messages_by_thread" ON "portal_messages" USING btree ("parent_id","position");--> statement-breakpoint
 CREATE INDEX "portal_messages_by_position" ON "portal_messages" USING btree ("ministry_id","position");--> statement-breakpoint
+CREATE INDEX "portal_messages_by_sender" ON "portal_messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "portal_messages_unread" ON "portal_messages" USING btree ("ministry_id","parent_id") WHERE "portal_messages"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("ministry_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "text_kids_by_kid" ON "text_kids" USING btree ("kid_id");--> statement-breakpoint

@@ -14,22 +14,23 @@ import { FormFooter, useRouteForm } from "../../../components/forms";
 import type { ScreenProps } from "../../../navigation/screens";
 import { Reach } from "./reach";
 
+function getInitialValues(draft?: Draft<"sendAnnouncement">, groupId?: string): Draft<"sendAnnouncement"> {
+  if (draft && (groupId === undefined || groupId === draft.groupId)) return draft;
+  return { title: "", body: "", ...draft, id: newId(), groupId };
+}
+
 export function NewAnnouncementScreen({ route, navigation }: ScreenProps<"NewAnnouncement">): ReactElement {
   const sendAnnouncement = useSendAnnouncementMutation();
   const [draft, keepDraft] = useRemembered<Draft<"sendAnnouncement">>("announcement-draft");
-  const form = useRouteForm("sendAnnouncement", {
-    id: newId(),
-    title: "",
-    body: "",
-    ...draft,
-    ...route.params,
-  });
-  const { groupId, title, body } = form.values;
+  const form = useRouteForm("sendAnnouncement", getInitialValues(draft, route.params?.groupId));
+  const { id: initialId, groupId, title, body } = form.values;
 
-  // Each wording has an id of its own: sending it again after a lost answer is harmless, and an edit is never dropped.
+  // The server ignores a repeated id. An unchanged draft keeps its id across restarts, so a retry after a
+  // lost response sends nothing twice. An edited draft gets a new id, so the edit is not ignored.
   useEffect(() => {
-    void keepDraft(title || body ? { id: newId(), groupId, title, body } : undefined);
-  }, [keepDraft, groupId, title, body]);
+    const id = form.dirty ? newId() : initialId;
+    void keepDraft(title || body ? { id, groupId, title, body } : undefined);
+  }, [keepDraft, form.dirty, initialId, groupId, title, body]);
 
   const groups = useGroupsQuery();
   const directory = useDirectoryQuery();

@@ -3,11 +3,12 @@ import { dateIn, formatDay } from "@lambkin/domain";
 import { Button, columnOf, Loaded, Text } from "@lambkin/ui";
 import { clsx } from "clsx";
 import { groupBy } from "es-toolkit";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useClock } from "../../../components/use-clock";
 import { useInSight } from "../use-in-sight";
 import { Bubble } from "./bubble";
+import { useThreadScroll } from "./use-thread-scroll";
 
 export interface MessagesProps {
   query: GrowingRead<Thread>;
@@ -28,25 +29,18 @@ export function Messages({ query, parentId, empty }: MessagesProps): ReactElemen
   const mark = useInSight() && unread ? { parentId, throughId: unread.id } : undefined;
   useReadMark(asParent ? "markMyThreadRead" : "markThreadRead", mark);
 
-  const scroller = useRef<ScrollView>(null);
-  /** The newest message when earlier ones were asked for. Until another arrives, the reader's place is kept. */
-  const heldAt = useRef<string>(undefined);
-  function showEnd(): void {
-    if (heldAt.current !== messages[0]?.id) scroller.current?.scrollToEnd({ animated: false });
-  }
+  const { scrollProps, holdPosition } = useThreadScroll(messages[0]?.id);
   function showEarlier(): void {
-    heldAt.current = messages[0]?.id;
+    holdPosition();
     query.loadMore?.();
   }
 
   return (
     <ScrollView
-      ref={scroller}
+      {...scrollProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
-      onLayout={showEnd}
-      onContentSizeChange={showEnd}
     >
       <View className={clsx(columnOf({ narrow: true }), "grow justify-end gap-3 pt-2")}>
         {query.loadMore && (
