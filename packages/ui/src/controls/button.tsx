@@ -5,6 +5,7 @@ import { Icon, type IconName } from "../basics/icon";
 import { Spinner } from "../basics/spinner";
 import { Text, type TextVariant } from "../basics/text";
 import { Touchable, type TouchableProps } from "../basics/touchable";
+import { useQuestions } from "../overlays/confirm";
 import { useAction } from "./use-action";
 
 const variants = {
@@ -45,7 +46,8 @@ export function Button({
   const action = useAction(onPress);
   const { box, ink } = variants[variant];
   const scale = sizes[size];
-  const working = busy === true || action.busy;
+  // A handler that awaits a confirmation dialog is waiting for the user, so it shows no spinner.
+  const working = useQuestions(({ asked }) => (busy === true || action.busy) && !asked);
   return (
     <Touchable
       aria-label={label}

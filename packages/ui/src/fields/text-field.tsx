@@ -60,7 +60,7 @@ export function TextField({
           typedText,
           "py-3",
           kind === "notes" && "h-28",
-          kind === "letter" && "max-h-72 min-h-36 web:[field-sizing:content]",
+          kind === "letter" && "!min-h-36 max-h-72 web:[field-sizing:content]",
         )}
       />
     </Field>
