@@ -23,13 +23,12 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement
           label="Phone"
           kind="phone"
           autoComplete="tel"
-          hint="So that admins can reach you. Parents don't see it."
+          hint="Only admins see this."
           {...form.field("phone")}
         />
       ) : (
         <Callout
           tone="care"
-          icon="information-circle"
           text="New phone, email or address? Write to the team under Messages, and they'll update your family's record."
         />
       )}

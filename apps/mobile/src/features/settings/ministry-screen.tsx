@@ -15,7 +15,7 @@ export function MinistryScreen(): ReactElement {
       <TextField
         label="Name"
         kind="name"
-        hint="Shown at the kiosk, on claim tags and in the portal."
+        hint="On the kiosk, claim tags and the portal."
         {...form.field("name")}
       />
       <PlaceFields timezone={form.field("timezone")} country={form.field("country")} />

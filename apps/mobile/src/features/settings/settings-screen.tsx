@@ -33,10 +33,10 @@ function LinkSection({ title, tone, links }: { title: string; tone: Tone; links:
 }
 
 const recordLinks: Link[] = [
-  ["Import", "cloud-upload-outline", "Import", "From a spreadsheet or another system"],
-  ["Duplicates", "git-merge-outline", "Duplicates", "Merge people who are here twice"],
+  ["Import", "cloud-upload-outline", "Import", "Families from a spreadsheet"],
+  ["Duplicates", "git-merge-outline", "Duplicates", "Merge people listed twice"],
   ["NewSchoolYear", "school-outline", "New school year", "Move every grade up"],
-  ["ExportAll", "download-outline", "Export everything", "A zip of spreadsheets and photos"],
+  ["ExportAll", "download-outline", "Export everything", "Spreadsheets and photos"],
 ];
 
 export function SettingsScreen(): ReactElement {

@@ -20,7 +20,7 @@ function StaffRow({ member, onPress }: { member: StaffMember; onPress: () => voi
       leading={<Avatar name={name} />}
       onPress={onPress}
       detail={
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="items-start gap-x-2 gap-y-1 wide:flex-row wide:flex-wrap wide:items-center">
           <Text variant="small" className="max-w-full">
             {email ?? "Helper with no sign-in"}
           </Text>

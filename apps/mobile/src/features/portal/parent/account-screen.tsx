@@ -1,7 +1,7 @@
 import { useMinistry, useNoticeSettingsQuery, useSetNoticeMailsMutation } from "@lambkin/api";
 import { Avatar, Loaded, Page, Row, Rows, Section, SwitchField } from "@lambkin/ui";
 import type { ReactElement } from "react";
-import { Linking, Platform } from "react-native";
+import { Linking, Platform, View } from "react-native";
 import { AccountSection } from "../../../components/account";
 import { SwitchSideRow } from "../../../components/switch-side-row";
 
@@ -33,13 +33,16 @@ export function AccountScreen(): ReactElement {
           {({ mail, push }) => (
             <Rows>
               {push !== "unavailable" && <PushRow on={push === "on"} />}
-              <SwitchField
-                label="Email me"
-                hint="A short notice, only when we can't notify your phone."
-                className="py-2.5"
-                value={mail}
-                onChange={(on): unknown => setMails({ on })}
-              />
+              <View className="flex-row items-center gap-2">
+                <Avatar icon="mail-outline" tone={mail ? "meadow" : "plain"} />
+                <SwitchField
+                  label="Email me"
+                  hint="Only when we can't notify your phone"
+                  className="flex-1 py-2.5"
+                  value={mail}
+                  onChange={(on): unknown => setMails({ on })}
+                />
+              </View>
             </Rows>
           )}
         </Loaded>

@@ -5,7 +5,7 @@ import {
   useMay,
   useWithdrawAnnouncementMutation,
 } from "@lambkin/api";
-import type { Announcement, Output, Person } from "@lambkin/contract";
+import type { Announcement, Family, Output } from "@lambkin/contract";
 import { counted } from "@lambkin/domain";
 import { Button, Callout, confirm, Figures, Loaded } from "@lambkin/ui";
 import { partition } from "es-toolkit";
@@ -38,15 +38,17 @@ function WithdrawButton({ id, title, readCount, withdrawnAt }: Announcement): Re
 
 function Readers({
   announcement,
-  parents,
+  families,
 }: {
   announcement: Output<"getAnnouncement">;
-  parents: Person[];
+  families: readonly Family[];
 }): ReactElement {
+  // In family order, as in the composer.
+  const people = families.flatMap((family) => family.people);
   const [readBy, unreadBy] = [new Set(announcement.readBy), new Set(announcement.unreadBy)];
-  const readers = parents.filter(({ id }) => readBy.has(id));
+  const readers = people.filter(({ id }) => readBy.has(id));
   const [offPortal, notYet] = partition(
-    parents.filter(({ id }) => unreadBy.has(id)),
+    people.filter(({ id, archived }) => unreadBy.has(id) && !archived),
     (parent) => parent.portal === "off",
   );
   return (
@@ -82,7 +84,7 @@ export function AnnouncementDetail({ id }: { id: string }): ReactElement {
           tone={announcement.withdrawnAt ? "plain" : "clay"}
           actions={<WithdrawButton {...announcement} />}
         >
-          <Readers announcement={announcement} parents={directory.parents} />
+          <Readers announcement={announcement} families={directory.families} />
         </AnnouncementPage>
       )}
     </Loaded>
