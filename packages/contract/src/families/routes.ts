@@ -51,7 +51,11 @@ export const familyRoutes = {
       }),
   }),
   archiveFamily: route("PUT /families/:id/archived", archiving),
-  deleteFamily: route("DELETE /families/:id", deletion),
+  deleteFamily: route("DELETE /families/:id", {
+    ...deletion,
+    // `peopleCount` is the size that the admin confirmed. The request is refused if the family has grown since.
+    input: z.object({ id, peopleCount: z.coerce.number<number>().int().min(0).optional() }),
+  }),
   previewDeletion: route("GET /families/:familyId/deletion", {
     ...deletion,
     input: z.object({ familyId: id, personId: id.optional() }),

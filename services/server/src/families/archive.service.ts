@@ -49,7 +49,11 @@ export class ArchiveService {
   person(scope: Scope, { id, archived }: Input<"archivePerson">): Promise<void> {
     return this.directory.edit(scope, async () => {
       const { orm } = this.db;
-      const person = await this.records.person(scope, id);
+      const person = archived
+        ? await this.records.getUnmergedPerson(scope, id)
+        : await this.records.person(scope, id);
+      // A second timestamp would exclude the person when their family is restored.
+      if (archived && person.archivedAt !== null) return [];
       if (archived) await this.portalLinks.end(scope, [person]);
       else
         await orm

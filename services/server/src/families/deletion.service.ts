@@ -44,9 +44,12 @@ export class DeletionService {
     };
   }
 
-  family(scope: Scope, id: string): Promise<void> {
+  family(scope: Scope, { id, peopleCount }: Input<"deleteFamily">): Promise<void> {
     return this.directory.edit(scope, async () => {
-      const touched = await this.remove(scope, await this.peopleOf(scope, id));
+      const familyPeople = await this.peopleOf(scope, id);
+      if (peopleCount !== undefined && familyPeople.length > peopleCount)
+        throw new Refusal("conflict", "Someone joined this family in the meantime, so it wasn't deleted.");
+      const touched = await this.remove(scope, familyPeople);
       found(
         await this.db.orm
           .delete(families)
@@ -61,10 +64,10 @@ export class DeletionService {
   /** A family goes with its last person. */
   person(scope: Scope, id: string): Promise<void> {
     return this.directory.edit(scope, async () => {
-      const person = await this.records.person(scope, id);
+      const person = await this.records.getUnmergedPerson(scope, id);
       const touched = await this.remove(scope, [person]);
       if ((await this.peopleOf(scope, person.familyId)).length === 0)
-        await this.family(scope, person.familyId);
+        await this.family(scope, { id: person.familyId });
       return [person.familyId, ...touched];
     });
   }

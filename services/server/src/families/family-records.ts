@@ -1,11 +1,12 @@
 import type { Family, Person, PickupAdult } from "@lambkin/contract";
+import { fullName } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq, getTableColumns, sql } from "drizzle-orm";
 import { groupBy, omit } from "es-toolkit";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
 import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
-import { found } from "../http/refusal";
+import { found, Refusal } from "../http/refusal";
 import { members } from "../members/members.tables";
 import { photos } from "../photos/photos.tables";
 import { families, mergedPeople, people, personTags, pickupAdults } from "./families.tables";
@@ -59,6 +60,16 @@ export class FamilyRecords {
         .from(people)
         .where(ownRow(scope, people, keptId)),
       "person",
+    );
+  }
+
+  /** For archive and delete: a late request to remove a duplicate must not remove the person it was merged into. */
+  async getUnmergedPerson(scope: Scope, id: string): Promise<PersonRow> {
+    const person = await this.person(scope, id);
+    if (person.id === id) return person;
+    throw new Refusal(
+      "conflict",
+      `That record was merged into ${fullName(person)} in the meantime, so nothing was changed.`,
     );
   }
 

@@ -9,10 +9,12 @@ import {
 } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq } from "drizzle-orm";
+import { uniq } from "es-toolkit";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
-import { ownRow, ownRows, type Scope } from "../database/scope";
+import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
 import { Refusal } from "../http/refusal";
+import { tags } from "../setup/setup.tables";
 import { Directory } from "./directory";
 import { careChanges, families, people, personTags } from "./families.tables";
 import { FamilyRecords, tagsOfPerson, type PersonRow } from "./family-records";
@@ -59,9 +61,13 @@ export class PeopleService {
       people,
       added.map((person) => ({ ...person, ministryId })),
     );
+    const tagLinks = added.flatMap(({ id, tagIds = [] }) =>
+      tagIds.map((tagId) => ({ ministryId, personId: id, tagId })),
+    );
+    const tagIds = await this.filterExistingTagIds(editor, uniq(tagLinks.map((link) => link.tagId)));
     await this.db.insertAll(
       personTags,
-      added.flatMap(({ id, tagIds = [] }) => tagIds.map((tagId) => ({ ministryId, personId: id, tagId }))),
+      tagLinks.filter((link) => tagIds.includes(link.tagId)),
     );
     const notes = added.flatMap((it) =>
       careFields.map((field) => ({ personId: it.id, field, after: it[field] })),
@@ -82,7 +88,13 @@ export class PeopleService {
         await this.portalLinks.end(caller, [person]);
       if (allergies) await this.changeCareNote(caller, person, "allergies", allergies);
       if (specialNeeds) await this.changeCareNote(caller, person, "specialNeeds", specialNeeds);
-      if (tagIds) await tagsOfPerson.set(this.db.orm, caller, person.id, tagIds);
+      if (tagIds)
+        await tagsOfPerson.set(
+          this.db.orm,
+          caller,
+          person.id,
+          await this.filterExistingTagIds(caller, tagIds),
+        );
       await this.db.orm
         .update(people)
         .set({ ...fields, id: person.id })
@@ -125,5 +137,15 @@ export class PeopleService {
     await orm
       .insert(careChanges)
       .values({ ministryId, personId, field, before, after: to, memberId: editor.member?.id });
+  }
+
+  /** A tag deleted while a write was queued must not block the care notes in that write. */
+  private async filterExistingTagIds(scope: Scope, tagIds: readonly string[]): Promise<string[]> {
+    if (tagIds.length === 0) return [];
+    const rows = await this.db.orm
+      .select({ id: tags.id })
+      .from(tags)
+      .where(ownRows(scope, tags, anyId(tags.id, tagIds)));
+    return rows.map((row) => row.id);
   }
 }

@@ -31,8 +31,8 @@ export class RemovalController {
   }
 
   @Route("deleteFamily")
-  deleteFamily(@Who() caller: MemberCaller, @Given() { id }: Input<"deleteFamily">): Promise<void> {
-    return this.deletion.family(caller, id);
+  deleteFamily(@Who() caller: MemberCaller, @Given() input: Input<"deleteFamily">): Promise<void> {
+    return this.deletion.family(caller, input);
   }
 
   @Route("deletePerson")

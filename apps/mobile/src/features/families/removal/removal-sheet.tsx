@@ -22,9 +22,10 @@ export interface RemovalSheetProps {
 
 /** Offers Archive first, and counts what Delete would take. */
 export function RemovalSheet({ family, person, onClose, onDeleting }: RemovalSheetProps): ReactElement {
-  const forPerson = { archive: useArchivePersonMutation(), remove: useDeletePersonMutation() };
-  const forFamily = { archive: useArchiveFamilyMutation(), remove: useDeleteFamilyMutation() };
-  const writes = person ? forPerson : forFamily;
+  const archivePerson = useArchivePersonMutation();
+  const archiveFamily = useArchiveFamilyMutation();
+  const deletePerson = useDeletePersonMutation();
+  const deleteFamily = useDeleteFamilyMutation();
   const { id, archived } = person ?? family;
   const name = person ? fullName(person) : `the ${familyName(family.people)} family`;
   const people = person ? [person] : family.people;
@@ -39,7 +40,9 @@ export function RemovalSheet({ family, person, onClose, onDeleting }: RemovalShe
 
   async function archive(): Promise<void> {
     onClose();
-    if ((await writes.archive({ id, archived: true })).sent) toast(`Archived ${name}`);
+    const archiveRecord = person ? archivePerson : archiveFamily;
+    const { sent } = await archiveRecord({ id, archived: true });
+    if (sent) toast(`Archived ${name}`);
   }
 
   async function remove(): Promise<void> {
@@ -47,7 +50,8 @@ export function RemovalSheet({ family, person, onClose, onDeleting }: RemovalShe
       return;
     onClose();
     onDeleting?.();
-    if ((await writes.remove({ id })).sent) toast(`Deleted ${name}`);
+    const { sent } = await (person ? deletePerson({ id }) : deleteFamily({ id, peopleCount: people.length }));
+    if (sent) toast(`Deleted ${name}`);
   }
 
   return (
