@@ -1,19 +1,21 @@
 import type { Family, Person } from "@lambkin/contract";
 import {
   alphabetical,
+  buildNameIndex,
   familyName,
   familySearchText,
   fullName,
+  getSearchRank,
   matchesTerms,
   searchTerms,
 } from "@lambkin/domain";
 import { defineRead, derived, partOf, useRead, type Read } from "../core";
-import { catchUp, type Copy } from "./catch-up";
+import { loadDirectory, trackChangedFamilies, type DirectoryCopy } from "./directory-sync";
 import { pendingFamilies } from "./pending-families";
 
-const directoryRead = defineRead<"syncDirectory", Copy<Family>>("syncDirectory", {
-  load: (line, _input, copy) => catchUp((since) => line.call("syncDirectory", { since }), copy),
-  pending: pendingFamilies,
+const directoryRead = defineRead<"syncDirectory", DirectoryCopy>("syncDirectory", {
+  load: (line, _input, copy) => loadDirectory(line, copy),
+  pending: trackChangedFamilies(pendingFamilies),
   // A changed allergy must reach the room even while the socket is down.
   live: true,
 });
@@ -29,7 +31,7 @@ export interface Directory {
   parents: Person[];
 }
 
-const directoryOf = derived(({ items }: Copy<Family>): Directory => {
+const directoryOf = derived(({ items }: DirectoryCopy): Directory => {
   const people = items.flatMap((family) => family.people);
   const current = alphabetical(
     people.filter((person) => !person.archived),
@@ -49,8 +51,15 @@ export function useDirectoryQuery(): Read<Directory> {
 }
 
 const searchTextOf = derived((family: Family) => familySearchText(family.people));
+const getNameIndex = derived((family: Family) => buildNameIndex(family.people));
 
+/** The best matches first. Families of equal rank keep their order. */
 export function familiesFoundBy(search: string, families: readonly Family[]): readonly Family[] {
   const terms = searchTerms(search);
-  return terms.length > 0 ? families.filter((family) => matchesTerms(searchTextOf(family), terms)) : families;
+  if (terms.length === 0) return families;
+  return families
+    .filter((family) => matchesTerms(searchTextOf(family), terms))
+    .map((family) => ({ family, rank: getSearchRank(getNameIndex(family), terms) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ family }) => family);
 }

@@ -5,7 +5,7 @@ export const careFieldNames: Record<CareField, string> = {
   specialNeeds: "Special needs",
 };
 
-const meansNone = /^(none|n\/a|no|nka|[-–—])?\.?$/i;
+const meansNone = /^(none( known)?|n\/?a|no( (known )?allergies)?|nka|[-–—])?\.?$/i;
 
 /** "None" typed as a note must not raise an alarm, or leaders learn to ignore alarms. */
 export function careNoteOf(typed: string): string | null {

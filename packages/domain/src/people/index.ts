@@ -8,3 +8,4 @@ export * from "./phones";
 export * from "./photos";
 export * from "./pickup";
 export * from "./search";
+export * from "./search-results";

@@ -18,9 +18,10 @@ export function fullName({ first, last }: Named): string {
   return `${first} ${last}`;
 }
 
-/** "Alvarez", or "Chen and Walker": each surname once, in the order of the people given. */
-export function familyName(people: readonly Pick<Named, "last">[]): string {
-  const surnames = people.map((person) => person.last);
+/** "Alvarez", or "Chen and Walker": each surname once, in order. Archived people count only if all are archived. */
+export function familyName(people: readonly { last: string; archived?: boolean }[]): string {
+  const activePeople = people.filter((person) => !person.archived);
+  const surnames = (activePeople.length > 0 ? activePeople : people).map((person) => person.last);
   return joinWithAnd(uniqBy(surnames, fold)) || "Unnamed";
 }
 

@@ -21,6 +21,10 @@ test("a care note that only says there is none is none", () => {
   expect(people.careNoteOf("No nuts")).toBe("No nuts");
 });
 
+test.each(["NA", "None known", "No allergies", "No known allergies."])("%j is not a care note", (text) => {
+  expect(people.careNoteOf(text)).toBeNull();
+});
+
 test("age counts whole months", () => {
   expect(people.formatAge("2025-01-11", "2027-01-10")).toBe("23 months");
   expect(people.formatAge("2025-01-10", "2027-01-10")).toBe("2 years");
@@ -32,6 +36,12 @@ test("grades have their everyday names", () => {
 
 test("a family is named by each of its surnames once", () => {
   expect(people.familyName([{ last: "Chen" }, { last: "Walker" }, { last: "chen" }])).toBe("Chen and Walker");
+});
+
+test("an archived person's surname names the family only if everyone is archived", () => {
+  const rick = { last: "Dawson", archived: true };
+  expect(people.familyName([rick, { last: "Alvarez", archived: false }])).toBe("Alvarez");
+  expect(people.familyName([rick, { last: "Alvarez", archived: true }])).toBe("Dawson and Alvarez");
 });
 
 test("search ignores case, accents, apostrophes and the spacing of a phone number", () => {

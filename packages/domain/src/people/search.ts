@@ -21,7 +21,7 @@ export function matchesTerms(foldedText: string, terms: readonly string[]): bool
   return terms.every((term) => foldedText.includes(term));
 }
 
-interface Searchable {
+export interface Searchable {
   first: string;
   last: string;
   phone: string | null;

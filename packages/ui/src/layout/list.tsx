@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { RowSlice } from "../surfaces/rows";
 
@@ -16,6 +16,8 @@ export interface ListProps<Item> {
   after?: ReactNode;
   empty?: ReactNode;
   onEndReached?: () => void;
+  /** The list scrolls to the top whenever this changes. Pass the search text and filters. */
+  scrollResetKey?: string;
   /** The classes that centre and inset each part. */
   column?: string;
 }
@@ -30,10 +32,17 @@ export function List<Item>({
   after,
   empty,
   onEndReached,
+  scrollResetKey,
   column = "px-5",
 }: ListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={keyOf}
       onEndReached={onEndReached}

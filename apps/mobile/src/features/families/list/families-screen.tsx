@@ -7,12 +7,12 @@ import type { ScreenProps } from "../../../navigation/screens";
 import { FamilyDetail } from "../detail/family-screen";
 import { NoFamilies, NoMatches } from "./empty-list";
 import { FamilyCard } from "./family-card";
-import { anyKid, familiesMatching, type FamilyFilter } from "./family-filter";
+import { anyKid, familiesMatching, hasActivePeople, type FamilyFilter } from "./family-filter";
 import { FilterChips } from "./filter-chips";
 import { UpkeepMenu } from "./upkeep-menu";
 
 const totalsOf = derived(({ families, kids }: Directory) => {
-  const current = families.filter((family) => !family.archived);
+  const current = families.filter(hasActivePeople);
   return `${counted(current.length, "family", "families")} · ${counted(kids.length, "kid")}`;
 });
 
@@ -76,11 +76,13 @@ export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): 
       }
       query={query}
       items={matches}
+      scrollResetKey={JSON.stringify([search, filter])}
       keyOf={(family) => family.id}
       renderItem={(family) => (
         <FamilyCard
           family={family}
           archived={filter.show === "archived"}
+          search={search}
           highlighted={wide && family === beside}
           onOpen={open}
         />

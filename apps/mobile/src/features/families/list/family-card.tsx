@@ -1,6 +1,6 @@
-import { usePhoto } from "@lambkin/api";
+import { useMinistry, usePhoto } from "@lambkin/api";
 import type { Family } from "@lambkin/contract";
-import { familyName } from "@lambkin/domain";
+import { describeMatch, familyName, searchTerms } from "@lambkin/domain";
 import { Avatar, Badge, Card, Text } from "@lambkin/ui";
 import { partition } from "es-toolkit";
 import { memo, type ReactElement } from "react";
@@ -11,6 +11,7 @@ export interface FamilyCardProps {
   family: Family;
   /** Names the archived people in place of the others. */
   archived: boolean;
+  search: string;
   highlighted: boolean;
   onOpen: (familyId: string) => void;
 }
@@ -18,14 +19,17 @@ export interface FamilyCardProps {
 export const FamilyCard = memo(function FamilyCard({
   family,
   archived,
+  search,
   highlighted,
   onOpen,
 }: FamilyCardProps): ReactElement {
+  const { country } = useMinistry();
   const name = familyName(family.people);
   const people = family.people.filter((person) => person.archived === archived);
   const names = partition(people, (person) => person.kind === "parent")
     .map((some) => some.map((person) => person.first).join(", "))
     .filter(Boolean);
+  const match = describeMatch({ people: family.people, listedPeople: people }, searchTerms(search), country);
   return (
     <Card highlighted={highlighted} className="flex-row items-center gap-3" onPress={() => onOpen(family.id)}>
       <Avatar size="large" name={name.split(" ")[0]} photo={usePhoto(family.photoKey, "thumbnail")} />
@@ -41,6 +45,11 @@ export const FamilyCard = memo(function FamilyCard({
           )}
         </View>
         <Text variant="small">{names.join(" · ")}</Text>
+        {match ? (
+          <Text variant="smallStrong" color="clay">
+            {match}
+          </Text>
+        ) : null}
         <CareBadges people={people} />
       </View>
     </Card>

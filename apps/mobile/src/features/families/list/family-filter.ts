@@ -20,7 +20,10 @@ const narrowsKids = ({ allergies, specialNeeds, grade, tagId }: KidFilter): bool
 
 export const isNarrowed = (filter: FamilyFilter): boolean => filter.show !== undefined || narrowsKids(filter);
 
-export const awaitsReview = (family: Family): boolean => family.needsReview && !family.archived;
+/** False for an archived family, and for one whose people were each archived separately. */
+export const hasActivePeople = (family: Family): boolean => family.people.some((person) => !person.archived);
+
+export const awaitsReview = (family: Family): boolean => family.needsReview && hasActivePeople(family);
 
 export function familiesMatching(
   families: readonly Family[],
@@ -37,8 +40,6 @@ export function familiesMatching(
     (tagId === null || person.tagIds.includes(tagId));
 
   return familiesFoundBy(search, families).filter(
-    (family) =>
-      (archived || narrowsKids(filter) ? family.people.some(fits) : !family.archived) &&
-      (show !== "review" || family.needsReview),
+    (family) => family.people.some(fits) && (show !== "review" || family.needsReview),
   );
 }
