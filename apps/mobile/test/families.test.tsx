@@ -103,6 +103,15 @@ test("a kid's photo is cropped square, and leaves the phone's image cache when t
   expect(clearCache).toHaveBeenCalledTimes(1);
 });
 
+test("closing the cropper asks first, then deletes the temporary file and saves nothing", async () => {
+  const { device, saved } = await openKid();
+  for (const name of ["Add a photo", "Choose from library", "Close"]) await tap(name);
+  expect(device.photos.discardFile).not.toHaveBeenCalled();
+  await tap("Discard");
+  expect(device.photos.discardFile).toHaveBeenCalledWith("file:///cache/picked.jpg");
+  expect(saved().photoKey).toBeNull();
+});
+
 test("a clash over an allergy is settled in the form, and an adult is barred", async () => {
   const { admin, saved } = await openKid();
   await tap("Edit care notes");

@@ -12,6 +12,8 @@ export interface Photos {
   pick(): Promise<string | undefined>;
   /** Resolves to nothing where the file is no picture. */
   measure(uri: string): Promise<Picture | undefined>;
-  /** The JPEG to upload, drawn from the pixels alone. The temporary file is used up. */
+  /** The JPEG to upload, drawn from the pixels alone. */
   finish(picture: Picture, crop: Crop): Promise<Uint8Array>;
+  /** Deletes the temporary file from the camera or the picker, which may hold a location. */
+  discardFile(uri: string): void;
 }

@@ -29,6 +29,7 @@ export function testDevice(overrides = {}) {
       pick: jest.fn(async () => "file:///cache/picked.jpg"),
       measure: async (uri) => ({ uri, width: 3000, height: 4000 }),
       finish: jest.fn(async () => new Uint8Array([0xff, 0xd8, 0xff])),
+      discardFile: jest.fn(),
     },
     push: {
       register: jest.fn(async () => null),

@@ -3,6 +3,7 @@ import { toByteArray } from "base64-js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import type { Photos } from "../photos";
+import { readImageSize } from "./image-size";
 import { discardTemporary } from "./temporary";
 
 export const photos: Photos = {
@@ -11,21 +12,23 @@ export const photos: Photos = {
   pick: async () => (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0]?.uri,
 
   measure: (uri) =>
-    ImageManipulator.manipulate(uri)
-      .renderAsync()
-      .then(
-        ({ width, height }) => ({ uri, width, height }),
-        () => undefined,
-      ),
+    readImageSize(uri).then(
+      (size) => ({ uri, ...size }),
+      () => undefined,
+    ),
 
   async finish({ uri }, crop) {
     const longer = crop.width >= crop.height ? "width" : "height";
-    const image = await ImageManipulator.manipulate(uri)
+    const context = ImageManipulator.manipulate(uri)
       .crop(crop)
-      .resize({ [longer]: Math.min(crop[longer], photoSide) })
-      .renderAsync();
+      .resize({ [longer]: Math.min(crop[longer], photoSide) });
+    const image = await context.renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: photoQuality, base64: true });
-    [uri, saved.uri].forEach(discardTemporary);
+    context.release();
+    image.release();
+    discardTemporary(saved.uri);
     return toByteArray(saved.base64 ?? "");
   },
+
+  discardFile: discardTemporary,
 };

@@ -22,6 +22,8 @@ export interface HeroProps {
   actions?: ReactNode;
 }
 
+const maxLargeTitleLength = 26;
+
 /** The tinted head of a record's page. */
 export function Hero({
   title,
@@ -52,7 +54,9 @@ export function Hero({
           <Image
             key={photo.cacheKey}
             source={photo}
-            alt={`Photo of ${title}`}
+            accessibilityLabel={`Photo of ${title}`}
+            // Faces are usually above the centre of a photo.
+            contentPosition={{ top: "35%", left: "50%" }}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -71,7 +75,11 @@ export function Hero({
         >
           {leading}
           <View className="flex-1">
-            <Text role="heading" variant="title" color={ink}>
+            <Text
+              role="heading"
+              variant={title.length > maxLargeTitleLength ? "heading" : "title"}
+              color={ink}
+            >
               {title}
             </Text>
             {detail ? <Text color={ink}>{detail}</Text> : null}

@@ -1,22 +1,23 @@
 import { useMay } from "@lambkin/api";
 import type { Family, Person } from "@lambkin/contract";
 import { fullName } from "@lambkin/domain";
-import { Hero, IconButton, MenuButton } from "@lambkin/ui";
+import { Hero, IconButton, MenuButton, Touchable } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { MovePersonSheet } from "../../components/move-person-sheet";
 import { PersonAvatar } from "../../components/person-avatar";
 import { usePersonLine } from "../../components/person-row";
 import { useNavigator } from "../../navigation/screens";
-import { PersonSheet, PhotoButton, RemovalSheet } from "../families";
+import { PersonSheet, PhotoButton, RecordPhotoSheet, RemovalSheet } from "../families";
 
 export function PersonHero({ person, family }: { person: Person; family: Family }): ReactElement {
   const navigator = useNavigator();
   const mayEdit = useMay("updatePerson");
   const line = usePersonLine(person);
-  const [sheet, setSheet] = useState<"edit" | "move" | "remove">();
+  const [sheet, setSheet] = useState<"photo" | "edit" | "move" | "remove">();
   const close = (): void => setSheet(undefined);
   const name = fullName(person);
+  const avatar = <PersonAvatar person={person} size="hero" />;
 
   return (
     <>
@@ -25,7 +26,17 @@ export function PersonHero({ person, family }: { person: Person; family: Family 
         detail={person.kind === "parent" ? "Parent" : line || "Kid"}
         leading={
           <View className="rounded-full border-4 border-card">
-            <PersonAvatar person={person} size="hero" />
+            {person.photoKey ? (
+              <Touchable
+                aria-label="Enlarge photo"
+                className="rounded-full"
+                onPress={() => setSheet("photo")}
+              >
+                {avatar}
+              </Touchable>
+            ) : (
+              avatar
+            )}
           </View>
         }
         actions={
@@ -59,6 +70,7 @@ export function PersonHero({ person, family }: { person: Person; family: Family 
           </>
         }
       />
+      {sheet === "photo" && <RecordPhotoSheet owner={person} name={name} onClose={close} />}
       {sheet === "edit" && <PersonSheet family={family} person={person} onClose={close} />}
       {sheet === "move" && <MovePersonSheet family={family} person={person} onClose={close} />}
       {sheet === "remove" && (

@@ -8,6 +8,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 /** The frame's longer side, which fits the narrowest phone. */
 const frameSide = 300;
+/** The image's longer side before its transform. It is constant, because a phone decodes the file again on each resize. */
+const imageSide = 600;
 const zoomStep = 1.25;
 
 export interface CropperProps {
@@ -31,6 +33,7 @@ export function Cropper({ picture, square, onDone, onCancel }: CropperProps): Re
   });
   const crop = cropOf(picture, framing);
   const scale = scaleOf(crop);
+  const layoutScale = imageSide / Math.max(width, height);
   const shapes = [
     { value: whole, label: "Original" },
     { value: 1, label: "Square" },
@@ -76,10 +79,14 @@ export function Cropper({ picture, square, onDone, onCancel }: CropperProps): Re
             <Image
               source={{ uri }}
               style={{
-                width: width * scale,
-                height: height * scale,
-                left: -crop.originX * scale,
-                top: -crop.originY * scale,
+                width: width * layoutScale,
+                height: height * layoutScale,
+                transformOrigin: "top left",
+                transform: [
+                  { translateX: -crop.originX * scale },
+                  { translateY: -crop.originY * scale },
+                  { scale: scale / layoutScale },
+                ],
               }}
             />
           </View>

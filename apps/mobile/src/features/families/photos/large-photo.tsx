@@ -4,8 +4,11 @@ import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+const maxHeight = 440;
+
 export function LargePhoto({ photo, name }: { photo: PhotoSource | undefined; name: string }): ReactElement {
   const [failed, setFailed] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(1);
   if (!photo) {
     return (
       <Callout
@@ -24,12 +27,16 @@ export function LargePhoto({ photo, name }: { photo: PhotoSource | undefined; na
     );
   }
   return (
-    <View className="h-80 overflow-hidden rounded-card bg-well wide:h-96">
+    <View
+      className="w-full self-center overflow-hidden rounded-card bg-well"
+      style={{ aspectRatio, maxWidth: maxHeight * aspectRatio }}
+    >
       <Image
         source={photo}
         accessibilityLabel={`Photo: ${name}`}
         contentFit="contain"
         style={{ flex: 1 }}
+        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={() => setFailed(true)}
       />
     </View>

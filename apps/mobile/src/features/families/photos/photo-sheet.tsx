@@ -29,10 +29,25 @@ export function PhotoSheet({ title, owner, photo, onChange, onClose }: PhotoShee
   const { photos } = useDevice();
   const mayChange = useMay("setPhoto");
   const [step, setStep] = useState<Step>({ name: "choose" });
-  const back = (): void => setStep({ name: "choose" });
+
+  function goBack(): void {
+    if (step.name === "crop") photos.discardFile(step.picture.uri);
+    setStep({ name: "choose" });
+  }
+
+  function closeSheet(): void {
+    goBack();
+    onClose();
+  }
+
+  async function confirmClose(): Promise<void> {
+    const question = { title: "Discard this photo?", yes: "Discard", no: "Keep editing", danger: true };
+    if (step.name !== "crop" || (await confirm(question))) closeSheet();
+  }
 
   async function crop(uri: string): Promise<void> {
     const picture = await photos.measure(uri);
+    if (!picture) photos.discardFile(uri);
     setStep(picture ? { name: "crop", picture } : { name: "choose", error: notAPhoto });
   }
 
@@ -48,7 +63,7 @@ export function PhotoSheet({ title, owner, photo, onChange, onClose }: PhotoShee
   }
 
   async function finish(change: PhotoChange): Promise<void> {
-    onClose();
+    closeSheet();
     await onChange(change);
   }
 
@@ -57,14 +72,14 @@ export function PhotoSheet({ title, owner, photo, onChange, onClose }: PhotoShee
   }
 
   return (
-    <Sheet title={title} held={step.name !== "choose"} onClose={onClose}>
-      {step.name === "camera" && <Viewfinder onTaken={crop} onCancel={back} />}
+    <Sheet title={title} held={step.name !== "choose"} onClose={confirmClose}>
+      {step.name === "camera" && <Viewfinder onTaken={crop} onCancel={goBack} />}
       {step.name === "crop" && (
         <Cropper
           picture={step.picture}
           square={owner.kind !== undefined}
           onDone={async (area) => finish(await photos.finish(step.picture, area))}
-          onCancel={back}
+          onCancel={goBack}
         />
       )}
       {step.name === "choose" && <LargePhoto photo={photo} name={title} />}
