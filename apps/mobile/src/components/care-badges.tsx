@@ -12,7 +12,8 @@ export const careLooks = {
   allowed: { tone: "meadow", icon: "shield-checkmark" },
 } as const;
 
-const longestOnBadge = 14;
+const maxBadgeLength = 14;
+const fitsBadge = (note: string): boolean => note.length <= maxBadgeLength && !note.includes("\n");
 
 /** The short form, for a row in a list: of one kid, or of a whole family. */
 export function CareBadges({ people }: { people: readonly Person[] }): ReactNode {
@@ -26,7 +27,7 @@ export function CareBadges({ people }: { people: readonly Person[] }): ReactNode
       {first && (
         <Badge
           {...careLooks.allergies}
-          label={others.length === 0 && first.length <= longestOnBadge ? `Allergy: ${first}` : "Allergy"}
+          label={others.length === 0 && fitsBadge(first) ? `Allergy: ${first}` : "Allergy"}
         />
       )}
       {needs && <Badge {...careLooks.specialNeeds} label="Special needs" />}

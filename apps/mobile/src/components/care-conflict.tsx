@@ -1,6 +1,6 @@
 import { useCareHistoryQuery, useSetup } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
-import { bothNotes, careFieldNames, formatAgo, type CareEdit, type CareField } from "@lambkin/domain";
+import { bothNotes, careFieldNames, formatAgo, limits, type CareEdit, type CareField } from "@lambkin/domain";
 import { Button, Callout, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -33,6 +33,7 @@ export function CareConflict({ person, field, mine, onSettle }: CareConflictProp
     (it) => it.field === field && it.after === theirs,
   );
   const by = change?.memberId && `${nameOf(change.memberId)}, ${formatAgo(change.changedAt, now, timezone)}`;
+  const combined = theirs && mine && bothNotes(theirs, mine);
   const choice = (label: string, to: string | null, variant: "main" | "quiet" = "quiet"): ReactElement => (
     <Button
       {...{ label, variant }}
@@ -55,7 +56,7 @@ export function CareConflict({ person, field, mine, onSettle }: CareConflictProp
       <View className="flex-row flex-wrap gap-2">
         {choice("Keep theirs", theirs)}
         {choice("Keep mine", mine)}
-        {theirs && mine ? choice("Keep both", bothNotes(theirs, mine), "main") : null}
+        {combined && combined.length <= limits.note ? choice("Keep both", combined, "main") : null}
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { CareConflict } from "./care-conflict";
 export interface UnsentCareConflictProps {
   entry: OutboxEntry<"updatePerson">;
   /** Shown where this device knows of nothing to settle. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Settles a refused edit one note at a time, and sends it again with the rest of its changes. */

@@ -1,3 +1,4 @@
+import { isSubset } from "es-toolkit";
 import { fullName, type Named, type PersonKind } from "./names";
 import { fold } from "./search";
 
@@ -22,11 +23,44 @@ export function mayKnowOf(parentId: string, kid: WithPickups): boolean {
   return !kid.pickups.some((adult) => adult.kind === "barred" && adult.parentId === parentId);
 }
 
+const normalizeName = (name: string): string => fold(name).trim().replace(/\s+/g, " ");
+
+interface AdultIdentity {
+  name: string;
+  parentId?: string | null;
+}
+
+/** The entry for `adult` on one of a kid's two lists, matched by `parentId` or by name. */
+export function findPickupEntry<Entry extends AdultIdentity & { kind: PickupKind }>(
+  kid: { pickups: readonly Entry[] },
+  kind: PickupKind,
+  adult: AdultIdentity,
+): Entry | undefined {
+  const isSameAdult = (entry: Entry): boolean =>
+    (Boolean(adult.parentId) && entry.parentId === adult.parentId) ||
+    normalizeName(entry.name) === normalizeName(adult.name);
+  return kid.pickups.find((entry) => entry.kind === kind && isSameAdult(entry));
+}
+
+const splitName = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** A parent whom `name` may mean, such as Rick Alvarez for "Rick" or "Rick J. Alvarez". */
+export function findSimilarParent<Someone extends Named & { kind: PersonKind }>(
+  name: string,
+  family: readonly Someone[],
+): Someone | undefined {
+  return family.find(
+    (person) =>
+      person.kind === "parent" &&
+      (normalizeName(name) === fold(person.first) || isSubset(splitName(name), splitName(fullName(person)))),
+  );
+}
+
 /** The parent in a family whom a name on a pickup list stands for. */
 export function parentNamed<Someone extends Named & { kind: PersonKind }>(
   name: string,
   family: readonly Someone[],
 ): Someone | undefined {
-  const typed = fold(name).trim().replace(/\s+/g, " ");
+  const typed = normalizeName(name);
   return family.find((person) => person.kind === "parent" && fold(fullName(person)) === typed);
 }

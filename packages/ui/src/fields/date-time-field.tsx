@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format, parseISO } from "date-fns";
+import { endOfToday, format, parseISO } from "date-fns";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Button } from "../controls/button";
@@ -27,6 +27,7 @@ const modes = {
 export function DateTimeField({
   mode,
   optional,
+  pastOnly,
   value,
   onChange,
   ...field
@@ -34,6 +35,7 @@ export function DateTimeField({
   const { stored, shown, icon, iso } = modes[mode];
   const current = value ? parseISO(iso(value)) : undefined;
   const [spinning, setSpinning] = useState<Date>();
+  const maximumDate = pastOnly ? endOfToday() : undefined;
 
   function choose(picked: Date): void {
     setSpinning(undefined);
@@ -44,7 +46,13 @@ export function DateTimeField({
     const start = current ?? new Date();
     if (Platform.OS === "ios") setSpinning(start);
     else
-      DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_event, picked) => choose(picked) });
+      DateTimePickerAndroid.open({
+        mode,
+        value: start,
+        maximumDate,
+        startOnYearSelection: pastOnly === true && !current,
+        onValueChange: (_event, picked) => choose(picked),
+      });
   }
 
   return (
@@ -71,6 +79,7 @@ export function DateTimeField({
             display="spinner"
             style={{ alignSelf: "center" }}
             value={spinning}
+            maximumDate={maximumDate}
             onValueChange={(_event, picked) => setSpinning(picked)}
           />
         </Sheet>

@@ -5,4 +5,6 @@ export interface DateTimeFieldProps extends ValueProps<string | null> {
   mode: "date" | "time";
   /** Offers a way to clear it. */
   optional?: boolean;
+  /** For a birthdate: the phone's picker ends at today, and on Android an empty field opens on the year list. */
+  pastOnly?: boolean;
 }

@@ -33,10 +33,10 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
           <KidActions kid={kid} />
         </Actions>
         <PickupSection kid={kid} family={family} />
+        <FamilySection person={kid} family={family} />
         <ProfileSection kid={kid} />
       </Column>
       <Column>
-        <FamilySection person={kid} family={family} />
         {!kid.archived && <PersonStreaks kid={kid} />}
         <PersonMoments kid={kid} />
         <AttendanceHistory kid={kid} />

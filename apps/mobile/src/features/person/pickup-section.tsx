@@ -1,13 +1,17 @@
 import { useMay, useRemovePickupAdultMutation } from "@lambkin/api";
 import type { Family, Person, PickupAdult } from "@lambkin/contract";
-import { joinWithAnd, mayKnowOf, pickupKindNames } from "@lambkin/domain";
+import { findPickupEntry, fullName, joinWithAnd, pickupKindNames } from "@lambkin/domain";
 import { Avatar, Button, confirm, IconButton, Row, Rows, Section, Text } from "@lambkin/ui";
 import { sortBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { careLooks } from "../../components/care-badges";
 import { PickupSheet } from "./pickup-sheet";
 
-function Adult({ kid, adult: { id, kind, name, note } }: { kid: Person; adult: PickupAdult }): ReactElement {
+function Adult({ kid, adult }: { kid: Person; adult: PickupAdult }): ReactElement {
+  const { id, kind, name, note } = adult;
+  // Check-out refuses an adult who is on both lists.
+  const isOverridden = kind === "allowed" && findPickupEntry(kid, "barred", adult) !== undefined;
+  const look = careLooks[isOverridden ? "barred" : kind];
   const removeAdult = useRemovePickupAdultMutation();
   async function remove(): Promise<void> {
     const message =
@@ -21,11 +25,11 @@ function Adult({ kid, adult: { id, kind, name, note } }: { kid: Person; adult: P
   return (
     <Row
       title={name}
-      leading={<Avatar {...careLooks[kind]} />}
+      leading={<Avatar {...look} />}
       detail={
         <>
-          <Text variant="smallStrong" color={careLooks[kind].tone}>
-            {pickupKindNames[kind]}
+          <Text variant="smallStrong" color={look.tone}>
+            {isOverridden ? "Earlier permission, now on hold" : pickupKindNames[kind]}
           </Text>
           {note ? <Text variant="small">{note}</Text> : null}
         </>
@@ -41,7 +45,9 @@ function Adult({ kid, adult: { id, kind, name, note } }: { kid: Person; adult: P
 
 export function PickupSection({ kid, family }: { kid: Person; family: Family }): ReactElement {
   const [adding, setAdding] = useState(false);
-  const parents = family.people.filter((it) => it.kind === "parent" && !it.archived && mayKnowOf(it.id, kid));
+  const parents = family.people
+    .filter((person) => person.kind === "parent" && !person.archived)
+    .filter((parent) => !findPickupEntry(kid, "barred", { name: fullName(parent), parentId: parent.id }));
   return (
     <Section
       title="Pickup"

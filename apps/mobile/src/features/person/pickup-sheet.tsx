@@ -1,7 +1,14 @@
 import { useAddPickupAdultMutation } from "@lambkin/api";
-import type { Family, Input, Person } from "@lambkin/contract";
+import type { Family, Input, Person, PickupAdult } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
-import { fold, fullName, parentNamed, pickupKindNames, pickupKinds } from "@lambkin/domain";
+import {
+  findPickupEntry,
+  findSimilarParent,
+  fullName,
+  parentNamed,
+  pickupKindNames,
+  pickupKinds,
+} from "@lambkin/domain";
 import { Callout, ChoiceField, ChoicesField, Segmented, TextField } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { careLooks } from "../../components/care-badges";
@@ -23,14 +30,26 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
   const parentNames = family.people.filter((it) => it.kind === "parent").map(fullName);
   const barring = form.values.kind === "barred";
   const parent = parentNamed(form.values.name, family.people);
+  const similarParent = barring && !parent ? findSimilarParent(form.values.name, family.people) : undefined;
+  const identity = { name: form.values.name, parentId: parent?.id };
+  const nameField = form.field("name");
 
-  async function save(adult: Input<"addPickupAdult">): Promise<void> {
-    const listed = (it: Person): boolean =>
-      it.pickups.some(({ kind, name }) => kind === adult.kind && fold(name) === fold(adult.name));
-    const kids = [kid, ...siblings.filter((it) => siblingIds.includes(it.id) && !listed(it))];
+  /** A bar may be added over a permission, but no permission over a bar, and no entry twice. */
+  const findBlockingEntry = (target: Person): PickupAdult | undefined =>
+    findPickupEntry(target, "barred", identity) ?? findPickupEntry(target, form.values.kind, identity);
+  // While saving, the kid's list already holds the pending entry.
+  const blockingEntry = form.busy ? undefined : findBlockingEntry(kid);
+  const listError =
+    blockingEntry &&
+    `${blockingEntry.name} is already listed under "${pickupKindNames[blockingEntry.kind]}".`;
+
+  async function save(adult: Input<"addPickupAdult">): Promise<boolean> {
+    if (blockingEntry) return false;
+    const kids = [kid, ...siblings.filter((it) => siblingIds.includes(it.id) && !findBlockingEntry(it))];
     await Promise.all(
       kids.map(({ id }) => addAdult({ ...adult, id: newId(), kidId: id, parentId: parent?.id })),
     );
+    return true;
   }
 
   return (
@@ -44,7 +63,14 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
           onChange={form.field("name").onChange}
         />
       )}
-      <TextField label="Adult's full name" kind="name" {...form.field("name")} />
+      <TextField label="Adult's full name" kind="name" {...nameField} error={nameField.error ?? listError} />
+      {similarParent && (
+        <Callout
+          tone="honey"
+          lead={`Is this ${fullName(similarParent)}, the parent?`}
+          text="If so, choose them above. Otherwise they can still collect, and still get texts."
+        />
+      )}
       <TextField
         label="Note"
         kind="notes"

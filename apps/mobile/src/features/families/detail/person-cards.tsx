@@ -1,5 +1,5 @@
 import type { Family, Person } from "@lambkin/contract";
-import { familyName, fullName } from "@lambkin/domain";
+import { familyName, findPickupEntry, fullName } from "@lambkin/domain";
 import { Callout, Icon, IconButton, Row, Rows, Text, Touchable, useIsWide, type RowProps } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { careLooks, CareNotes } from "../../../components/care-badges";
@@ -31,7 +31,9 @@ function usePersonRow({ family, person }: CardProps, more: string | null): RowPr
 
 export function KidCard(props: CardProps): ReactElement {
   const { person: kid, controls } = props;
-  const allowed = kid.pickups.filter((adult) => adult.kind === "allowed").map((adult) => adult.name);
+  const allowed = kid.pickups
+    .filter((adult) => adult.kind === "allowed" && !findPickupEntry(kid, "barred", adult))
+    .map((adult) => adult.name);
   return (
     <Rows role="group" aria-label={fullName(kid)} className="grow">
       <Row {...usePersonRow(props, kid.school)} trailing={controls ?? <StreakBadge kidId={kid.id} />}>

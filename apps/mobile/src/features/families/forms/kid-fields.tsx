@@ -29,6 +29,7 @@ export function KidFields({ form, warnings, conflictIn }: KidFieldsProps): React
           label="Birthdate"
           mode="date"
           optional
+          pastOnly
           className="grow basis-40"
           {...field("birthdate")}
         />

@@ -12,6 +12,7 @@ import { NewPeople } from "./new-people";
 import { blankPerson } from "./person-draft";
 import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
+import { usePersonForms } from "./use-person-forms";
 
 export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): ReactElement {
   const wide = useIsWide();
@@ -25,6 +26,7 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
     people: [blankPerson("parent"), blankPerson("kid")],
   });
   const familyId = form.values.id;
+  const peopleProps = { form, getPersonForm: usePersonForms(form), photos, invites };
 
   async function save(family: Input<"addFamily">): Promise<boolean> {
     if (!(await despiteLookalikes(family.people.flatMap(lookalikesOf)))) return false;
@@ -43,8 +45,8 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
       onSaved={() => (wide ? openTab("Families", { familyId }) : navigation.replace("Family", { familyId }))}
     >
       <Text color="soft">Only names are needed. The rest can wait.</Text>
-      <NewPeople title="Parents" kind="parent" form={form} photos={photos} invites={invites} />
-      <NewPeople title="Kids" kind="kid" form={form} photos={photos} invites={invites} />
+      <NewPeople title="Parents" kind="parent" {...peopleProps} />
+      <NewPeople title="Kids" kind="kid" {...peopleProps} />
       <FieldError message={form.field("people").error} />
       <Section title="Home">
         <Card className="gap-3">

@@ -1,29 +1,20 @@
 import { useAddPersonMutation, useMinistry, useUpdatePersonMutation } from "@lambkin/api";
 import type { Family, Input, Person } from "@lambkin/contract";
-import { formatPhone, type PersonKind } from "@lambkin/domain";
-import { Callout, Segmented, type Option } from "@lambkin/ui";
+import { formatPhone } from "@lambkin/domain";
+import { Callout } from "@lambkin/ui";
 import { difference } from "es-toolkit";
 import type { ReactElement } from "react";
 import { FormSheet, useRouteForm } from "../../../components/forms";
 import { PortalInviteSwitch } from "../../../components/portal-invite-switch";
 import { PhotoField } from "../photos/photo-field";
 import { usePhotoDrafts } from "../photos/use-photo-drafts";
+import { KindSwitch } from "./kind-switch";
 import { blankPerson, type PersonForm } from "./person-draft";
 import { PersonFields } from "./person-fields";
 import { useCareEdits } from "./use-care-edits";
 import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
-
-const kinds: Option<PersonKind>[] = [
-  { value: "kid", label: "Kid" },
-  { value: "parent", label: "Parent" },
-];
-
-/** What one kind's form doesn't show, and so must not keep. */
-const hiddenFor = {
-  kid: ["phone", "email"],
-  parent: ["birthdate", "gender", "school", "grade", "allergies", "specialNeeds"],
-} as const;
+import { useSiblingBars } from "./use-sibling-bars";
 
 export interface PersonSheetProps {
   family: Family;
@@ -39,6 +30,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
   const lookalikesOf = useLookalikes();
   const photos = usePhotoDrafts();
   const invites = useInviteDrafts();
+  const siblingBars = useSiblingBars(family);
   const form = useRouteForm(
     "addPerson",
     person
@@ -48,12 +40,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
   const { edits, conflictIn } = useCareEdits(form as PersonForm, person);
   const newEmail = (form.values.email?.trim().toLowerCase() || null) !== person?.email;
   const owner = person ?? form.values;
-
-  function chooseKind(kind: PersonKind): void {
-    form.field("kind").onChange(kind);
-    for (const name of hiddenFor[kind]) form.field(name).onChange(null);
-    if (kind === "parent") form.field("tagIds").onChange([]);
-  }
+  const isNewKid = !person && form.values.kind === "kid";
 
   async function save(checked: Input<"addPerson">): Promise<boolean> {
     const news = difference(lookalikesOf(checked), person ? lookalikesOf(person) : []);
@@ -61,6 +48,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
     if (!person) await addPerson(checked);
     else if (form.dirty || Object.values(edits).some(Boolean))
       await updatePerson({ ...form.changesIn(checked), ...edits, id: person.id });
+    if (isNewKid) await siblingBars.copyToKid(checked.id);
     await photos.save([owner]);
     await invites.send([checked]);
     return true;
@@ -73,9 +61,10 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
       onSave={save}
       onClose={onClose}
     >
-      {!person && <Segmented options={kinds} value={form.values.kind} onChange={chooseKind} />}
+      {!person && <KindSwitch form={form as PersonForm} />}
       <PhotoField label="Photo" {...photos.field(owner)} />
       <PersonFields form={form as PersonForm} conflictIn={conflictIn} />
+      {isNewKid && siblingBars.switches}
       {person && !newEmail ? <PortalInviteSwitch person={person} /> : invites.switchFor(form.values)}
       {person && person.portal !== "off" && newEmail && (
         <Callout
