@@ -1,4 +1,6 @@
+import { kid, parent } from "@lambkin/server/test/ministry";
 import { sidewaysPhoto } from "@lambkin/server/test/pictures";
+import { getRow } from "../support/families";
 import { button, expect, field } from "../support/fixtures";
 import { choosePhoto } from "../support/photos";
 import { logins, shoot } from "../support/shoot";
@@ -47,3 +49,44 @@ shoot("person-care-conflict", async ({ open, ministry }) => {
   await expect(button(page, "Keep both")).toBeVisible();
   return page;
 });
+
+shoot("families-search", async ({ open }) => {
+  const page = await open(logins.admin, "/families");
+  await field(page, "Search families").fill("014");
+  return page;
+});
+shoot("families-no-matches", async ({ open }) => {
+  const page = await open(logins.admin, "/families");
+  await field(page, "Search families").fill("Lindqvist");
+  return page;
+});
+shoot("family-archived", async ({ open }) => {
+  const page = await open(logins.admin, "/families?show=archived");
+  await getRow(page, "Lindqvist").click();
+  return page;
+});
+shoot("family-edit", ({ open }) => demoFamily(open, "Alvarez", "Edit family"));
+
+async function addLongNamedFamily(ministry) {
+  const last = "Wolfeschlegelsteinhausen-Featherstonehaugh";
+  const family = await ministry.addFamily([
+    parent("Maximiliana Guadalupe", { last, phone: "6155550142", email: `maximiliana.${last}@example.org` }),
+    parent("Bartholomew", { last: "Ramaswamy-Venkataraghavan", phone: "6155550143" }),
+    kid("Oluwadamilola", {
+      last,
+      grade: 3,
+      allergies: "Peanuts, Tree nuts, Sesame.\nEpiPen in her blue bag.",
+    }),
+  ]);
+  const kidId = family.people[2].id;
+  for (const kind of ["allowed", "barred"])
+    await ministry.add("addPickupAdult", { kidId, kind, name: "Bartholomew Ramaswamy-Venkataraghavan" });
+  return { familyId: family.id, kidId };
+}
+
+shoot("family-long-names", async ({ open, ministry }) =>
+  open(ministry.adminEmail, `/families/${(await addLongNamedFamily(ministry)).familyId}`),
+);
+shoot("person-long-names", async ({ open, ministry }) =>
+  open(ministry.adminEmail, `/families/people/${(await addLongNamedFamily(ministry)).kidId}`),
+);

@@ -79,3 +79,24 @@ export async function addFamilies({ admin, setup, today }: Demo): Promise<void> 
     note: "Court order on file. Find Hannah.",
   });
 }
+
+/** An archived family and an edited allergy, for the Archived filter and the care note history. */
+export async function addRecordChanges({ admin, families }: Demo): Promise<void> {
+  const id = uuid();
+  await admin.addFamily({
+    id,
+    address: "7 Birch Hollow, Duluth",
+    people: [
+      { id: uuid(), kind: "parent", first: "Karin", last: "Lindqvist", phone: "(218) 555-0163" },
+      { id: uuid(), kind: "kid", first: "Nils", last: "Lindqvist", grade: 2 },
+    ],
+  });
+  await admin.archiveFamily({ id, archived: true });
+
+  const diego = families.flatMap((family) => family.people).find((person) => person.first === "Diego");
+  if (!diego) throw new Error("The demo has no person named Diego");
+  await admin.updatePerson({
+    id: diego.id,
+    allergies: { from: diego.allergies, to: "Bee stings. Use his EpiPen, then call Mom." },
+  });
+}

@@ -3,7 +3,7 @@ import type { Database } from "@lambkin/server";
 import { clientFor } from "@lambkin/server/test/client";
 import logins from "../../../logins.json";
 import type { Demo } from "./demo";
-import { addFamilies } from "./families";
+import { addFamilies, addRecordChanges } from "./families";
 import { addGroups } from "./groups";
 import { addHistory } from "./history";
 import { addMoments } from "./moments";
@@ -23,6 +23,7 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   addMoments,
   addTexts,
   addPortal,
+  addRecordChanges,
 ];
 
 interface Site {
