@@ -5,12 +5,20 @@ import { Text } from "../basics/text";
 import { Touchable, type TouchableProps } from "../basics/touchable";
 import { useAction } from "./use-action";
 
+const variants = {
+  outline: { box: "border-edge bg-transparent", ink: "soft" },
+  tinted: { box: "border-clay-wash bg-clay-wash", ink: "clay-deep" },
+  selected: { box: "border-clay bg-clay", ink: "on-clay" },
+} as const;
+
 export interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
   selected?: boolean;
   /** It opens a list of choices, and shows a caret. */
   opens?: boolean;
+  /** A light background while unselected, for a value inside a sentence. */
+  tinted?: boolean;
 }
 
 export function Chip({
@@ -18,13 +26,15 @@ export function Chip({
   icon,
   selected,
   opens,
+  tinted,
   role,
   onPress,
   className,
   ...props
 }: ChipProps): ReactElement {
   const { run } = useAction(onPress);
-  const ink = selected ? "on-clay" : "soft";
+  const unselectedVariant = tinted ? variants.tinted : variants.outline;
+  const { box, ink } = selected ? variants.selected : unselectedVariant;
   const toggles = selected !== undefined && !opens && role !== "tab";
   return (
     <Touchable
@@ -36,7 +46,7 @@ export function Chip({
       onPress={run}
       className={clsx(
         "min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4",
-        selected ? "border-clay bg-clay" : "border-edge bg-transparent",
+        box,
         className,
       )}
     >

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import type { IconName } from "../basics/icon";
 import { PickSheet } from "../overlays/pick-sheet";
-import { Chip } from "./chip";
+import { Chip, type ChipProps } from "./chip";
 import type { Option } from "./option";
 
-export interface SelectChipProps<Value> {
+export interface SelectChipProps<Value> extends Pick<ChipProps, "tinted"> {
   /** Shown while the value is null, and as the list's title. */
   label: string;
   icon?: IconName;
@@ -16,6 +16,7 @@ export interface SelectChipProps<Value> {
 export function SelectChip<Value>({
   label,
   icon,
+  tinted,
   options,
   value,
   onChange,
@@ -29,7 +30,8 @@ export function SelectChip<Value>({
         icon={icon}
         label={chosen?.label ?? label}
         aria-label={chosen ? `${label}: ${chosen.label}` : label}
-        selected={chosen !== undefined}
+        tinted={tinted}
+        selected={chosen !== undefined && !tinted}
         onPress={() => setOpen(true)}
       />
       {open && (
