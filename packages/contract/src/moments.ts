@@ -60,8 +60,8 @@ const staffConnection = z.object({
   kidId: text,
   memberId: text,
   note: maybeText,
-  /** The kid's latest, of those that the caller may read. */
-  lastMoment: moment.pick({ type: true, happenedOn: true }).nullable(),
+  /** The kid's latest moment that the caller may read, with `body` truncated to an excerpt. */
+  lastMoment: moment.pick({ type: true, happenedOn: true, sensitive: true, body: true }).nullable(),
 });
 export type StaffConnection = z.infer<typeof staffConnection>;
 
@@ -102,9 +102,10 @@ export const momentRoutes = {
     output: listOf(staffConnection),
     topics: ["connections", "moments", "families"],
   }),
+  /** An omitted `note` keeps the stored one, so a second device connecting the same pair erases nothing. */
   saveConnection: route("PUT /people/:kidId/connections/:memberId", {
     ...editsConnections,
-    input: connectedPair.extend({ note: optionalText(limits.note).default(null) }),
+    input: connectedPair.extend({ note: optionalText(limits.note).optional() }),
   }),
   removeConnection: route("DELETE /people/:kidId/connections/:memberId", {
     ...editsConnections,

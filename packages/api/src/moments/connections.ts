@@ -1,5 +1,5 @@
 import type { Input, StaffConnection } from "@lambkin/contract";
-import { defineRead, partOf, useQueuedWrite, useRead, type QueuedWrite, type Read } from "../core";
+import { defineRead, overlaid, partOf, useQueuedWrite, useRead, type QueuedWrite, type Read } from "../core";
 import { usePersonNames } from "../families";
 import { useSetup } from "../setup";
 
@@ -11,8 +11,15 @@ const connectionsRead = defineRead("listConnections", {
   pending: {
     saveConnection: ({ items }, saved) => ({
       items: items.some((it) => samePair(it, saved))
-        ? items.map((it) => (samePair(it, saved) ? { ...it, ...saved } : it))
-        : [...items, { ...saved, lastMoment: null }],
+        ? items.map((it) => (samePair(it, saved) ? overlaid(it, saved) : it))
+        : [...items, { ...saved, note: saved.note ?? null, lastMoment: null }],
+    }),
+    addMoment: ({ items }, { kidId, type, happenedOn, body, sensitive = false }) => ({
+      items: items.map((connection) => {
+        const isLatest =
+          connection.kidId === kidId && happenedOn >= (connection.lastMoment?.happenedOn ?? "");
+        return isLatest ? { ...connection, lastMoment: { type, happenedOn, body, sensitive } } : connection;
+      }),
     }),
     removeConnection: ({ items }, pair) => ({ items: items.filter((it) => !samePair(it, pair)) }),
   },

@@ -1,6 +1,6 @@
 import { mostMomentsCounted, type Draft, type Moment, type MomentPage, type Person } from "@lambkin/contract";
 import { fullName, momentsMatching, type MomentFilter } from "@lambkin/domain";
-import { pickBy } from "es-toolkit";
+import { pickBy, uniqBy } from "es-toolkit";
 import {
   allOf,
   defineRead,
@@ -69,28 +69,32 @@ export function useMomentsQuery(filter: MomentFilter, pages = 1): Read<FoundMome
   const everyone = useRead(latestRead, {});
   const latest = useRead(latestRead, kidId ? { kidId } : {});
   const searched = useRead(searchRead, search, { enabled: searching, keepPrevious: searching });
-  const wanted = searching ? searched : latest;
-  const best = [wanted, latest, everyone].find((read) => read.data) ?? wanted;
+  const requested = searching ? searched : latest;
+  // Placeholder data from the previous search has no timestamp.
+  const hasResponse = requested.data !== undefined && requested.updatedAt > 0;
+  const sources = hasResponse ? [requested] : [latest, everyone, requested];
+  const primary = sources.find((read) => read.data) ?? requested;
 
-  const found = partOf(allOf({ page: best, directory: useDirectoryQuery() }), ({ page, directory }) => {
-    const known = page.items.flatMap((moment) => {
+  const found = partOf(allOf({ page: primary, directory: useDirectoryQuery() }), ({ page, directory }) => {
+    const cached = sources.flatMap((read) => read.data?.items ?? []);
+    const known = uniqBy(cached, ({ id }) => id).flatMap((moment) => {
       const kid = directory.personById.get(moment.kidId);
       return kid ? { ...moment, kid, authorId: moment.authorId || me.id } : [];
     });
     const items = momentsMatching(known, filter, (it) => `${fullName(it.kid)} ${nameOf(it.authorId)}`);
-    const beyond = best === wanted ? page.beyond : 0;
+    const beyond = hasResponse ? page.beyond : 0;
     return {
       items,
       total: items.length + beyond,
       uncounted: beyond >= mostMomentsCounted,
-      latestOnly: best !== wanted && page.beyond > 0,
+      latestOnly: !hasResponse && page.beyond > 0,
     };
   });
   return {
     ...found,
-    failure: wanted.failure ?? found.failure,
-    refreshing: wanted.refreshing,
-    retry: () => [wanted, found].forEach((read) => read.retry()),
+    failure: requested.failure ?? found.failure,
+    refreshing: requested.refreshing,
+    retry: () => [requested, found].forEach((read) => read.retry()),
   };
 }
 

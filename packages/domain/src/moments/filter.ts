@@ -1,5 +1,5 @@
 import { orderBy } from "es-toolkit";
-import { fold, matchesTerms, searchTerms } from "../people";
+import { fold, matchesTerms, splitSearchWords } from "../people";
 import type { Instant, LocalDate } from "../time";
 
 export const momentTypes = ["conversation", "decision", "prayer", "other"] as const;
@@ -30,7 +30,7 @@ export function momentsMatching<Moment extends Filterable>(
   { search = "", kidId, authorId, type, from, to }: MomentFilter,
   namesIn: (moment: Moment) => string,
 ): Moment[] {
-  const terms = searchTerms(search);
+  const terms = splitSearchWords(search);
   const matching = moments.filter(
     (moment) =>
       (!kidId || moment.kidId === kidId) &&

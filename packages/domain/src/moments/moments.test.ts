@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { markMatches, momentsMatching } from ".";
-import { searchTerms } from "../people";
+import { splitSearchWords } from "../people";
 
 test.each([
   ["Baptized, then baptism", "bapt", "[Bapt]ized, then [bapt]ism"],
@@ -10,7 +10,7 @@ test.each([
   ["banana", "ana", "b[anana]"],
   ["As typed", "", "As typed"],
 ])("%s searched for %s is marked as %s", (text, search, marked) => {
-  const runs = markMatches(text, searchTerms(search));
+  const runs = markMatches(text, splitSearchWords(search));
   expect(runs.map((run) => (run.marked ? `[${run.text}]` : run.text)).join("")).toBe(marked);
 });
 

@@ -6,13 +6,17 @@ export function fold(text: string): string {
   return plain.toLowerCase().replace(/['’‘ʼʻ`´]/g, "");
 }
 
+/** The folded words of `query`, for free text, where "3-5" is no phone number. */
+export function splitSearchWords(query: string): string[] {
+  return fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+}
+
 /** The words of a search, all of which must match. A phone number, however it is spaced, is one word. */
 export function searchTerms(query: string): string[] {
   const isPhone = /^[\d\s().+-]+$/.test(query) && /\d/.test(query);
-  if (!isPhone)
-    return fold(query)
-      .split(/[\s,]+/)
-      .filter(Boolean);
+  if (!isPhone) return splitSearchWords(query);
   // E.164 drops the 0 that many countries dial first; last four digits keep theirs.
   return [query.replace(/\D/g, "").replace(/^0+(?=\d{4})/, "")];
 }

@@ -12,6 +12,8 @@ import { keptKidId } from "./kept-kid";
 import { connections, moments } from "./moments.tables";
 import { readableBy } from "./readable-by";
 
+/** More than the two lines that a card shows. */
+const excerptLength = 200;
 const serving = [ne(members.role, "parent"), ne(members.status, "disabled")];
 
 @Injectable()
@@ -26,14 +28,20 @@ export class ConnectionsService {
     const { orm } = this.db;
     const { kidId, memberId, note } = connections;
     const latest = orm
-      .select({ type: moments.type, happenedOn: moments.happenedOn })
+      .select({
+        type: moments.type,
+        happenedOn: moments.happenedOn,
+        sensitive: moments.sensitive,
+        body: sql<string>`left(${moments.body}, ${excerptLength})`.as("body"),
+      })
       .from(moments)
       .where(readableBy(caller, eq(moments.kidId, kidId)))
       .orderBy(desc(moments.happenedOn), desc(moments.createdAt))
       .limit(1)
       .as("latest");
+    const { type, happenedOn, sensitive, body } = latest;
     return orm
-      .select({ kidId, memberId, note, lastMoment: { type: latest.type, happenedOn: latest.happenedOn } })
+      .select({ kidId, memberId, note, lastMoment: { type, happenedOn, sensitive, body } })
       .from(connections)
       .innerJoin(members, eq(members.id, memberId))
       .leftJoinLateral(latest, sql`true`)
@@ -46,10 +54,11 @@ export class ConnectionsService {
     const { kidId, memberId } = await this.changeable(caller, pair);
     const thisMember = ownRows(caller, members, eq(members.id, memberId), ...serving);
     found(await orm.select().from(members).where(thisMember), "staff member");
+    const connection = { ministryId: caller.ministry.id, kidId, memberId, note };
     await orm
       .insert(connections)
-      .values({ ministryId: caller.ministry.id, kidId, memberId, note })
-      .onConflictDoUpdate({ target: [connections.kidId, connections.memberId], set: { note } });
+      .values(connection)
+      .onConflictDoUpdate({ target: [connections.kidId, connections.memberId], set: connection });
   }
 
   async remove(caller: MemberCaller, pair: Input<"removeConnection">): Promise<void> {

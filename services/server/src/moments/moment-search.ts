@@ -1,5 +1,5 @@
 import { momentsPerPage, mostMomentsCounted, type Input, type MomentPage } from "@lambkin/contract";
-import { fold, fullName, searchTerms } from "@lambkin/domain";
+import { fold, fullName, splitSearchWords } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { and, desc, eq, getTableColumns, gte, lte, ne, or, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
@@ -39,7 +39,7 @@ export class MomentSearch {
       type ? eq(moments.type, type) : undefined,
       from ? gte(happenedOn, from) : undefined,
       to ? lte(happenedOn, to) : undefined,
-      ...(await this.termsFound(caller, uniq(searchTerms(search)))),
+      ...(await this.termsFound(caller, uniq(splitSearchWords(search)))),
     );
     const items = await orm
       .select(shownColumns)

@@ -51,6 +51,15 @@ test("%, _, backslashes and quotes search as text", async () => {
   for (const [search, body] of Object.entries(bodies)) expect(await find({ search })).toEqual([body]);
 });
 
+test.each(["3.16", "555-0142", "12 25"])(
+  "the numeric search %s is not normalized as a phone number",
+  async (search) => {
+    const { write, find } = await withKids();
+    const { body } = await write("Recited John 3.16 on 12/25. Call 555-0142.");
+    expect(await find({ search })).toEqual([body]);
+  },
+);
+
 test("filters narrow by kid, author, type and dates, with both ends included", async () => {
   const { ministry, eli, sam, write, find } = await withKids();
   await write("first", { happenedOn: "2024-03-01" }, ministry.admin);
@@ -152,11 +161,31 @@ test("volunteers connect only themselves, and a connection holds one note and th
   await expect(sam.client.saveConnection(hers)).rejects.toMatchObject({ status: 403 });
   await expect(sam.client.removeConnection(hers)).rejects.toMatchObject({ status: 403 });
   expect(await listed()).toEqual([
-    { ...his, note: "Soccer", lastMoment: { type: "prayer", happenedOn: "2024-03-10" } },
+    {
+      ...his,
+      note: "Soccer",
+      lastMoment: { type: "prayer", happenedOn: "2024-03-10", sensitive: false, body: "Newest" },
+    },
     { ...hers, note: null, lastMoment: null },
   ]);
 
   await sam.client.removeConnection(his);
   await site.query("update members set status = 'disabled' where id = $1", [priya.id]);
   expect(await listed()).toEqual([]);
+});
+
+test("connecting an already connected pair without a note keeps the stored note", async () => {
+  const { ministry, zoe, sam } = await withKids();
+  const pair = { kidId: zoe.id, memberId: sam.id };
+  await ministry.admin.saveConnection({ ...pair, note: "Ask about soccer" });
+  await sam.client.saveConnection(pair);
+  expect((await sam.client.listConnections()).items).toMatchObject([{ note: "Ask about soccer" }]);
+});
+
+test("saving a blank note clears the stored note", async () => {
+  const { zoe, sam } = await withKids();
+  const pair = { kidId: zoe.id, memberId: sam.id };
+  await sam.client.saveConnection({ ...pair, note: "Ask about soccer" });
+  await sam.client.saveConnection({ ...pair, note: "" });
+  expect((await sam.client.listConnections()).items).toMatchObject([{ note: null }]);
 });

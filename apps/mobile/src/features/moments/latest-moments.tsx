@@ -7,6 +7,7 @@ import { MomentSheet } from "../../components/moment-sheet";
 import { momentLooks } from "../../components/moment-types";
 import { PersonAvatar } from "../../components/person-avatar";
 import { useNavigator } from "../../navigation/screens";
+import { getMomentPreview } from "./moment-preview";
 
 function LatestRow({ moment: { kid, type, body, sensitive } }: { moment: MomentView }): ReactElement {
   const navigator = useNavigator();
@@ -22,9 +23,8 @@ function LatestRow({ moment: { kid, type, body, sensitive } }: { moment: MomentV
           <Text variant="strong">{fullName(kid)}</Text>
           <Badge label={label} tone={tone} icon={sensitive ? "lock-closed" : undefined} />
         </View>
-        {/* Home is often on show to whoever is nearby. */}
         <Text variant="small" numberOfLines={2}>
-          {sensitive ? "Sensitive. Open it to read." : body}
+          {getMomentPreview({ body, sensitive })}
         </Text>
       </View>
     </Touchable>

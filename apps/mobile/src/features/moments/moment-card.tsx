@@ -7,6 +7,7 @@ import { momentLooks } from "../../components/moment-types";
 import { PersonAvatar } from "../../components/person-avatar";
 import { useNavigator } from "../../navigation/screens";
 import { MarkedText } from "./marked-text";
+import { MomentBody } from "./moment-body";
 
 export interface MomentCardProps {
   moment: MomentView;
@@ -64,7 +65,7 @@ export function MomentCard({ moment, terms = [], heading, onEdit }: MomentCardPr
           />
         )}
       </View>
-      <MarkedText selectable text={body} terms={terms} className="grow" />
+      <MomentBody body={body} terms={terms} />
       <View className="flex-row items-center gap-1">
         <MarkedText variant="small" color={ink} text={nameOf(authorId)} terms={terms} className="flex-1" />
         {sensitive && (

@@ -1,5 +1,5 @@
 import { useMomentsQuery, type MomentView } from "@lambkin/api";
-import { searchTerms, type MomentFilter } from "@lambkin/domain";
+import { splitSearchWords, type MomentFilter } from "@lambkin/domain";
 import { Button, EmptyState, ListPage, SearchField, Spinner, useIsWide } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { MomentSheet } from "../../components/moment-sheet";
@@ -23,17 +23,18 @@ export function MomentsScreen({ navigation }: ScreenProps<"Moments">): ReactElem
 
   const { items = [], total = 0, latestOnly = false } = query.data ?? {};
   const narrowed = Object.values(filter).some(Boolean);
-  const terms = searchTerms(filter.search ?? "");
+  const terms = splitSearchWords(filter.search ?? "");
   const setFilter = (next: MomentFilter): void => setAsked({ filter: next, pages: 1 });
   const add = { icon: "add", label: "Add moment", onPress: () => setEditing({}) } as const;
   const nothingYet = query.data !== undefined && total === 0 && !narrowed;
-  const looking = query.refreshing && !query.failure && (items.length === 0 || items.length < total);
+  const isLoadingOlder = latestOnly && !query.failure;
+  const resultCount = query.data && !nothingYet ? countOf(query.data) : undefined;
 
   return (
     <>
       <ListPage
         title="Moments"
-        above={query.data && !nothingYet ? countOf(query.data) : undefined}
+        above={isLoadingOlder ? "Loading…" : resultCount}
         actions={
           <>
             <Button
@@ -70,15 +71,17 @@ export function MomentsScreen({ navigation }: ScreenProps<"Moments">): ReactElem
           items.length < total && !query.refreshing && setAsked({ filter, pages: pages + 1 })
         }
         after={
-          looking
-            ? !nothingYet && <Spinner />
-            : items.length < total && (
-                <Button
-                  variant="quiet"
-                  label="Show older"
-                  onPress={() => setAsked({ filter, pages: pages + 1 })}
-                />
-              )
+          isLoadingOlder ? (
+            <Spinner />
+          ) : (
+            items.length < total && (
+              <Button
+                variant="quiet"
+                label="Show older"
+                onPress={() => setAsked({ filter, pages: pages + 1 })}
+              />
+            )
+          )
         }
         empty={
           nothingYet ? (
@@ -89,7 +92,7 @@ export function MomentsScreen({ navigation }: ScreenProps<"Moments">): ReactElem
               <Button {...add} />
             </EmptyState>
           ) : (
-            !looking && (
+            !isLoadingOlder && (
               <EmptyState
                 icon="search-outline"
                 title="No matches"
@@ -104,7 +107,7 @@ export function MomentsScreen({ navigation }: ScreenProps<"Moments">): ReactElem
       {filtering && (
         <FilterSheet
           filter={filter}
-          found={query.data}
+          found={isLoadingOlder ? undefined : query.data}
           onChange={setFilter}
           onClose={() => setFiltering(false)}
         />

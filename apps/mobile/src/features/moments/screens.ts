@@ -5,7 +5,7 @@ import { MomentsScreen } from "./moments-screen";
 declare module "../../navigation/screens" {
   interface ScreenParams {
     Moments: undefined;
-    MyKids: undefined;
+    MyKids: { tab?: string } | undefined;
     StaffKids: { memberId: string };
   }
 }

@@ -24,7 +24,9 @@ export default {
       lastMoment: search({ kidId: it.kidId }, context).items[0] ?? null,
     })),
   }),
-  saveConnection: (connection, { db }) =>
-    db.connections.set(connection.kidId + connection.memberId, connection),
+  saveConnection(connection, { db }) {
+    const key = connection.kidId + connection.memberId;
+    db.connections.set(key, { note: null, ...db.connections.get(key), ...connection });
+  },
   removeConnection: ({ kidId, memberId }, { db }) => db.connections.delete(kidId + memberId),
 } satisfies Handlers;

@@ -1,12 +1,13 @@
 import { useMainStreaks } from "@lambkin/api";
 import { formatDay, fullName, type LocalDate } from "@lambkin/domain";
-import { Badge, Card, Icon, IconButton, Text, type IconName } from "@lambkin/ui";
+import { Badge, Button, Card, Icon, IconButton, Text, tones, type IconName } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { momentLooks } from "../../../components/moment-types";
 import { PersonRow } from "../../../components/person-row";
 import { StreakBadge } from "../../../components/streak-badge";
 import { useNavigator } from "../../../navigation/screens";
+import { getMomentPreview } from "../moment-preview";
 import type { ConnectedKid } from "./use-connected-kids";
 
 function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -20,13 +21,39 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
   );
 }
 
+function LastMoment({
+  moment,
+  today,
+}: {
+  moment: ConnectedKid["lastMoment"];
+  today: LocalDate;
+}): ReactElement {
+  if (!moment) return <IconLine icon="sparkles-outline" text="No moments yet" />;
+  const { label, tone } = momentLooks[moment.type];
+  const { ink, wash } = tones[tone];
+  return (
+    <View className={`mt-1 rounded-field px-3 py-2 bg-${wash}`}>
+      <Text variant="smallStrong" color={ink}>{`${label} · ${formatDay(moment.happenedOn, today)}`}</Text>
+      <Text variant="small" color="ink" numberOfLines={2}>
+        {getMomentPreview(moment)}
+      </Text>
+    </View>
+  );
+}
+
 export interface ConnectedKidCardProps {
   connected: ConnectedKid;
   today: LocalDate;
   onAddMoment: () => void;
+  onEdit: () => void;
 }
 
-export function ConnectedKidCard({ connected, today, onAddMoment }: ConnectedKidCardProps): ReactElement {
+export function ConnectedKidCard({
+  connected,
+  today,
+  onAddMoment,
+  onEdit,
+}: ConnectedKidCardProps): ReactElement {
   const navigator = useNavigator();
   const { kid, note, lastMoment } = connected;
   const { eventType, streakOf } = useMainStreaks();
@@ -34,9 +61,6 @@ export function ConnectedKidCard({ connected, today, onAddMoment }: ConnectedKid
   const seen = streak?.lastSeen
     ? `Last seen ${formatDay(streak.lastSeen, today)}`
     : `Not seen at ${eventType?.name} yet`;
-  const heard = lastMoment
-    ? `${momentLooks[lastMoment.type].label} · ${formatDay(lastMoment.happenedOn, today)}`
-    : "No moments yet";
 
   return (
     <Card role="group" aria-label={fullName(kid)} className="grow">
@@ -53,13 +77,22 @@ export function ConnectedKidCard({ connected, today, onAddMoment }: ConnectedKid
           onPress={() => navigator.navigate("Person", { personId: kid.id })}
         />
       </View>
-      <View className="flex-row items-center gap-2 border-t border-line pt-2.5">
-        <View className="flex-1 gap-1">
-          {streak && <IconLine icon="calendar-outline" text={seen} />}
-          <IconLine icon="sparkles-outline" text={heard} />
-          {note ? <IconLine icon="reader-outline" text={note} /> : null}
-        </View>
-        <IconButton icon="add" label={`Add a moment with ${kid.first}`} onPress={onAddMoment} />
+      <View className="grow gap-1">
+        {streak && <IconLine icon="calendar-outline" text={seen} />}
+        {note ? <IconLine icon="reader-outline" text={note} /> : null}
+        <LastMoment moment={lastMoment} today={today} />
+      </View>
+      <View className="flex-row gap-2 pt-3">
+        <Button
+          variant="quiet"
+          size="small"
+          icon="add"
+          label="Add moment"
+          aria-label={`Add moment with ${kid.first}`}
+          className="flex-1"
+          onPress={onAddMoment}
+        />
+        <IconButton icon="create-outline" label={`Edit connection to ${kid.first}`} onPress={onEdit} />
       </View>
     </Card>
   );

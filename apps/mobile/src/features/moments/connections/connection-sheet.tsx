@@ -37,7 +37,7 @@ export function ConnectionSheet({ kid, connection, onClose }: ConnectionSheetPro
     <FormSheet
       title={connection ? pair : `Connect staff to ${kid.first}`}
       form={form}
-      onSave={saveConnection}
+      onSave={(input) => saveConnection({ ...input, note: form.changesIn(input).note })}
       onClose={onClose}
     >
       {!connection && (

@@ -7,7 +7,8 @@ import { MomentSheet } from "../../../components/moment-sheet";
 import { PersonPicker } from "../../../components/person-picker";
 import { useClock } from "../../../components/use-clock";
 import { ConnectedKidCard } from "./connected-kid-card";
-import { useConnectedKids } from "./use-connected-kids";
+import { ConnectionSheet } from "./connection-sheet";
+import { useConnectedKids, type ConnectedKid } from "./use-connected-kids";
 
 export function KidsOfMember({ frame, memberId }: { frame: PageFrameProps; memberId: string }): ReactElement {
   const { today } = useClock();
@@ -16,6 +17,7 @@ export function KidsOfMember({ frame, memberId }: { frame: PageFrameProps; membe
   const saveConnection = useSaveConnectionMutation();
   const [picking, setPicking] = useState(false);
   const [momentKidId, setMomentKidId] = useState<string>();
+  const [editedConnection, setEditedConnection] = useState<ConnectedKid>();
 
   const kids = query.data?.[memberId] ?? [];
   const whose = useMe().id === memberId ? "you look" : `${nameOf(memberId)} looks`;
@@ -31,12 +33,13 @@ export function KidsOfMember({ frame, memberId }: { frame: PageFrameProps; membe
         renderItem={(pair) => (
           <View className="pb-1">
             <Grid>
-              {pair.map((it, place) => (
+              {pair.map((connection, index) => (
                 <ConnectedKidCard
-                  key={place}
-                  connected={it}
+                  key={index}
+                  connected={connection}
                   today={today}
-                  onAddMoment={() => setMomentKidId(it.kidId)}
+                  onAddMoment={() => setMomentKidId(connection.kidId)}
+                  onEdit={() => setEditedConnection(connection)}
                 />
               ))}
             </Grid>
@@ -61,6 +64,13 @@ export function KidsOfMember({ frame, memberId }: { frame: PageFrameProps; membe
             return saveConnection({ kidId, memberId });
           }}
           onClose={() => setPicking(false)}
+        />
+      )}
+      {editedConnection && (
+        <ConnectionSheet
+          kid={editedConnection.kid}
+          connection={editedConnection}
+          onClose={() => setEditedConnection(undefined)}
         />
       )}
       {momentKidId !== undefined && (

@@ -1,6 +1,6 @@
 import { useMe, useSetup } from "@lambkin/api";
 import { Segmented, type PageFrameProps } from "@lambkin/ui";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { ScreenProps } from "../../../navigation/screens";
 import { KidsOfMember } from "./kids-of-member";
 import { TeamTab } from "./team-tab";
@@ -12,14 +12,16 @@ const tabs = [
   { value: "unconnected", label: "Nobody yet" },
 ];
 
-export function MyKidsScreen(): ReactElement {
+export function MyKidsScreen({ route, navigation }: ScreenProps<"MyKids">): ReactElement {
   const me = useMe();
-  const [tab, setTab] = useState("mine");
+  const tab = tabs.find(({ value }) => value === route.params?.tab)?.value ?? "mine";
   if (me.role !== "admin") return <KidsOfMember frame={{ title: "My kids" }} memberId={me.id} />;
 
   const frame: PageFrameProps = {
     title: "Connections",
-    pinned: <Segmented options={tabs} value={tab} onChange={setTab} />,
+    pinned: (
+      <Segmented options={tabs} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />
+    ),
   };
   if (tab === "mine") return <KidsOfMember frame={frame} memberId={me.id} />;
   return tab === "team" ? <TeamTab frame={frame} /> : <UnconnectedTab frame={frame} />;
