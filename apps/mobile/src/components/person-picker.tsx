@@ -12,7 +12,7 @@ export function peopleNamed<Someone extends Named>(search: string, people: reado
   return people.filter((person) => matchesTerms(searchTextOf(person), terms));
 }
 
-export interface PersonPickerProps extends Pick<SheetProps, "title" | "footer" | "onClose"> {
+export interface PersonPickerProps extends Pick<SheetProps, "title" | "footer" | "held" | "onClose"> {
   kind?: PersonKind;
   /** Narrows who is offered. */
   only?: (person: Person) => boolean;

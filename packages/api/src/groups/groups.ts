@@ -21,7 +21,10 @@ interface Roll extends GroupPeople {
   members: Person[];
 }
 
-export type GroupView = Group & Roll;
+export interface GroupView extends Group, Roll {
+  /** True while an attendance rule that was saved offline has not been evaluated by the server. */
+  isMembershipPending: boolean;
+}
 
 function rollOf(group: GroupDefinition, directory: Directory, today: LocalDate): Roll {
   const people = peopleInGroup(group, directory.families, today);
@@ -32,7 +35,11 @@ function rollOf(group: GroupDefinition, directory: Directory, today: LocalDate):
 /** Worked out once for each version of the directory and of the group, and again each day. */
 const viewOf = derived((directory: Directory) =>
   derived((group: Group) =>
-    memoize((today: LocalDate): GroupView => ({ ...group, ...rollOf(group, directory, today) })),
+    memoize((today: LocalDate): GroupView => ({
+      ...group,
+      ...rollOf(group, directory, today),
+      isMembershipPending: group.attendanceMatches === null && group.rules.some(isAttendanceRule),
+    })),
   ),
 );
 

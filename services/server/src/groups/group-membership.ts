@@ -1,13 +1,11 @@
 import type { Group } from "@lambkin/contract";
-import { dateIn, isAttendanceRule, peopleInGroup, type GroupPeople } from "@lambkin/domain";
+import { isAttendanceRule } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { getTableColumns } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
 import { ownRow, ownRows } from "../database/scope";
-import { FamilyRecords } from "../families/family-records";
-import { found } from "../http/refusal";
 import { AttendanceMatcher } from "./attendance-matcher";
 import { checklistItems, groupMembers, groups } from "./groups.tables";
 
@@ -17,16 +15,8 @@ const pickedFor = new Links(groupMembers, groupMembers.groupId, groupMembers.per
 export class GroupMembership {
   constructor(
     private readonly db: Database,
-    private readonly records: FamilyRecords,
     private readonly matcher: AttendanceMatcher,
   ) {}
-
-  /** A group's kids and the parents who may know of them, as of now, without the archived. */
-  async peopleIn(caller: MemberCaller, groupId: string): Promise<GroupPeople> {
-    const group = found(await this.definitions(caller, groupId), "group");
-    const today = dateIn(caller.ministry.timezone, new Date());
-    return peopleInGroup(group, await this.records.load(caller), today);
-  }
 
   /** Every group, or one, with all that `peopleInGroup` needs besides the families. */
   async definitions(caller: MemberCaller, groupId?: string): Promise<Group[]> {

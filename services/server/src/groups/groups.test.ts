@@ -1,9 +1,8 @@
 import { randomUUID as uuid } from "node:crypto";
-import { dateIn, instantIn, shiftDate } from "@lambkin/domain";
+import { dateIn, instantIn, peopleInGroup, shiftDate } from "@lambkin/domain";
 import { expect, test } from "vitest";
 import { kid, newMinistry, parent } from "../../test/ministry";
 import { useSite } from "../../test/site";
-import { GroupMembership } from "./group-membership";
 
 const site = useSite();
 
@@ -14,8 +13,14 @@ const addGroup = (ministry, fields) =>
     audience: "kids",
     ...fields,
   });
-const peopleIn = (ministry, group) => site.server.get(GroupMembership).peopleIn({ ministry }, group.id);
 const thirdGrade = [{ kind: "grade", from: 3, to: 3 }];
+
+/** Computes membership as a device does, from `listGroups` and the directory. */
+async function fetchMembership({ admin, timezone }, { id }) {
+  const group = (await admin.listGroups()).items.find((item) => item.id === id);
+  const { items: families } = await admin.syncDirectory({ since: 0 });
+  return peopleInGroup(group, families, dateIn(timezone, new Date()));
+}
 
 /** Each kid is named by their weeks, oldest first: 9 or 1 for the 9:00 or the 11:00 service, and 0 for a miss. */
 async function withHistory(...patterns) {
@@ -58,9 +63,9 @@ test("a drifting kid leaves the group with their next check-in", async () => {
   const { ministry, eventTypeId, kids, addEvent, namesOf } = await withHistory("999000", "999999");
   const group = await addGroup(ministry, { rules: [{ kind: "drifting", eventTypeId }] });
   const today = await addEvent();
-  expect(namesOf((await peopleIn(ministry, group)).kidIds)).toEqual(["999000"]);
+  expect(namesOf((await fetchMembership(ministry, group)).kidIds)).toEqual(["999000"]);
   await ministry.checkIn(today, [kids[0]]);
-  expect((await peopleIn(ministry, group)).kidIds).toEqual([]);
+  expect((await fetchMembership(ministry, group)).kidIds).toEqual([]);
 });
 
 test("a group reaches neither a barred parent nor an archived family", async () => {
@@ -72,7 +77,7 @@ test("a group reaches neither a barred parent nor an archived family", async () 
   await ministry.admin.archiveFamily({ id: moved.id, archived: true });
 
   const group = await addGroup(ministry, { audience: "parents", rules: thirdGrade });
-  expect(await peopleIn(ministry, group)).toEqual({ kidIds: [mia.id], parentIds: [rosa.id] });
+  expect(await fetchMembership(ministry, group)).toEqual({ kidIds: [mia.id], parentIds: [rosa.id] });
 });
 
 test("a managed group takes many at once, follows a merge, and passes over who doesn't belong", async () => {
@@ -132,9 +137,9 @@ test("a kid who leaves a smart group and returns keeps their ticks", async () =>
   const { ministry, mia, group, ticks, box } = await withChecklist();
   await ministry.admin.setTick({ ...box, done: true });
   await ministry.admin.updatePerson({ id: mia.id, grade: 4 });
-  expect((await peopleIn(ministry, group)).kidIds).toEqual([]);
+  expect((await fetchMembership(ministry, group)).kidIds).toEqual([]);
   await ministry.admin.updatePerson({ id: mia.id, grade: 3 });
-  expect((await peopleIn(ministry, group)).kidIds).toEqual([mia.id]);
+  expect((await fetchMembership(ministry, group)).kidIds).toEqual([mia.id]);
   expect(await ticks()).toMatchObject([box]);
 });
 

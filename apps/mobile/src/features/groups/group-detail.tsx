@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
 import { ChecklistTab } from "./checklist/checklist-tab";
 import { GroupMenu } from "./group-menu";
-import { groupLooks, sizeOf } from "./group-words";
+import { formatGroupSummary } from "./group-words";
 import { MembersTab } from "./members-tab";
 import { ReportSheet } from "./report-sheet";
 
@@ -13,8 +13,15 @@ const tabs = [
   { value: "checklist", label: "Checklist" },
 ];
 
-export function GroupDetail({ group }: { group: GroupView }): ReactElement {
-  const [tab, setTab] = useState("members");
+export interface GroupDetailProps {
+  group: GroupView;
+  /** A route parameter, so that it survives a reload and a rotation. */
+  tab: string | undefined;
+  onTabChange: (tab: string) => void;
+}
+
+export function GroupDetail({ group, tab, onTabChange }: GroupDetailProps): ReactElement {
+  const activeTab = tab === "checklist" ? "checklist" : "members";
   const [reporting, setReporting] = useState(false);
   // Read on either tab, so that opening a group once is enough to tick it off later with no connection.
   const ticks = useTicksQuery(group.id);
@@ -22,13 +29,13 @@ export function GroupDetail({ group }: { group: GroupView }): ReactElement {
 
   const frame: PageFrameProps = {
     title: group.name,
-    above: `${groupLooks[group.kind].label} · ${sizeOf(group)}`,
+    above: formatGroupSummary(group),
     actions: <GroupMenu group={group} onReport={onReport} />,
-    pinned: <Segmented options={tabs} value={tab} onChange={setTab} />,
+    pinned: <Segmented options={tabs} value={activeTab} onChange={onTabChange} />,
   };
   return (
     <>
-      {tab === "members" ? (
+      {activeTab === "members" ? (
         <MembersTab frame={frame} group={group} onReport={onReport} />
       ) : (
         <ChecklistTab frame={frame} group={group} ticks={ticks} />
@@ -38,10 +45,17 @@ export function GroupDetail({ group }: { group: GroupView }): ReactElement {
   );
 }
 
-export function GroupScreen({ route }: ScreenProps<"Group">): ReactElement {
+export function GroupScreen({ route, navigation }: ScreenProps<"Group">): ReactElement {
   return (
     <Loaded as="page" query={useGroupQuery(route.params.groupId)}>
-      {(group) => <GroupDetail key={group.id} group={group} />}
+      {(group) => (
+        <GroupDetail
+          key={group.id}
+          group={group}
+          tab={route.params.tab}
+          onTabChange={(tab) => navigation.setParams({ tab })}
+        />
+      )}
     </Loaded>
   );
 }

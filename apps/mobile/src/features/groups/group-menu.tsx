@@ -34,7 +34,12 @@ export function GroupMenu({ group, onReport }: { group: GroupView; onReport: () 
                 onPress: () => navigator.navigate("EditGroup", { groupId }),
               }
             : { label: "Rename", icon: "create-outline", onPress: () => setRenaming(true) },
-          { label: "Export report", icon: "share-outline", onPress: onReport },
+          {
+            label: "Announce on the portal",
+            icon: "megaphone-outline",
+            onPress: () => navigator.navigate("NewAnnouncement", { groupId }),
+          },
+          group.members.length > 0 && { label: "Export report", icon: "share-outline", onPress: onReport },
           { label: "Delete group", icon: "trash-outline", danger: true, onPress: remove },
         ]}
       />

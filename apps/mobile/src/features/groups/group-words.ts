@@ -1,3 +1,4 @@
+import type { GroupView } from "@lambkin/api";
 import { audienceKinds, counted, type GroupAudience, type GroupKind } from "@lambkin/domain";
 import type { IconName, Option, Tone } from "@lambkin/ui";
 
@@ -14,4 +15,9 @@ export const audienceOptions: Option<GroupAudience>[] = [
 /** "14 kids", "1 parent". */
 export function sizeOf({ audience, members }: { audience: GroupAudience; members: unknown[] }): string {
   return counted(members.length, audienceKinds[audience]);
+}
+
+/** "Smart · 14 kids". A pending membership is unknown, so it must not read as "0 kids". */
+export function formatGroupSummary(group: GroupView): string {
+  return `${groupLooks[group.kind].label} · ${group.isMembershipPending ? "Not counted yet" : sizeOf(group)}`;
 }

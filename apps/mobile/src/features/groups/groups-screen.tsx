@@ -1,5 +1,5 @@
 import { useGroupsQuery, useMay } from "@lambkin/api";
-import { counted, fold, matchesTerms, searchTerms } from "@lambkin/domain";
+import { counted, fold, matchesTerms, splitSearchWords } from "@lambkin/domain";
 import { Button, EmptyState, IconButton, ListPage, SearchField, SplitView, useIsWide } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
@@ -16,7 +16,9 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
 
   const groups = query.data ?? [];
   const any = groups.length > 0;
-  const showing = wide ? (groups.find(({ id }) => id === route.params?.groupId) ?? groups[0]) : undefined;
+  const selectedGroup = wide
+    ? (groups.find(({ id }) => id === route.params?.groupId) ?? groups[0])
+    : undefined;
   const open = (groupId: string): void =>
     wide ? navigation.setParams({ groupId }) : navigation.navigate("Group", { groupId });
   const add = { icon: "add", label: "New group", onPress: () => setAdding(true) } as const;
@@ -29,10 +31,10 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
       floating={mayAdd && any && !wide && <Button {...add} />}
       pinned={any && <SearchField label="Search groups" value={search} onChange={setSearch} />}
       query={query}
-      items={groups.filter(({ name }) => matchesTerms(fold(name), searchTerms(search)))}
+      items={groups.filter(({ name }) => matchesTerms(fold(name), splitSearchWords(search)))}
       keyOf={({ id }) => id}
       renderItem={(group) => (
-        <GroupRow group={group} showing={group.id === showing?.id} onPress={() => open(group.id)} />
+        <GroupRow group={group} isSelected={group.id === selectedGroup?.id} onPress={() => open(group.id)} />
       )}
       empty={
         any ? (
@@ -40,7 +42,7 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
         ) : (
           <EmptyState
             title={mayAdd ? "Make your first group" : "No groups yet"}
-            message="A group gathers kids or parents to text, tick off and report on. Admins make them."
+            message={`${mayAdd ? "You" : "An admin"} can gather kids or parents in a group, to text, tick off and report on.`}
           >
             {mayAdd && <Button {...add} />}
           </EmptyState>
@@ -49,9 +51,18 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
     />
   );
 
+  const detail = selectedGroup && (
+    <GroupDetail
+      key={selectedGroup.id}
+      group={selectedGroup}
+      tab={route.params?.tab}
+      onTabChange={(tab) => navigation.setParams({ tab })}
+    />
+  );
+
   return (
     <>
-      <SplitView list={list} detail={showing && <GroupDetail key={showing.id} group={showing} />} />
+      <SplitView list={list} detail={detail} />
       {adding && <NewGroupSheet groups={groups} onAdded={open} onClose={() => setAdding(false)} />}
     </>
   );

@@ -30,6 +30,7 @@ export function MembersPicker({ group, onClose }: { group: GroupView; onClose: (
       title={`Choose ${group.audience}`}
       kind={audienceKinds[group.audience]}
       ticked={ticked}
+      held={changes !== ""}
       footer={<Button label={upperFirst(changes) || "Done"} onPress={save} />}
       onPick={({ id }) => setTicked((ids) => toggled(ids, id))}
       onClose={close}

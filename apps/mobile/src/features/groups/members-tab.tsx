@@ -1,39 +1,26 @@
 import { useDirectoryQuery, useMay, type GroupView } from "@lambkin/api";
-import { isAttendanceRule } from "@lambkin/domain";
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListPage,
-  SearchField,
-  Text,
-  tones,
-  type PageFrameProps,
-} from "@lambkin/ui";
+import { Button, Card, EmptyState, ListPage, Text, tones, type PageFrameProps } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { peopleNamed } from "../../components/person-picker";
 import { PersonRow } from "../../components/person-row";
 import { StreakBadge } from "../../components/streak-badge";
 import { textAudienceOf, useTextParents } from "../../components/use-text-parents";
 import { useNavigator } from "../../navigation/screens";
 import { describeRules } from "./editor/sentences";
 import { useRuleChoices } from "./editor/use-rule-choices";
-import { groupLooks } from "./group-words";
+import { getGroupAppearance } from "./group-appearance";
 import { MembersPicker } from "./members-picker";
-
-const searchableFrom = 15;
+import { NoMatchingMembers, useMemberSearch } from "./member-search";
 
 function Nobody({ group }: { group: GroupView }): ReactElement {
-  if (group.members.length > 0)
-    return <EmptyState icon="search-outline" title="No matches" message="Nobody here has that name." />;
+  if (group.members.length > 0) return <NoMatchingMembers />;
   if (group.kind === "managed")
     return (
       <EmptyState title="Nobody here yet" message={`An admin chooses the ${group.audience} in this group.`} />
     );
-  if (group.attendanceMatches === null && group.rules.some(isAttendanceRule)) {
-    const message = "This group counts attendance, so its members show once the server has it.";
-    return <EmptyState icon="time-outline" tone="honey" title="Not worked out yet" message={message} />;
+  if (group.isMembershipPending) {
+    const message = "This group counts attendance, so its members will show when you're back online.";
+    return <EmptyState icon="time-outline" tone="honey" title="Not counted yet" message={message} />;
   }
   return <EmptyState title="Nobody right now" message="Whoever meets the rules will show up here." />;
 }
@@ -49,10 +36,10 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
   const choices = useRuleChoices();
   const textParents = useTextParents();
   const mayEdit = useMay("updateGroup");
-  const [search, setSearch] = useState("");
+  const { matchingMembers, searchField } = useMemberSearch(group.members);
   const [picking, setPicking] = useState(false);
   const { id: groupId, kind, audience, members } = group;
-  const { tone } = groupLooks[kind];
+  const { tone } = getGroupAppearance(group);
   const small = { variant: "quiet", size: "small", className: "grow" } as const;
 
   const before = (
@@ -86,9 +73,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
           )}
         </View>
       )}
-      {(members.length >= searchableFrom || search !== "") && (
-        <SearchField label="Search members" value={search} onChange={setSearch} />
-      )}
+      {searchField}
     </>
   );
 
@@ -99,7 +84,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
         joined
         query={useDirectoryQuery()}
         before={before}
-        items={peopleNamed(search, members)}
+        items={matchingMembers}
         keyOf={({ id }) => id}
         renderItem={(person) => (
           <PersonRow

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useNavigator } from "../../navigation/screens";
 import { describeRules } from "./editor/sentences";
 import { useRuleChoices } from "./editor/use-rule-choices";
+import { getGroupAppearance } from "./group-appearance";
 import { groupLooks } from "./group-words";
 import { ManagedGroupSheet } from "./managed-group-sheet";
 import { startersFor } from "./starters";
@@ -48,12 +49,12 @@ export function NewGroupSheet({ groups, onAdded, onClose }: NewGroupSheetProps):
       {starters.length > 0 && (
         <Section title="Or start from">
           <Rows>
-            {starters.map(({ name, icon, tone, rules }) => (
+            {starters.map(({ name, rules }) => (
               <Row
                 key={name}
                 title={name}
                 detail={describeRules({ audience: "kids", rules }, choices)}
-                leading={<Avatar icon={icon} tone={tone} />}
+                leading={<Avatar {...getGroupAppearance({ kind: "smart", rules })} />}
                 onPress={() => openEditor(name)}
               />
             ))}

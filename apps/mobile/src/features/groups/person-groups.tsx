@@ -4,7 +4,7 @@ import { Card, Chip, Loaded, Section, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useNavigator } from "../../navigation/screens";
-import { groupLooks } from "./group-words";
+import { getGroupAppearance } from "./group-appearance";
 
 export function PersonGroups({ person }: { person: Person }): ReactElement {
   const navigator = useNavigator();
@@ -21,11 +21,11 @@ export function PersonGroups({ person }: { person: Person }): ReactElement {
             );
           return (
             <View className="flex-row flex-wrap gap-2">
-              {theirs.map(({ id, name, kind }) => (
+              {theirs.map(({ id, name, kind, rules }) => (
                 <Chip
                   key={id}
                   label={name}
-                  icon={groupLooks[kind].icon}
+                  icon={getGroupAppearance({ kind, rules }).icon}
                   onPress={() => navigator.navigate("Group", { groupId: id })}
                 />
               ))}

@@ -5,9 +5,9 @@ import { GroupsScreen } from "./groups-screen";
 
 declare module "../../navigation/screens" {
   interface ScreenParams {
-    Groups: { groupId?: string } | undefined;
+    Groups: { groupId?: string; tab?: string } | undefined;
     NewGroup: { starter?: string } | undefined;
-    Group: { groupId: string };
+    Group: { groupId: string; tab?: string };
     EditGroup: { groupId: string };
   }
 }

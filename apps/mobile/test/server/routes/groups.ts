@@ -1,14 +1,27 @@
-import { difference, union } from "es-toolkit";
+import { gatheringsOf, isAttendanceRule, marksOf, meetsAttendanceRule } from "@lambkin/domain";
+import { difference, intersection, union } from "es-toolkit";
 import { rowOf, type Handlers } from "../handlers";
+import { streakReport } from "./stats";
+
+function findMatchingKidIds(rules, context) {
+  const matches = rules.filter(isAttendanceRule).map((rule) => {
+    const report = streakReport({ eventTypeId: rule.eventTypeId, period: "12-months" }, context);
+    return report.items
+      .filter(({ presence }) => meetsAttendanceRule(marksOf(presence, gatheringsOf(report)), rule))
+      .map(({ personId }) => personId);
+  });
+  return matches.length > 0 ? matches.reduce((common, kidIds) => intersection(common, kidIds)) : null;
+}
 
 const itemsOf = (db, groupId) => [...db.checklistItems.values()].filter((item) => item.groupId === groupId);
 
 export default {
-  listGroups: (_input, { db }) => ({
-    items: [...db.groups.values()].map((group) => ({
+  matchAttendance: ({ rules }, context) => ({ kidIds: findMatchingKidIds(rules, context) }),
+  listGroups: (_input, context) => ({
+    items: [...context.db.groups.values()].map((group) => ({
       ...group,
-      attendanceMatches: null,
-      checklist: itemsOf(db, group.id),
+      attendanceMatches: findMatchingKidIds(group.rules, context),
+      checklist: itemsOf(context.db, group.id),
     })),
   }),
   addGroup: (group, { db }) => db.groups.set(group.id, { rules: [], pickedIds: [], ...group }),

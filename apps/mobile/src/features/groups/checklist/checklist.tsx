@@ -1,11 +1,27 @@
-import { useDirectoryQuery, useSetTickMutation, type GroupView, type TickFinder } from "@lambkin/api";
+import {
+  explainFailure,
+  useDirectoryQuery,
+  useSetTickMutation,
+  type GroupView,
+  type TickFinder,
+} from "@lambkin/api";
 import type { ChecklistItem } from "@lambkin/contract";
-import { Button, Chip, ChipRow, EmptyState, ListPage, useIsWide, type PageFrameProps } from "@lambkin/ui";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListPage,
+  toast,
+  useIsWide,
+  type PageFrameProps,
+} from "@lambkin/ui";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useClock } from "../../../components/use-clock";
 import { textAudienceOf, useTextParents } from "../../../components/use-text-parents";
 import { sizeOf } from "../group-words";
+import { NoMatchingMembers, useMemberSearch } from "../member-search";
 import { columnsAround, GridHead, GridRow } from "./grid";
 import { ItemTile } from "./item-tile";
 import { TickRow } from "./tick-row";
@@ -20,12 +36,33 @@ export interface ChecklistProps {
   onChoose: (itemId: string) => void;
 }
 
+function ChecklistEmptyState({
+  memberCount,
+  remainingCount,
+}: {
+  memberCount: number;
+  remainingCount: number;
+}): ReactElement {
+  if (memberCount === 0)
+    return <EmptyState title="Nobody to tick off" message="This group has no members yet." />;
+  if (remainingCount > 0) return <NoMatchingMembers />;
+  return (
+    <EmptyState
+      icon="checkmark-done"
+      tone="meadow"
+      title="All done"
+      message="Nobody is left for this item."
+    />
+  );
+}
+
 /** One item at a time on a phone, and a grid of them on a wide screen. */
 export function Checklist({ frame, group, item, tickOf, tools, onChoose }: ChecklistProps): ReactElement {
   const wide = useIsWide();
   const { now } = useClock();
   const setTick = useSetTickMutation();
   const textParents = useTextParents();
+  const { matchingMembers, searchField } = useMemberSearch(group.members);
   const [width, setWidth] = useState(0);
   const [onlyLeft, setOnlyLeft] = useState(false);
   // A row that was just ticked stays on show, so that a slip of the thumb can be undone.
@@ -37,9 +74,11 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
     !tickOf(item.id, id) || justTicked.includes(item.id + id);
   const columns = wide ? columnsAround(item, checklist, width) : checklist;
 
-  function toggle(itemId: string, personId: string): Promise<unknown> {
+  // Returns no promise: a control ignores presses while its handler is pending, which would block an undo.
+  function toggleTick(itemId: string, personId: string): void {
     setJustTicked((keys) => [...keys, itemId + personId]);
-    return setTick({ itemId, personId, done: !tickOf(itemId, personId), at: new Date().toISOString() });
+    const tick = { itemId, personId, done: !tickOf(itemId, personId), at: new Date().toISOString() };
+    setTick(tick).catch((error: unknown) => toast(explainFailure(error), "alarm"));
   }
 
   function textThoseLeft(): void {
@@ -58,7 +97,8 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
     />
   ));
   const toolbar = (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
+      {searchField && <View className="w-full wide:w-auto wide:min-w-52 wide:flex-1">{searchField}</View>}
       <Chip
         label="Only who's left"
         icon="funnel-outline"
@@ -91,31 +131,20 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
           </>
         }
         before={!wide && toolbar}
-        items={onlyLeft ? members.filter(stays) : members}
+        items={onlyLeft ? matchingMembers.filter(stays) : matchingMembers}
         keyOf={({ id }) => id}
         renderItem={(person) =>
           wide ? (
-            <GridRow {...{ person, columns, tickOf }} onToggle={(itemId) => toggle(itemId, person.id)} />
+            <GridRow {...{ person, columns, tickOf }} onToggle={(itemId) => toggleTick(itemId, person.id)} />
           ) : (
             <TickRow
               {...{ person, now }}
               tick={tickOf(item.id, person.id)}
-              onPress={() => toggle(item.id, person.id)}
+              onPress={() => toggleTick(item.id, person.id)}
             />
           )
         }
-        empty={
-          members.length > 0 ? (
-            <EmptyState
-              icon="checkmark-done"
-              tone="meadow"
-              title="All done"
-              message="Nobody is left for this item."
-            />
-          ) : (
-            <EmptyState title="Nobody to tick off" message="This group has no members yet." />
-          )
-        }
+        empty={<ChecklistEmptyState memberCount={members.length} remainingCount={left.length} />}
         footer={
           textParents &&
           left.length > 0 && (

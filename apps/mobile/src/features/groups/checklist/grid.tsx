@@ -1,7 +1,7 @@
 import { useMinistry, useSetup, type TickFinder } from "@lambkin/api";
 import type { ChecklistItem, ChecklistTick, Person } from "@lambkin/contract";
 import { dateIn, formatDate, fullName } from "@lambkin/domain";
-import { IconButton, Text, Tick, Touchable, useAction } from "@lambkin/ui";
+import { IconButton, Text, Tick, Touchable } from "@lambkin/ui";
 import { chunk, clamp } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -72,7 +72,7 @@ function Cell({ label, tick, onPress }: CellProps): ReactElement {
       role="checkbox"
       aria-label={label}
       aria-checked={tick !== undefined}
-      onPress={useAction(onPress).run}
+      onPress={onPress}
       style={{ width: columnWidth }}
       className="min-h-12 items-center gap-0.5 rounded-field pt-0.5"
     >

@@ -1,6 +1,7 @@
 import { regularsRule, type GroupRule } from "@lambkin/domain";
-import { MenuSheet, type IconName, type MenuItem } from "@lambkin/ui";
+import { MenuSheet, type MenuItem } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { ruleAppearances } from "../group-appearance";
 import { useRuleChoices } from "./use-rule-choices";
 
 export interface AddRuleSheetProps {
@@ -12,19 +13,16 @@ export interface AddRuleSheetProps {
 export function AddRuleSheet({ onAdd, onClose }: AddRuleSheetProps): ReactElement {
   const choices = useRuleChoices();
   const [[school], [tagId], [eventTypeId]] = [choices.schools, choices.tagIds, choices.eventTypeIds];
-  const item = (label: string, icon: IconName, rule: GroupRule, detail?: string): MenuItem => ({
-    ...{ label, icon, detail },
+  const createItem = (label: string, rule: GroupRule, detail?: string): MenuItem => ({
+    label,
+    detail,
+    icon: ruleAppearances[rule.kind].icon,
     onPress: () => onAdd(rule),
   });
   const byAttendance = eventTypeId
     ? [
-        item(
-          "Attendance",
-          "calendar-outline",
-          regularsRule(eventTypeId),
-          "Came at least, or at most, so often",
-        ),
-        item("Drifting", "boat-outline", { kind: "drifting", eventTypeId }, "Used to come, and has stopped"),
+        createItem("Attendance", regularsRule(eventTypeId), "Came at least, or at most, so often"),
+        createItem("Drifting", { kind: "drifting", eventTypeId }, "Used to come, and has stopped"),
       ]
     : [];
 
@@ -33,15 +31,15 @@ export function AddRuleSheet({ onAdd, onClose }: AddRuleSheetProps): ReactElemen
       title="Add a rule"
       onClose={onClose}
       items={[
-        item("Grade", "school-outline", { kind: "grade", from: 1, to: 1 }),
-        item("Age", "hourglass-outline", { kind: "age", from: 5, to: 10 }),
-        item("Gender", "male-female-outline", { kind: "gender", gender: "f" }),
-        school !== undefined && item("School", "business-outline", { kind: "school", school }),
-        tagId !== undefined && item("Tag", "pricetag-outline", { kind: "tag", tagId }),
+        createItem("Grade", { kind: "grade", from: 1, to: 1 }),
+        createItem("Age", { kind: "age", from: 5, to: 10 }),
+        createItem("Gender", { kind: "gender", gender: "f" }),
+        school !== undefined && createItem("School", { kind: "school", school }),
+        tagId !== undefined && createItem("Tag", { kind: "tag", tagId }),
         ...byAttendance,
-        item("Allergies", "warning-outline", { kind: "allergies", present: true }),
-        item("Special needs", "heart-outline", { kind: "specialNeeds", present: true }),
-        item("Birthday", "gift-outline", { kind: "birthday", month: "this" }),
+        createItem("Allergies", { kind: "allergies", present: true }),
+        createItem("Special needs", { kind: "specialNeeds", present: true }),
+        createItem("Birthday", { kind: "birthday", month: "this" }),
       ]}
     />
   );

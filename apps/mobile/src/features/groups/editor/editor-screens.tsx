@@ -1,4 +1,4 @@
-import { useAddGroupMutation, useGroupQuery, useSetup, useUpdateGroupMutation } from "@lambkin/api";
+import { partOf, useAddGroupMutation, useGroupQuery, useSetup, useUpdateGroupMutation } from "@lambkin/api";
 import type { Draft, Input } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
 import { ChoiceField, Loaded, TextField, useIsWide } from "@lambkin/ui";
@@ -57,8 +57,13 @@ export function NewGroupScreen({ route, navigation }: ScreenProps<"NewGroup">): 
 
 export function EditGroupScreen({ route }: ScreenProps<"EditGroup">): ReactElement {
   const updateGroup = useUpdateGroupMutation();
+  const query = partOf(
+    useGroupQuery(route.params.groupId),
+    (group) => (group.kind === "smart" ? group : undefined),
+    "This group's members are chosen by hand, so it has no rules.",
+  );
   return (
-    <Loaded as="page" query={useGroupQuery(route.params.groupId)}>
+    <Loaded as="page" query={query}>
       {(group) => (
         <Editor
           title="Edit smart group"

@@ -27,6 +27,7 @@ function RuleCard({ rule, first, onChange }: RuleCardProps): ReactElement {
           ) : (
             <SelectChip
               key={place}
+              tinted
               label={part.label}
               options={part.options.map(({ words }, value) => ({ value, label: words }))}
               value={part.chosen}
