@@ -5,7 +5,8 @@ export const careFieldNames: Record<CareField, string> = {
   specialNeeds: "Special needs",
 };
 
-const meansNone = /^(none( known)?|n\/?a|no( (known )?allergies)?|nka|[-–—])?\.?$/i;
+const meansNone =
+  /^(none( known)?|n\/?a|no|nope|nil|nothing|nk[df]?a|no (known )?(allergies|special needs)|[-–—])[.!]?$|^\.?$/i;
 
 /** "None" typed as a note must not raise an alarm, or leaders learn to ignore alarms. */
 export function careNoteOf(typed: string): string | null {

@@ -42,14 +42,47 @@ export function keyOf(text: string): string {
   return fold(text).replace(/[^\p{L}\p{M}\p{N}]/gu, "") || text;
 }
 
+const streetAbbreviations = new Map(
+  Object.entries({
+    street: "st",
+    road: "rd",
+    avenue: "ave",
+    drive: "dr",
+    lane: "ln",
+    court: "ct",
+    circle: "cir",
+    place: "pl",
+    boulevard: "blvd",
+    apartment: "apt",
+    north: "n",
+    south: "s",
+    east: "e",
+    west: "w",
+  }),
+);
+
+/** Equal for "14 Quarry Road, 38133-1234" and "14 Quarry Rd. 38133". */
+export function getAddressKey(address: string): string {
+  const abbreviated = fold(address)
+    .replace(/(\d{5})-\d{4}$/, "$1")
+    .replace(/[a-z]+/g, (word) => streetAbbreviations.get(word) ?? word);
+  return keyOf(abbreviated);
+}
+
 export function nameKeyOf(person: Named & Pick<Person, "kind">): string {
   return `${person.kind} ${keyOf(fullName(person))}`;
 }
 
 type Reachable = Pick<Person, "kind" | "first" | "phone" | "email"> & { unnamed?: boolean };
 
+/** What people type into a required field when they have no phone or email. */
+const placeholderContactPattern = /^(no|none|na|no-?e?mail|no-?reply|unknown)@|(\d)\2{8}$|1234567890$/;
+
+/** The phone and email that can identify a person. Placeholders are excluded, since strangers share them. */
 export function contactsOf({ phone, email }: Reachable): string[] {
-  return [phone, email].filter((contact) => contact !== null);
+  return [phone, email]
+    .filter((contact) => contact !== null)
+    .filter((contact) => !placeholderContactPattern.test(contact));
 }
 
 /** Couples share phones, so it takes a first name too, unless the file gave none. */

@@ -2,7 +2,7 @@ import { setImmediate as breathe } from "node:timers/promises";
 import { unpackColumnChoices, type ImportQuestion, type ImportReport, type Input } from "@lambkin/contract";
 import { dateIn } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { chunk, Mutex } from "es-toolkit";
+import { chunk, Mutex, sortBy, uniqBy } from "es-toolkit";
 import type { MemberCaller } from "../../auth/caller";
 import { Database } from "../../database/database";
 import { ownRows } from "../../database/scope";
@@ -51,8 +51,8 @@ export class ImportsService {
       const today = dateIn(timezone, new Date());
       const reading = await readOffThread({ ...file, country, today, columns: unpackColumnChoices(columns) });
       const tally = await (commit ? this.commit(caller, reading) : this.match(caller, reading));
-      reading.warnings.sort((one, other) => one.row - other.row);
-      return { ...reading, ...tally, committed: commit };
+      const warnings = uniqBy(reading.warnings, ({ row, message }) => `${row} ${message}`);
+      return { ...reading, ...tally, warnings: sortBy(warnings, ["row"]), committed: commit };
     } finally {
       this.turn.release();
     }

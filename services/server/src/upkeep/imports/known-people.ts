@@ -3,8 +3,8 @@ import { maxBy } from "es-toolkit";
 import {
   contactsOf,
   differ,
+  getAddressKey,
   isSameParent,
-  keyOf,
   nameKeyOf,
   type Household,
   type ListedPerson,
@@ -47,7 +47,7 @@ export class KnownPeople {
     const clues = (person: ListedPerson): Person[] => [
       ...(person.kind === "parent" ? contactsOf(person).flatMap((contact) => this.find(contact)) : []),
       ...this.bornAs(person),
-      ...(household.address ? this.find(`${nameKeyOf(person)} at ${keyOf(household.address)}`) : []),
+      ...(household.address ? this.find(`${nameKeyOf(person)} at ${getAddressKey(household.address)}`) : []),
     ];
     const votes = (recognised.length > 0 ? recognised : household.people.flatMap(clues)).map(
       (it) => it.familyId,
@@ -65,7 +65,12 @@ export class KnownPeople {
     if (!namesake || !family || another) return undefined;
     if (differ(namesake.birthdate, person.birthdate) || differ(namesake.gender, person.gender))
       return undefined;
-    if (differ(family.address && keyOf(family.address), household.address && keyOf(household.address))) {
+    if (
+      differ(
+        family.address && getAddressKey(family.address),
+        household.address && getAddressKey(household.address),
+      )
+    ) {
       return undefined;
     }
 
@@ -112,6 +117,6 @@ export class KnownPeople {
     this.note(name, person);
     this.note(`${name} in ${person.familyId}`, person);
     if (person.birthdate) this.note(`${name} born ${person.birthdate}`, person);
-    if (address) this.note(`${name} at ${keyOf(address)}`, person);
+    if (address) this.note(`${name} at ${getAddressKey(address)}`, person);
   }
 }

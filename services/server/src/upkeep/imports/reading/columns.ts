@@ -1,7 +1,8 @@
 import type { ColumnChoices, ImportColumn, ImportField } from "@lambkin/contract";
-import { maxBy, uniq } from "es-toolkit";
+import { groupBy, maxBy } from "es-toolkit";
 import type { SheetRow } from "./header-row";
-import { concernOf, meaningOf, squash, type Meaning, type ParentPart } from "./headings";
+import { isFollowUpHeader, meaningOf, squash, type Meaning, type ParentPart } from "./headings";
+import { splitColumnsByKid } from "./kid-columns";
 import { isBlank, readRole, readYesNo } from "./values";
 
 export const parentSlots = [1, 2, 3];
@@ -47,6 +48,22 @@ function byValues({ header, samples, field }: ImportColumn): ImportField | null 
   return field;
 }
 
+/** Matches the columns whose meaning depends on the column before them. */
+function matchFollowUpColumns(columns: readonly ImportColumn[]): void {
+  for (const column of columns) {
+    const previous = columns[column.index - 1];
+    if (!previous) continue;
+    const followsCareColumn = previous.field === "allergies" || previous.field === "specialNeeds";
+    if (followsCareColumn && !column.field && isFollowUpHeader(column.header)) column.field = previous.field;
+
+    const owner = /relation/i.test(previous.header) ? columns[column.index - 2] : previous;
+    if (column.field !== "phone" || owner?.field !== "emergencyName") continue;
+    // A file with a role column has a row per person, so its plain "Phone" is that person's own.
+    const isOwnPhone = columns.some(({ field }) => field === "emergencyPhone" || field === "role");
+    if (!isOwnPhone) column.field = "emergencyPhone";
+  }
+}
+
 /** In a list of kids, a plain "Phone" or "Email" belongs to the parent named before it. */
 function giveContactsToParents(columns: readonly ImportColumn[]): void {
   const has = (pattern: RegExp): boolean => columns.some(({ field }) => pattern.test(field ?? ""));
@@ -60,14 +77,12 @@ function giveContactsToParents(columns: readonly ImportColumn[]): void {
     const part = column.field === "phone" ? "Phone" : "Email";
     const theirs = parentField(Number(/[12]$/.exec(key)?.[0] ?? slot), part);
     const spare = /^(home|family)/.test(key) || columns.some(({ field }) => field === theirs);
-    const afterEmergency = columns[column.index - 1]?.field === "emergencyName" && !has(/^emergencyPhone$/);
-    if (part === "Phone" && afterEmergency) column.field = "emergencyPhone";
-    else column.field = spare ? parentField(1, part) : theirs;
+    column.field = spare ? parentField(1, part) : theirs;
   }
 }
 
 function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): ImportColumn[] {
-  const meanings = headers.map((header) => (concernOf(header) === "sibling" ? undefined : meaningOf(header)));
+  const meanings = headers.map(meaningOf);
   const slots = slotsOf(meanings);
   const columns = headers.map((header, index): ImportColumn => {
     const it = meanings[index];
@@ -80,6 +95,7 @@ function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): Im
     };
     return { ...column, field: byValues(column) };
   });
+  matchFollowUpColumns(columns);
   giveContactsToParents(columns);
 
   const surname = columns.find(({ header }) => squash(header) === "familyname");
@@ -97,10 +113,24 @@ function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): Im
 /** Between two columns for one field: the one chosen, then one with values, then "First name" over "Given name". */
 function claimOf({ index, header, samples }: ImportColumn, choices: ColumnChoices): number {
   return (
-    4 * Number(index in choices) +
-    2 * Number(samples.length > 0) +
-    Number(!/given|display|mailing/i.test(header))
+    4 * Number(index in choices) + 2 * Number(samples.length > 0) + Number(!/given|display/i.test(header))
   );
+}
+
+/** Columns with the same key conflict. A mailing address and a contact's last name have keys of their own. */
+function getConflictKey({ header, field }: ImportColumn): string {
+  const isAddressPart = /^(address2?|city|state|postcode)$/.test(field ?? "");
+  if (isAddressPart && /mailing/i.test(header)) return `mailing ${field}`;
+  return field === "emergencyName" && /last|surname/i.test(header) ? "emergencyLast" : String(field);
+}
+
+/** Leaves one column for each field that takes only one. */
+function unmatchSurplusColumns(columns: readonly ImportColumn[], choices: ColumnChoices): void {
+  const singleValued = columns.filter(({ field }) => field !== null && !takesMany.test(field));
+  for (const candidates of Object.values(groupBy(singleValued, getConflictKey))) {
+    const best = maxBy(candidates, (column) => claimOf(column, choices));
+    for (const column of candidates) if (column !== best) column.field = null;
+  }
 }
 
 /** What each column holds: as the person chose, or else as its heading and values suggest. */
@@ -114,11 +144,6 @@ export function matchColumns(
     return chosen === undefined ? column : { ...column, field: chosen };
   });
 
-  for (const field of uniq(columns.flatMap((column) => column.field ?? []))) {
-    if (takesMany.test(field)) continue;
-    const rivals = columns.filter((column) => column.field === field);
-    const winner = maxBy(rivals, (it) => claimOf(it, choices));
-    for (const rival of rivals) if (rival !== winner) rival.field = null;
-  }
+  for (const kidColumns of splitColumnsByKid(columns)) unmatchSurplusColumns(kidColumns, choices);
   return columns.filter(({ header, samples }) => header || samples.length > 0);
 }

@@ -49,6 +49,8 @@ export function settleDateOrder(
 function yearMonthDay(parts: string[], order: DateOrder): (string | undefined)[] {
   const [one = "", two = "", three] = parts;
   if (/^\d{4}$/.test(one)) return parts;
+  // ChurchCRM writes an unknown year as "0-3-4".
+  if (one === "0" && three?.length !== 4) return ["0000", two, three];
   const dayFirst = /\D/.test(two) || (order === "day-first" && !/\D/.test(one));
   return dayFirst ? [three, two, one] : [three, one, two];
 }

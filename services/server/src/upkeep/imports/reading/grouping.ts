@@ -1,4 +1,4 @@
-import { contactsOf, keyOf, nameKeyOf } from "../household";
+import { contactsOf, getAddressKey, keyOf, nameKeyOf } from "../household";
 import type { RowHousehold } from "./row-household";
 
 interface Cluster {
@@ -17,7 +17,7 @@ function tiesOf(row: RowHousehold, parentContacts: ReadonlySet<string>): string[
   const ties = row.people.flatMap(contactsOf).filter((contact) => parentContacts.has(contact));
   if (row.hasStreet) {
     const named = row.people.filter(({ kind, unnamed }) => kind === "parent" && !unnamed).map(nameKeyOf);
-    const address = keyOf(row.address ?? "");
+    const address = getAddressKey(row.address ?? "");
     ties.push(...[...named, ...(row.name ? [keyOf(row.name)] : [])].map((name) => `${name} at ${address}`));
   }
   if (ties.length > 0) return ties;
@@ -43,6 +43,12 @@ export function groupRows(rows: readonly RowHousehold[]): RowHousehold[][] {
 
   for (const { row, cluster } of entries) if (row.sourceId) tie(cluster, `household ${row.sourceId}`);
   for (const { row, cluster } of entries) for (const key of tiesOf(row, parentContacts)) tie(cluster, key);
+  entries.forEach(({ row, cluster }, index) => {
+    const previous = entries[index - 1];
+    if (!row.continuesPreviousRow || !previous) return;
+    tie(previous.cluster, `row ${index}`);
+    tie(cluster, `row ${index}`);
+  });
 
   const groups = new Map<Cluster, RowHousehold[]>();
   for (const { row, cluster } of entries) {

@@ -1,17 +1,20 @@
 import type { ColumnChoices, DateOrder, ImportQuestion, ImportReport } from "@lambkin/contract";
-import { joinWithAnd, limits, type LocalDate } from "@lambkin/domain";
-import { isEqual, maxBy } from "es-toolkit";
+import { joinWithAnd, type LocalDate } from "@lambkin/domain";
+import { maxBy } from "es-toolkit";
 import { invalidField, Refusal } from "../../../http/refusal";
 import type { Household, Warn } from "../household";
 import { matchColumns } from "./columns";
 import { combineRows } from "./combine-rows";
 import { settleDateOrder } from "./dates";
+import { removeRepeatedPeople, warnOfKidsWithoutParents, warnOfUnrelatedRows } from "./family-checks";
 import { groupRows } from "./grouping";
 import { findHeader, type SheetRow } from "./header-row";
-import { columnQuestions, leftOutWarnings } from "./left-out";
-import { layoutOf, RowCells, type Layout } from "./row-cells";
-import { readRow } from "./row-household";
-import { readSheets, tooManyRows, type Sheet } from "./sheets";
+import { splitColumnsByKid } from "./kid-columns";
+import { columnQuestions, findCustodyInCareNotes, leftOutWarnings } from "./left-out";
+import { layoutOf, type Layout } from "./row-cells";
+import { readRows } from "./row-household";
+import { readSheets, type Sheet } from "./sheets";
+import { extractTable } from "./table";
 
 export interface ReadRequest {
   bytes: Uint8Array;
@@ -39,41 +42,22 @@ function sheetsOfPeople(sheets: Sheet[]): Sheet[] {
   return known.length === 0 && longest ? [longest] : known;
 }
 
-function tableOf({ rows: all }: Sheet): { header: SheetRow; rows: SheetRow[] } {
-  const header = findHeader(all)?.row;
-  // Lists that were pasted together repeat their headings.
-  const rows = all.filter((row) => header && row.number > header.number && !isEqual(row.cells, header.cells));
-  if (!header || rows.length === 0) {
-    throw new Refusal("invalid", "This file lists nobody. It needs a row of headings, with people under it.");
-  }
-  if (rows.length > limits.importRows) throw tooManyRows();
-
-  // Some programs end every row but the headings with a separator, which is harmless.
-  const longer = rows.filter(({ cells }) => cells.length > header.cells.length);
-  const spilled = longer.find(
-    ({ cells }) => longer.length < rows.length || cells.slice(header.cells.length).some(Boolean),
-  );
-  if (!spilled) return { header, rows };
-  throw new Refusal(
-    "invalid",
-    `Row ${spilled.number} has more cells than there are headings, so they may be in the wrong columns. Put quotes around text that holds a comma, or add the missing heading.`,
-  );
-}
-
-function readHouseholds(rows: SheetRow[], layout: Layout): Pick<Reading, "households" | "rowsLeftOut"> {
-  const listed = rows.flatMap((row) => {
-    const household = readRow(new RowCells(layout, row));
-    if (!household) layout.warn(row.number, "This row has no first name, and is left out.");
-    return household ?? [];
-  });
-
-  const households: Household[] = [];
-  let rowsLeftOut = rows.length - listed.length;
-  for (const group of groupRows(listed)) {
-    const household = combineRows(group, layout.warn);
-    if (household.people.length > 0) households.push(household);
+function readHouseholds(
+  rows: SheetRow[],
+  layouts: Layout[],
+  warn: Warn,
+): Pick<Reading, "households" | "rowsLeftOut"> {
+  const rowHouseholds = readRows(rows, layouts);
+  const combinedHouseholds: Household[] = [];
+  let rowsLeftOut = rows.length - rowHouseholds.length;
+  for (const group of groupRows(rowHouseholds)) {
+    warnOfUnrelatedRows(group, warn);
+    const household = combineRows(group, warn);
+    if (household.people.length > 0) combinedHouseholds.push(household);
     else rowsLeftOut += group.length;
   }
+  const households = removeRepeatedPeople(combinedHouseholds, warn);
+  warnOfKidsWithoutParents(households, warn);
   return { households, rowsLeftOut };
 }
 
@@ -83,12 +67,13 @@ export async function readFile(request: ReadRequest): Promise<Reading> {
   const sheets = sheetsOfPeople(await readSheets(bytes));
   const sheet = sheets[request.sheet ?? 0];
   if (!sheet) throw invalidField("sheet", "This file has no such sheet.");
-  const { header, rows } = tableOf(sheet);
+  const { header, rows } = extractTable(sheet);
   const columns = matchColumns(header.cells, rows, choices);
 
-  const born = columns.find(({ field }) => field === "birthdate");
-  const birthdates = born ? rows.map(({ cells }) => cells[born.index] ?? "") : [];
-  const { order, doubtful } = settleDateOrder(born?.header ?? "", birthdates);
+  const birthdateColumns = columns.filter(({ field }) => field === "birthdate");
+  const getBirthdates = ({ cells }: SheetRow): string[] =>
+    birthdateColumns.map(({ index }) => cells[index] ?? "");
+  const { order, doubtful } = settleDateOrder(birthdateColumns[0]?.header ?? "", rows.flatMap(getBirthdates));
 
   const questions: ImportQuestion[] = columnQuestions(columns, choices);
   if (sheets.length > 1 && request.sheet === undefined) {
@@ -99,16 +84,16 @@ export async function readFile(request: ReadRequest): Promise<Reading> {
     });
   }
   if (doubtful && !request.dateOrder) {
-    const row = rows[birthdates.indexOf(doubtful)]?.number;
+    const row = rows.find((candidate) => getBirthdates(candidate).includes(doubtful))?.number;
     const message = `This file doesn't settle whether the day or the month comes first in a date such as ${doubtful} (row ${row}). Choose the date order.`;
     questions.push({ about: "dateOrder", message });
   }
 
-  const warnings = leftOutWarnings(columns, header, rows);
+  const warnings = [...leftOutWarnings(columns, header, rows), ...findCustodyInCareNotes(columns, rows)];
   const warn: Warn = (row, message) => warnings.push({ row, message });
-  const layout = layoutOf(columns, { country, today, dateOrder: request.dateOrder ?? order, warn });
-  const hasNames = layout.columns.fullName ?? layout.columns.first;
-  const listed = readHouseholds(hasNames ? rows : [], layout);
+  const facts = { country, today, dateOrder: request.dateOrder ?? order, warn };
+  const layouts = splitColumnsByKid(columns).map((kidColumns) => layoutOf(kidColumns, facts));
+  const listed = readHouseholds(rows, layouts, warn);
   if (listed.households.length === 0) questions.unshift({ about: "columns", message: noNames });
   return {
     ...listed,

@@ -22,6 +22,7 @@ interface FileFacts {
 /** What is settled once for the whole file. */
 export interface Layout extends FileFacts {
   columns: Partial<Record<ImportField, ImportColumn[]>>;
+  matchedColumns: ImportColumn[];
   hasParentColumns: boolean;
   /** Remembers, since siblings' rows repeat their parents' numbers. */
   readPhone: (cell: string) => string | undefined;
@@ -30,13 +31,14 @@ export interface Layout extends FileFacts {
 /** Texts need a mobile, so a number for home or work comes last. */
 function preference({ header, field }: ImportColumn): number {
   if (!/phone|email/i.test(field ?? "") || /mobile|cell/i.test(header)) return 0;
-  return 1 + Number(/home/i.test(header)) + 2 * Number(/work|other/i.test(header));
+  return 1 + Number(/home/i.test(header)) + 2 * Number(/work|other|alt/i.test(header));
 }
 
 export function layoutOf(columns: readonly ImportColumn[], facts: FileFacts): Layout {
   return {
     ...facts,
     columns: groupBy(sortBy(columns, [preference]), ({ field }) => field ?? "none"),
+    matchedColumns: columns.filter(({ field }) => field !== null),
     hasParentColumns: columns.some(({ field }) => field?.startsWith("parent")),
     readPhone: memoize((cell: string) => readPhone(cell, facts.country)),
   };
@@ -49,6 +51,7 @@ export class RowCells {
   constructor(
     readonly layout: Layout,
     readonly row: SheetRow,
+    readonly continuesPreviousRow = false,
   ) {}
 
   warn(message: string): void {

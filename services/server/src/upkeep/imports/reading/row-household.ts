@@ -1,30 +1,17 @@
-import type { FamilyDetails, Household } from "../household";
-import type { RowCells } from "./row-cells";
-import { readParents, readPerson, readPhones } from "./row-people";
+import { careFields } from "@lambkin/domain";
+import type { Household, ListedPerson } from "../household";
+import { fillDown } from "./fill-down";
+import type { SheetRow } from "./header-row";
+import { readCareNote } from "./row-care";
+import { RowCells, type Layout } from "./row-cells";
+import { readAddress, readEmergencyContact } from "./row-contacts";
+import { readParents, readPeople } from "./row-people";
 
 export interface RowHousehold extends Household {
   /** A town alone says nothing about who lives together. */
   hasStreet: boolean;
-}
-
-function readAddress(cells: RowCells): string | null {
-  const typed = cells.given("postcode");
-  // A spreadsheet drops the zero from a ZIP such as 02134.
-  const postcode = cells.layout.country === "US" ? typed?.replace(/^\d{4}$/, "0$&") : typed;
-  const region = [cells.given("state"), postcode].filter(Boolean).join(" ");
-  const lines = [cells.text("address"), cells.given("address2"), cells.given("city"), region].filter(Boolean);
-  return lines.length > 0 ? cells.checked(lines.join(", "), "note", "Address") : null;
-}
-
-function readEmergencyContact(cells: RowCells): Omit<FamilyDetails, "address"> {
-  const emergencyName = cells.text("emergencyName", "line");
-  if (cells.layout.columns.emergencyPhone || !emergencyName) {
-    return { emergencyName, emergencyPhone: readPhones(cells, "emergencyPhone")[0] ?? null };
-  }
-  // With one column for both: "Elena Ruiz, 615-555-0109".
-  const [, name, number = ""] = /^(.*?)[\s,:–-]*([+(]*\d[\d\s().-]+)$/.exec(emergencyName) ?? [];
-  const emergencyPhone = cells.layout.readPhone(number) ?? null;
-  return { emergencyName: emergencyPhone ? name || null : emergencyName, emergencyPhone };
+  /** The row's parents were copied from the previous row. */
+  continuesPreviousRow: boolean;
 }
 
 /** A total, a footnote, or a heading such as "3rd grade" between the rows. */
@@ -35,10 +22,27 @@ function isRemark({ row, layout }: RowCells): boolean {
   return alone && /[:#*]|\b\d|\b(grade|class|room)\b|(\s\S+){5}/i.test(text.slice(0, 200));
 }
 
-/** Nothing where the row names nobody. */
-export function readRow(cells: RowCells): RowHousehold | undefined {
-  const person = isRemark(cells) ? undefined : readPerson(cells);
-  if (!person) return undefined;
+/** Reads the "Child N" columns in `cells`, which forms fill with "N/A" for a family with fewer kids. */
+function readSiblings(cells: RowCells, firstKid: ListedPerson): ListedPerson[] {
+  if (cells.given("first") ?? cells.given("fullName")) return readPeople(cells);
+  for (const field of careFields) {
+    const note = readCareNote(cells, field);
+    if (note && !firstKid[field]?.includes(note)) {
+      cells.warn(`“${note}” is about a kid with no name, and is left out.`);
+    }
+  }
+  return [];
+}
+
+/** Undefined if the row names nobody. */
+function readRow(cells: RowCells, siblingLayouts: readonly Layout[]): RowHousehold | undefined {
+  const people = readPeople(cells);
+  const [firstPerson] = people;
+  if (!firstPerson) return undefined;
+  const siblings = siblingLayouts.flatMap((layout) =>
+    readSiblings(new RowCells(layout, cells.row), firstPerson),
+  );
+  const parents = cells.layout.hasParentColumns ? readParents(cells, firstPerson) : [];
   const sourceId = cells.given("householdId")?.toLowerCase().replace(/\.0+$/, "") ?? null;
   return {
     // Some systems give everyone without a family the family 0.
@@ -46,7 +50,27 @@ export function readRow(cells: RowCells): RowHousehold | undefined {
     name: cells.given("householdName", "name"),
     address: readAddress(cells),
     hasStreet: cells.given("address") !== null,
+    continuesPreviousRow: cells.continuesPreviousRow,
     ...readEmergencyContact(cells),
-    people: cells.layout.hasParentColumns ? [...readParents(cells, person), person] : [person],
+    people: [...parents, ...people, ...siblings],
   };
+}
+
+/** One household for each row that names someone. `layouts` has one entry for each kid that a row can hold. */
+export function readRows(rows: readonly SheetRow[], layouts: readonly Layout[]): RowHousehold[] {
+  const [layout, ...siblingLayouts] = layouts;
+  if (!layout?.columns.fullName && !layout?.columns.first) return [];
+
+  const households: RowHousehold[] = [];
+  let previousRow: SheetRow | undefined;
+  for (const row of rows) {
+    const typedCells = new RowCells(layout, row);
+    const isPersonRow = !isRemark(typedCells);
+    const cells: RowCells = isPersonRow && previousRow ? fillDown(typedCells, previousRow) : typedCells;
+    const household = isPersonRow ? readRow(cells, siblingLayouts) : undefined;
+    if (household) households.push(household);
+    else cells.warn("This row has no first name, and is left out.");
+    previousRow = household && cells.row;
+  }
+  return households;
 }

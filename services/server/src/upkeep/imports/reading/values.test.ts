@@ -10,8 +10,9 @@ test.each([
   ...["March 4, 2018", "4-Mar-18", "4th of March 2018", "Sunday, Mar. 4, 2018", "2018-03-04T00:00:00-06:00"],
 ])("%s is the 4th of March 2018", (cell) => expect(born(cell)).toBe("2018-03-04"));
 
-test.each(["0000-03-04", "3/4/1885", "9999-3-4", "3/4", "--03-04", "4-Mar"])("%s has no known year", (cell) =>
-  expect(born(cell)).toBeNull(),
+test.each(["0000-03-04", "0-3-4", "3/4/1885", "9999-3-4", "3/4", "--03-04", "4-Mar"])(
+  "%s has no known year",
+  (cell) => expect(born(cell)).toBeNull(),
 );
 
 test.each(["2/29/2019", "2027-01-11", "2018", "8", "March 2018", "soon", "3/4/218", "0/0/2018"])(
@@ -57,3 +58,11 @@ test("splits names", () => {
     expect(splitCouple(couple)).toEqual(["Rosa", "Dan"].map((first) => ({ first, last: "Alvarez" })));
   }
 });
+
+test.each([
+  ["P.K.", -1],
+  ["Pre-K (4 year olds)", -1],
+  ["Going into 4th", 4],
+  ["Gr. 2", 2],
+  ["Nursery", null],
+])("reads the grade %s as %s", (cell, expected) => expect(readGrade(cell)).toBe(expected));

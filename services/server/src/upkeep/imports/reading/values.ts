@@ -19,7 +19,9 @@ export function readYesNo(cell: string): boolean | undefined {
   return /^(no|n|false|f|0)$/i.test(cell) ? false : undefined;
 }
 
-export function readGender(cell: string): Gender | undefined {
+/** Null for another system's "no answer". */
+export function readGender(cell: string): Gender | null | undefined {
+  if (/^(unspecified|unassigned|prefer not to say)$/i.test(cell)) return null;
   if (/^(m|male|b|boy|man)\.?$/i.test(cell)) return "m";
   return /^(f|female|g|girl|woman)\.?$/i.test(cell) ? "f" : undefined;
 }
@@ -28,10 +30,13 @@ const ordinals = "first second third fourth fifth sixth seventh eighth ninth ten
   " ",
 );
 
-export function readGrade(cell: string): number | undefined {
-  const word = fold(cell)
+/** Null for a stage before or after school, which has no grade. */
+export function readGrade(cell: string): number | null | undefined {
+  const word = fold(cell.normalize("NFKC"))
     .replace(/[–—−]/g, "-")
-    .replace(/grade|\bgr\b\.?|\s/g, "");
+    .replace(/^(going into|entering|rising)|\(.*\)$/g, "")
+    .replace(/grader?|\bgr\b|(?<=[a-z])\.|\s/g, "");
+  if (/^(nursery|infant|baby|toddler|graduated?|college|adult)s?$/.test(word)) return null;
   if (/^(pre-?k(inder(gar[td]en)?)?|p-?k|tk|pre-?school)-?[345]?$|^k[34]$/.test(word)) return -1;
   if (/^(k|k5|kg|kinder(gar[td]en)?)$/.test(word)) return 0;
   if (ordinals.includes(word)) return ordinals.indexOf(word) + 1;
@@ -54,7 +59,9 @@ export function readRole(cell: string, heading: string): PersonKind | undefined 
 
 export function meansInactive(cell: string, heading: string): boolean {
   const yes = readYesNo(cell);
-  if (yes === undefined) return /inactive|not active|archived|deceased/i.test(cell);
+  // "Deceased" holds a yes or no in one system and a date in another.
+  if (/deceased/i.test(heading)) return yes ?? /[1-9]/.test(cell);
+  if (yes === undefined) return /inactive|not active|archived|deceased|no longer|^(moved|former)/i.test(cell);
   return /^(is\W?)?(inactive|archived)/i.test(heading) ? yes : !yes;
 }
 
