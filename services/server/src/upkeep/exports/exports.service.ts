@@ -1,4 +1,4 @@
-import { Readable } from "node:stream";
+import { addAbortSignal, Readable } from "node:stream";
 import type { Input } from "@lambkin/contract";
 import { csvLines, writeCsv, type CsvCell, type Place } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
@@ -6,6 +6,7 @@ import { sql } from "drizzle-orm";
 import { Addresses } from "../../addresses";
 import type { MemberCaller } from "../../auth/caller";
 import { ownRows } from "../../database/scope";
+import { Refusal } from "../../http/refusal";
 import { photos } from "../../photos/photos.tables";
 import type { ExportFile, Worded } from "./export-file";
 import { ministryFiles } from "./ministry-files";
@@ -15,6 +16,9 @@ import { zipStream, type ZipEntry } from "./zip-stream";
 
 const rowsAtOnce = 1_000;
 const photosAtOnce = 10;
+/** Each download holds a database connection outside the pool until it ends. */
+const maxDownloadsPerMinistry = 2;
+const downloadTimeoutMs = 60 * 60_000;
 
 function cellOf(value: unknown, write: Worded["write"] | undefined, place: Place): CsvCell {
   if (typeof value === "boolean") return value ? "Yes" : "No";
@@ -42,10 +46,22 @@ async function* csvOf(caller: MemberCaller, snapshot: Snapshot, file: ExportFile
 
 @Injectable()
 export class ExportsService {
+  private readonly ministryIdByDownload = new Map<Readable, string>();
+
   constructor(private readonly addresses: Addresses) {}
 
   zip(caller: MemberCaller, input: Input<"exportEverything">): Readable {
-    return Readable.from(zipStream(this.entries(caller, input)), { objectMode: false });
+    const activeCount = [...this.ministryIdByDownload.values()].filter(
+      (id) => id === caller.ministry.id,
+    ).length;
+    if (activeCount >= maxDownloadsPerMinistry) {
+      throw new Refusal("too_many", "An export is already downloading. Try again when it has finished.");
+    }
+    const download = Readable.from(zipStream(this.entries(caller, input)), { objectMode: false });
+    this.ministryIdByDownload.set(download, caller.ministry.id);
+    download.once("close", () => this.ministryIdByDownload.delete(download));
+    // The timeout frees the slot of a client that stops reading without closing its socket.
+    return addAbortSignal(AbortSignal.timeout(downloadTimeoutMs), download);
   }
 
   private async *entries(caller: MemberCaller, input: Input<"exportEverything">): AsyncGenerator<ZipEntry> {

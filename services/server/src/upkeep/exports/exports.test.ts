@@ -56,12 +56,28 @@ test("holds this ministry's records in its own time, with photos, and nothing of
   );
 });
 
-test("a download that is dropped gives its connection back", async () => {
+/** The export is larger than the socket's buffers, so a download stays open until it is read or cancelled. */
+async function createAdminWithLargeExport() {
   const { admin, addKid, id } = await newMinistry(site);
   await site.query(
     `insert into photos (ministry_id, person_id, "full", thumbnail) values ($1, $2, repeat('x', 20000000)::bytea, '')`,
     [id, (await addKid()).id],
   );
+  return admin;
+}
+
+test("a third concurrent download is rejected until one ends", async () => {
+  const admin = await createAdminWithLargeExport();
+  const startDownload = () => send(site.url, { route: "exportEverything", token: admin.token });
+  const downloads = [await startDownload(), await startDownload()];
+  await expect(admin.exportEverything({ photos: false })).rejects.toMatchObject({ status: 429 });
+
+  for (const { body } of downloads) await body.cancel();
+  await vi.waitFor(() => admin.exportEverything({ photos: false }), { timeout: 20_000 });
+});
+
+test("a download that is dropped gives its connection back", async () => {
+  const admin = await createAdminWithLargeExport();
   const exports = () =>
     site.query(
       "select from pg_stat_activity where datname = current_database() and query like 'fetch 10 from %'",

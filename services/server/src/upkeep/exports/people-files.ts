@@ -58,6 +58,7 @@ const peopleFile: ExportFile = {
     [heading.emergencyName]: lookUp(families.emergencyName, people.familyId),
     [heading.emergencyPhone]: asPhone(lookUp(families.emergencyPhone, people.familyId)),
     Archived: sql`${people.archivedAt} is not null`,
+    "Guest sign-up note": lookUp(families.reviewNote, people.familyId),
     "On the portal": sql`${people.portalMemberId} is not null`,
     Photo: photoOf(photos.personId, people.id),
     "Family photo": photoOf(photos.familyId, people.familyId),
