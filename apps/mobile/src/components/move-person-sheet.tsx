@@ -1,7 +1,14 @@
 import { derived, useDirectoryQuery, useMovePersonMutation } from "@lambkin/api";
 import type { Family, Person } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
-import { familyName, familySearchText, matchesTerms, searchTerms } from "@lambkin/domain";
+import {
+  familyName,
+  familySearchText,
+  joinWithAnd,
+  listDiscardedDetails,
+  matchesTerms,
+  searchTerms,
+} from "@lambkin/domain";
 import {
   Avatar,
   Button,
@@ -32,11 +39,13 @@ export function MovePersonSheet({ person, family, onClose }: MovePersonSheetProp
 
   async function moveTo(other?: Family): Promise<void> {
     const where = other ? `the ${familyName(other.people)} family` : "a new family";
+    const discardedDetails = alone && other ? listDiscardedDetails(family, other) : [];
     const message = [
       person.kind === "kid"
         ? "Their notes, history and pickup lists go along. Only that family's parents will count as theirs."
         : "They'll count as a parent of that family's kids only.",
       alone && `The ${familyName(family.people)} family has nobody else, and will go.`,
+      discardedDetails.length > 0 && `Its ${joinWithAnd(discardedDetails)} won't be kept.`,
     ];
     const question = {
       title: `Move ${person.first} to ${where}?`,

@@ -6,7 +6,7 @@ import type { Demo } from "./demo";
 /** Andre Barnes didn't know that his family was on record, and registered at the kiosk as a guest. */
 export async function addDuplicates({ admin, db, families }: Demo): Promise<void> {
   const barnes = families.flatMap(({ people }) => people).filter(({ last }) => last === "Barnes");
-  const [andre, nia] = ["Andre", "Nia"].map((name) => barnes.find(({ first }) => first === name));
+  const andre = barnes.find(({ first }) => first === "Andre");
   const id = uuid();
   await admin.addFamily({
     id,
@@ -17,7 +17,6 @@ export async function addDuplicates({ admin, db, families }: Demo): Promise<void
         kind: "kid",
         first: "Nia",
         last: "Barnes",
-        birthdate: nia?.birthdate,
         grade: -1,
         allergies: "Kiwi",
       },

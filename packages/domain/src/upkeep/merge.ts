@@ -39,3 +39,16 @@ export function mergedDetails(kept: Details, other: Details, take: readonly Merg
     noTexts: kept.noTexts || other.noTexts,
   };
 }
+
+type FamilyFields = Record<"address" | "emergencyName" | "emergencyPhone" | "photoKey", string | null>;
+
+/** The details that are lost when `source` is emptied into `target`, because `target` has different ones. */
+export function listDiscardedDetails(source: FamilyFields, target: FamilyFields): string[] {
+  const hasConflict = (field: keyof FamilyFields): boolean =>
+    source[field] !== null && target[field] !== null && source[field] !== target[field];
+  const details = [];
+  if (hasConflict("address")) details.push("address");
+  if (hasConflict("emergencyName") || hasConflict("emergencyPhone")) details.push("emergency contact");
+  if (hasConflict("photoKey")) details.push("family photo");
+  return details;
+}

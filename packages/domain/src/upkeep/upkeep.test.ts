@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { bothNotes } from "../people";
-import { isSameSchoolYear, likelyPairs } from ".";
+import { bothNotes, careNoteOf } from "../people";
+import { isSameSchoolYear, likelyPairs, listDiscardedDetails } from ".";
 
 const person = (id, familyId, first, fields) => ({
   id,
@@ -37,6 +37,27 @@ test("pairs a name that is twice in one family, but not across families", () => 
     "a b: name",
   ]);
 });
+
+const createKid = (id, birthdate) => person(id, `family ${id}`, "Mia", { kind: "kid", birthdate });
+
+test("pairs a kid who has no birthdate, such as a kiosk guest, with a namesake in another family", () => {
+  expect(paired([createKid("a", "2018-03-04"), createKid("b", null)])).toEqual(["a b: name"]);
+});
+
+test("does not pair namesakes with different birthdates", () => {
+  expect(paired([createKid("a", "2018-03-04"), createKid("b", "2019-05-06")])).toEqual([]);
+});
+
+test("lists as discarded only the family details that conflict", () => {
+  const source = { address: "9 Elm Street", emergencyName: "Lou", emergencyPhone: null, photoKey: null };
+  const target = { ...source, address: null, emergencyName: "Elena" };
+  expect(listDiscardedDetails(source, target)).toEqual(["emergency contact"]);
+});
+
+test.each(["No allergies", "no known allergies", "None known", "Nope!", "NKDA", "nil"])(
+  "the answer %s is not a care note",
+  (answer) => expect(careNoteOf(answer)).toBeNull(),
+);
 
 test("keeps both care notes unless one repeats the other line for line", () => {
   expect(bothNotes("Peanuts", "nuts")).toBe("Peanuts\nnuts");

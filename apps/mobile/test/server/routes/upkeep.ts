@@ -4,6 +4,12 @@ import { refuse, rowOf, type Handlers } from "../handlers";
 const everyone = (db) => [...db.families.values()].flatMap((family) => family.people);
 const personIn = (db, id) => everyone(db).find((person) => person.id === id);
 
+function removeFromFamily(db, person) {
+  const family = rowOf(db.families, person.familyId);
+  family.people = family.people.filter((member) => member !== person);
+  if (family.people.length === 0) db.families.delete(family.id);
+}
+
 export default {
   /** Files are read by the real server alone. A test leaves the report for its file in `db.importReports`. */
   importPeople: ({ bytes, commit }, { db }) => ({
@@ -16,10 +22,24 @@ export default {
   markDistinct: (pair, { db }) => db.distinctPairs.set(pair.id + pair.otherId, pair),
   mergePeople({ id, otherId, take }, { db }) {
     const [kept, other] = [personIn(db, id), personIn(db, otherId)];
-    const family = rowOf(db.families, other.familyId);
-    family.people = family.people.filter((person) => person !== other);
-    if (family.people.length === 0) db.families.delete(family.id);
+    removeFromFamily(db, other);
     return Object.assign(kept, mergedDetails(kept, other, take));
+  },
+  movePerson({ id, familyId, isNew }, { db }) {
+    const person = personIn(db, id);
+    if (isNew) {
+      const emptyFields = {
+        address: null,
+        emergencyName: null,
+        emergencyPhone: null,
+        photoKey: null,
+        people: [],
+      };
+      db.families.set(familyId, { ...rowOf(db.families, person.familyId), ...emptyFields, id: familyId });
+    }
+    const target = rowOf(db.families, familyId);
+    removeFromFamily(db, person);
+    return target.people.push({ ...person, familyId });
   },
 
   getLastPromotion: (_input, { db }) => ({ last: [...db.promotions.values()].at(-1) ?? null }),

@@ -1,12 +1,13 @@
 import { allOf, useMarkDistinctMutation, useMergePeopleMutation, usePersonQuery } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
 import { fullName, joinWithAnd, mergedDetails, type MergeChoice } from "@lambkin/domain";
-import { Button, Card, confirm, Loaded, Page, Section, SwitchField, Text, toast } from "@lambkin/ui";
+import { Button, Callout, Card, confirm, Loaded, Page, Section, SwitchField, Text, toast } from "@lambkin/ui";
 import { uniqBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { CareNotes } from "../../../components/care-badges";
 import type { ScreenProps } from "../../../navigation/screens";
+import { describeMergeLosses } from "./merge-losses";
 import { DetailChoices, RecordChoice } from "./side-by-side";
 import { useSides } from "./use-sides";
 
@@ -21,7 +22,8 @@ export function MergePage({ people, onDone }: MergePageProps): ReactElement {
   const sides = useSides(people);
   const [keptId, setKeptId] = useState(sides[0].person.id);
   const [take, setTake] = useState<MergeChoice[]>([]);
-  const [joinFamilies, setJoinFamilies] = useState(sides[1].isGuest);
+  // Off by default for a guest kid: the adult who registered them may not be their parent.
+  const [joinFamilies, setJoinFamilies] = useState(sides[1].isGuest && sides[1].person.kind === "parent");
 
   const [kept, other] = sides[0].person.id === keptId ? sides : [sides[1], sides[0]];
   const pair = { id: kept.person.id, otherId: other.person.id };
@@ -29,12 +31,18 @@ export function MergePage({ people, onDone }: MergePageProps): ReactElement {
   const pickups = uniqBy([...kept.person.pickups, ...other.person.pickups], ({ kind, name }) => kind + name);
   const behind =
     other.person.familyId === kept.person.familyId ? [] : other.relatives.map(({ first }) => first);
+  const joiningParents = other.relatives.filter(({ kind }) => kind === "parent").map(({ first }) => first);
+  const losses = describeMergeLosses({ kept, other, email: merged.email, joinFamilies });
 
   async function merge(): Promise<void> {
     const along = joinFamilies && behind.length > 0 ? `, along with ${joinWithAnd(behind)}` : "";
     const agreed = await confirm({
       title: `Merge into one ${fullName(merged)}?`,
-      message: `They'll be in the ${kept.familyName} family${along}. This can't be undone.`,
+      message: [
+        `They'll be in the ${kept.familyName} family${along}.`,
+        ...losses,
+        "This can't be undone.",
+      ].join(" "),
       yes: "Merge them",
     });
     if (!agreed) return;
@@ -71,12 +79,19 @@ export function MergePage({ people, onDone }: MergePageProps): ReactElement {
         <Card>
           <SwitchField
             label={`Bring ${joinWithAnd(behind)} along`}
-            hint="The two families become one."
+            hint={
+              joiningParents.length > 0
+                ? `The two families become one, with ${joinWithAnd(joiningParents)} among every kid's parents.`
+                : "The two families become one."
+            }
             value={joinFamilies}
             onChange={setJoinFamilies}
           />
         </Card>
       )}
+      {losses.map((loss) => (
+        <Callout key={loss} tone="honey" icon="alert-circle" text={loss} />
+      ))}
       <Section title="Kept from both">
         <CareNotes person={{ ...merged, pickups }} />
         <Text variant="small">

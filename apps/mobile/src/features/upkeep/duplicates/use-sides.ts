@@ -1,10 +1,11 @@
 import { useDirectoryQuery } from "@lambkin/api";
-import type { Person } from "@lambkin/contract";
+import type { Family, Person } from "@lambkin/contract";
 import { familyName } from "@lambkin/domain";
 
 /** One of the two records, with where it lives. */
 export interface Side {
   person: Person;
+  family: Family | undefined;
   familyName: string;
   relatives: Person[];
   isGuest: boolean;
@@ -21,6 +22,7 @@ export function useSides([one, other]: readonly [Person, Person]): [Side, Side] 
     const people = family?.people ?? [person];
     return {
       person,
+      family,
       familyName: familyName(people),
       relatives: people.filter(({ id }) => id !== one.id && id !== other.id),
       isGuest: family?.needsReview === true,

@@ -1,6 +1,7 @@
 import { importTemplateHeadings } from "@lambkin/domain";
-import { Avatar, Button, Card, FieldError, Page, Row, Rows, Section, Text } from "@lambkin/ui";
+import { Avatar, Button, Card, FieldError, Icon, Page, Row, Rows, Section, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useShareCsv } from "../../../components/use-share-csv";
 import type { ImportFlow } from "./use-import";
 
@@ -9,12 +10,14 @@ export function StartPage({ flow }: { flow: ImportFlow }): ReactElement {
   return (
     <Page narrow title="Import">
       <Card tone="clay" className="items-center gap-2 py-7">
-        <Avatar icon="document-text-outline" tone="clay" size="large" />
+        <View className="rounded-full bg-card p-4">
+          <Icon name="document-text-outline" color="clay-deep" size={32} />
+        </View>
         <Text role="heading" aria-level={2} variant="heading" color="clay-deep" className="text-center">
           Move in from a spreadsheet
         </Text>
         <Text color="clay-deep" className="max-w-sm pb-2 text-center">
-          Choose a CSV or Excel file. You'll see every family before anything is saved.
+          Choose a CSV or Excel file. You'll see a preview before anything is saved.
         </Text>
         <Button
           icon="folder-open-outline"
