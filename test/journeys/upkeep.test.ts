@@ -38,6 +38,28 @@ test("a new ministry moves in from an untidy list, and leaves with it", async ({
   expect(strFromU8(zip["people.csv"])).toContain("Nell,Whitaker,kid,2018-03-04");
 });
 
+test("leaving an import asks before discarding its answers", async ({ open, ministry }) => {
+  const page = await open(ministry.adminEmail, "/settings/import");
+  await chooseFile(page, untidyList);
+  await page.getByRole("radio", { name: "Day first" }).click();
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
+  await expect(page.getByRole("radio", { name: "Day first" })).toBeChecked();
+});
+
+test("two kids picked by hand merge after a notice of what is discarded", async ({ open, ministry }) => {
+  await ministry.addFamily([parent("Rosa"), kid("Amelia")], { address: "48 Orchard Lane" });
+  await ministry.addFamily([kid("Millie")], { address: "9 Elm Street" });
+  const page = await open(ministry.adminEmail, "/settings/duplicates");
+  await button(page, "Pick two by hand").click();
+  for (const name of [/^Amelia/, /^Millie/]) await page.getByRole("checkbox", { name }).click();
+  await expect(shown(page, "The other family's address won't be kept.")).toBeVisible();
+  await button(page, "Merge").click();
+  await button(page, "Merge them").click();
+  await expect(heading(page, "No likely duplicates")).toBeVisible();
+  expect(await everyone(ministry)).toMatchObject([{ first: "Rosa" }, { first: "Amelia" }]);
+});
+
 test("duplicates are merged side by side or told apart", async ({ open, ministry }) => {
   const [birthdate, phone] = ["2018-03-04", "615-555-0142"];
   await ministry.addFamily([

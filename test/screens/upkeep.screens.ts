@@ -1,4 +1,5 @@
-import { untidyList } from "@lambkin/server/test/imports/index";
+import { sampleText, untidyList } from "@lambkin/server/test/imports/index";
+import { kid, parent } from "@lambkin/server/test/ministry";
 import { button, heading, shown } from "../support/fixtures";
 import { logins, shoot } from "../support/shoot";
 import { answerQuestions, chooseFile } from "../support/upkeep";
@@ -28,6 +29,20 @@ shoot("import-columns", async (given) => {
   return page;
 });
 
+shoot("import-form-responses", async (given) => {
+  const page = await withFile(given, sampleText("irregular/google-form"));
+  await shown(page, "Matched columns").waitFor();
+  return page;
+});
+
+shoot("import-saving", async (given) => {
+  const page = await atPreview(given);
+  // The commit request is never answered, so the progress page stays up.
+  await page.route(/\/imports\?.*commit=true/, () => undefined);
+  await page.getByRole("button", { name: /^Import \d/ }).click();
+  return page;
+});
+
 shoot("import-preview", atPreview);
 
 shoot("import-done", async (given) => {
@@ -44,6 +59,23 @@ shoot("duplicates-merge", async ({ open }) => {
   const page = await open(logins.admin, "/settings/duplicates");
   await page.getByRole("button", { name: /^Nia Barnes/ }).click();
   return page;
+});
+
+shoot("duplicates-merge-long-names", async ({ open, ministry }) => {
+  const last = "Featherstonehaugh-Oyelaran";
+  const parentIds = [];
+  for (const [first, address] of [
+    ["Maximiliana", "48 Orchard Lane"],
+    ["Maxie", "9 Elm Street"],
+  ]) {
+    const contact = { last, phone: "615-555-0142", email: `${first}.${last}@example.org` };
+    const family = await ministry.addFamily(
+      [parent(first, contact), ...(first === "Maxie" ? [] : [kid("Bartholomew", { last })])],
+      { address },
+    );
+    parentIds.push(family.people[0].id);
+  }
+  return open(ministry.adminEmail, `/settings/duplicates/${parentIds.join("/")}`);
 });
 
 shoot("move-person", async ({ open, ministry }) => {

@@ -1,5 +1,6 @@
 import { randomUUID as uuid } from "node:crypto";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { launch, newMinistry, tap } from "./support/app";
 
 const mia = (fields = {}) => ({
@@ -19,39 +20,46 @@ async function openWith(path, ...kids) {
   return { server, files, people: () => [...server.db.families.values()].flatMap((family) => family.people) };
 }
 
-test("an import is refused when too large, keeps its draft while offline, and ends in a summary", async () => {
+const emptyFields = { specialNeeds: null, phone: null, email: null, archived: false, pickups: [] };
+const oneKidReport = {
+  added: { families: 1, kids: 1, parents: 0, archived: 0 },
+  filled: { families: 0, people: 0 },
+  unchangedPeople: 0,
+  rowsLeftOut: 0,
+  familiesInFile: 1,
+  sheets: [],
+  doubtfulDate: null,
+  questions: [],
+  columns: [{ index: 0, header: "Name", samples: ["Mia Chen"], field: "fullName" }],
+  warnings: [{ row: 2, message: "Check this phone." }],
+  preview: [
+    {
+      isNew: true,
+      address: null,
+      people: [mia({ ...emptyFields, allergies: "Eggs", row: 2, outcome: "added" })],
+    },
+  ],
+};
+
+async function openImportPreview() {
   const { server, files } = await openWith("settings/import");
   const bytes = new Uint8Array(8);
-  const blanks = { specialNeeds: null, phone: null, email: null, archived: false, pickups: [] };
-  server.db.importReports.set(bytes, {
-    added: { families: 1, kids: 1, parents: 0, archived: 0 },
-    filled: { families: 0, people: 0 },
-    ...{
-      unchangedPeople: 0,
-      rowsLeftOut: 0,
-      familiesInFile: 1,
-      sheets: [],
-      doubtfulDate: null,
-      questions: [],
-    },
-    columns: [{ index: 0, header: "Name", samples: ["Mia Chen"], field: "fullName" }],
-    warnings: [{ row: 2, message: "Check this phone." }],
-    preview: [
-      {
-        isNew: true,
-        address: null,
-        people: [mia({ ...blanks, allergies: "Eggs", row: 2, outcome: "added" })],
-      },
-    ],
-  });
+  server.db.importReports.set(bytes, oneKidReport);
+  files.pick.mockResolvedValueOnce({ name: "kids.csv", size: bytes.length, read: async () => bytes });
+  await tap("Choose a file");
+  await tap("Preview families");
+  return server;
+}
 
+test("a file over the size limit is rejected before it is read", async () => {
+  const { files } = await openWith("settings/import");
   files.pick.mockResolvedValueOnce({ name: "everyone.csv", size: 11 * 2 ** 20 });
   await tap("Choose a file");
   expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
+});
 
-  files.pick.mockResolvedValueOnce({ name: "kids.csv", size: 8, read: async () => bytes });
-  await tap("Choose a file");
-  await tap("Preview families");
+test("an import that fails offline keeps its draft and can be retried", async () => {
+  const server = await openImportPreview();
   server.offline = true;
   await tap("Import 1 person");
   expect(await screen.findByText(/never adds anyone twice/)).toBeOnTheScreen();
@@ -60,6 +68,29 @@ test("an import is refused when too large, keeps its draft while offline, and en
   await tap("Import 1 person");
   expect(await screen.findByText("All moved in")).toBeOnTheScreen();
   expect(screen.getByText("Check this phone.")).toBeOnTheScreen();
+});
+
+test("the hardware Back button returns from the preview to the columns", async () => {
+  const listeners = new Set();
+  const addListener = jest.spyOn(BackHandler, "addEventListener").mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  await openImportPreview();
+  // Android calls the newest listener first, and stops at the first that returns true.
+  await act(async () => [...listeners].reverse().some((listener) => listener()));
+  addListener.mockRestore();
+  expect(await screen.findByRole("button", { name: "Preview families" })).toBeOnTheScreen();
+});
+
+test("a kid moves to another family", async () => {
+  const kid = mia();
+  const { server } = await openWith(`families/people/${kid.id}`, kid, mia({ first: "Eli", last: "Park" }));
+  await tap("More");
+  await tap("Move to another family");
+  await tap(/Park/);
+  await tap("Move");
+  expect([...server.db.families.values()]).toMatchObject([{ people: [{ first: "Eli" }, { first: "Mia" }] }]);
 });
 
 test("two records of one kid are merged with both allergies", async () => {

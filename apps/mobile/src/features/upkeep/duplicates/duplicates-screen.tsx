@@ -43,7 +43,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<"Duplicates">): Rea
       empty={
         <EmptyState
           title="No likely duplicates"
-          message="People who share a phone, an email, or a name and birthdate will show up here."
+          message="Kids with the same name, and parents with the same phone or email, will show up here."
         >
           <Button variant="quiet" {...byHand} />
         </EmptyState>

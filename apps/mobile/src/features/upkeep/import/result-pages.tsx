@@ -15,6 +15,7 @@ import {
   Spinner,
 } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { useClock } from "../../../components/use-clock";
 import { useShareCsv } from "../../../components/use-share-csv";
 import { useOpenTab } from "../../../navigation/screens";
@@ -45,7 +46,11 @@ export function SavingPage({ draft: { name, report } }: { draft: Draft }): React
           leading={<Avatar icon="cloud-upload-outline" tone="clay" />}
           title="Saving, all or nothing"
           detail={`${counted(Math.round((now.getTime() - start.getTime()) / 1_000), "second")} so far`}
-          trailing={<Spinner />}
+          trailing={
+            <View aria-hidden>
+              <Spinner />
+            </View>
+          }
         />
       </Rows>
     </Page>
