@@ -12,6 +12,7 @@ import { addPhotos } from "./photos";
 import { addPortal } from "./portal";
 import { addSetup } from "./setup";
 import { addTexts } from "./texting";
+import { addDuplicates } from "./upkeep";
 
 const steps: ((demo: Demo) => Promise<void>)[] = [
   // Each may use what the ones before it made.
@@ -24,6 +25,7 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   addTexts,
   addPortal,
   addRecordChanges,
+  addDuplicates,
 ];
 
 interface Site {
