@@ -22,13 +22,25 @@ function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Ke
 
 const ormOn = oncePer((client: pg.Pool | pg.PoolClient): Orm => drizzle({ client, casing: "snake_case" }));
 
+interface Transaction {
+  orm: Orm;
+  /** NOTIFY statements, sent together with the COMMIT. */
+  notifications: string[];
+}
+
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
-  private readonly open = new AsyncLocalStorage<Orm>();
+  private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
 
   constructor({ databaseUrl }: Addresses, log: Log) {
-    this.pool = new pg.Pool({ connectionString: databaseUrl, max: 12, connectionTimeoutMillis: 10_000 });
+    this.pool = new pg.Pool({
+      connectionString: databaseUrl,
+      max: 12,
+      connectionTimeoutMillis: 10_000,
+      // Queries that a transaction starts together share one round trip, and still run in order.
+      pipeline: true,
+    });
     // Without listeners, a connection that is cut would end the process. The pool replaces it by itself.
     this.pool.on("connect", (client) =>
       client.on("error", (error) => log.fault("database connection lost", error)),
@@ -38,19 +50,35 @@ export class Database implements OnApplicationShutdown {
 
   /** Drizzle, inside the current transaction if there is one. */
   get orm(): Orm {
-    return this.open.getStore() ?? ormOn(this.pool);
+    return this.currentTransaction.getStore()?.orm ?? ormOn(this.pool);
   }
 
   /** Joins the current transaction, or starts one. Every write route already runs in one. */
   async transaction<T>(work: () => Promise<T>): Promise<T> {
-    if (this.open.getStore()) return work();
+    if (this.currentTransaction.getStore()) return work();
     const client = await this.pool.connect();
+    const transaction: Transaction = { orm: ormOn(client), notifications: [] };
     try {
-      const orm = ormOn(client);
-      return await orm.transaction(() => this.open.run(orm, work));
+      // Pipelined with the first query. BEGIN fails only on a lost connection, and then that query fails too.
+      client.query("begin").catch(noop);
+      const result = await this.currentTransaction.run(transaction, work);
+      await client.query([...transaction.notifications, "commit"].join("; "));
+      return result;
+    } catch (error) {
+      await client.query("rollback");
+      throw error;
     } finally {
       client.release();
     }
+  }
+
+  /** Sends `payload` to the listeners of `channel` when the current transaction commits, or now without one. */
+  sendNotification(channel: string, payload: string): Promise<void> {
+    return this.transaction(() => {
+      const statement = `notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`;
+      this.currentTransaction.getStore()?.notifications.push(statement);
+      return Promise.resolve();
+    });
   }
 
   /** Waits for whoever holds this name, on any process, and holds it until the current transaction ends. */

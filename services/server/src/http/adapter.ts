@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import { apiPrefix, routes } from "@lambkin/contract";
@@ -30,7 +30,7 @@ export async function createHttpAdapter({ webRoot, trustProxy, log }: HttpOption
     logger: log,
     // Fastify's own request lines hold the URL, and with it any search text.
     logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: "reference" }),
-    genReqId: () => randomBytes(4).toString("hex"),
+    genReqId: () => randomUUID().slice(0, 8),
   });
   const fastify = adapter.getInstance<FastifyInstance>();
   await fastify.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: pagePolicy } });

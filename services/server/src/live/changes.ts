@@ -1,6 +1,5 @@
 import type { Change } from "@lambkin/contract";
 import { Injectable } from "@nestjs/common";
-import { sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 import { Database } from "../database/database";
 import type { Scope } from "../database/scope";
@@ -27,7 +26,7 @@ export class Changes {
   async announce({ ministry }: Scope, change: Change, memberIds?: readonly string[]): Promise<void> {
     for (const batch of memberIds ? chunk(memberIds, membersPerNotice) : [undefined]) {
       const notice: Notice = { ...change, ministryId: ministry.id, memberIds: batch };
-      await this.db.orm.execute(sql`select pg_notify(${changeChannel}, ${JSON.stringify(notice)})`);
+      await this.db.sendNotification(changeChannel, JSON.stringify(notice));
     }
   }
 }
