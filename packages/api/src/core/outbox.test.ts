@@ -88,3 +88,13 @@ test("a large value is stored in pieces under 500 KB, and a write cut short leav
   await expect(shelf.write("families", `${text}!`)).rejects.toThrow("disk full");
   expect((await shelf.readAll()).families === text).toBe(true);
 });
+
+test("a refusal does not restore an entry that was removed while in flight", async () => {
+  const { outbox, run } = await openOutbox(newStorage(), async ({ id }) => {
+    await outbox.remove(id);
+    throw refusal(409);
+  });
+  await outbox.put(entry(1));
+  await run();
+  expect(outbox.entries.getState()).toEqual([]);
+});

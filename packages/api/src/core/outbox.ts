@@ -133,12 +133,18 @@ export class Outbox {
         this.tell(entry.id, { sent: true, answer });
       } catch (error) {
         if (!isFinal(error)) throw error;
-        await (this.tell(entry.id, error)
-          ? this.remove(entry.id)
-          : this.put({ ...entry, refusal: error.problem }));
+        await this.handleRefusal(entry, error);
         this.courier.onRefused(entry);
       }
     }
+  }
+
+  /** Stores the refusal, unless a caller is still waiting for it or the entry was removed while in flight. */
+  private handleRefusal(entry: OutboxEntry, error: Refused): Promise<void> {
+    const wasRemoved = !this.entries.getState().some(({ id }) => id === entry.id);
+    return this.tell(entry.id, error) || wasRemoved
+      ? this.remove(entry.id)
+      : this.put({ ...entry, refusal: error.problem });
   }
 
   /** False where nobody is waiting any more. */
