@@ -34,6 +34,8 @@ export const attendanceNote = z.object({
   /** Empty for a code that matched nobody. */
   personId: maybeText,
   roomId: maybeText,
+  /** As typed, for a kid with no `personId`. */
+  kidName: maybeText,
   adultName: maybeText,
   /** The leader. Empty for what happened at a kiosk. */
   memberId: maybeText,

@@ -20,7 +20,8 @@ const oneFamily = <Kid extends z.ZodType>(kid: Kid): z.ZodArray<Kid> =>
 
 export const checkInFields = tap.extend({ id, kids: oneFamily(seat), overrideCapacity });
 
-export const collectorName = requiredText(2 * limits.name + 1, "Enter the adult's name.");
+const fullNameLength = 2 * limits.name + 1;
+export const collectorName = requiredText(fullNameLength, "Enter the adult's name.");
 
 const forStaff = { callers: ["staff"], topics: ["attendance"] } as const;
 
@@ -33,7 +34,7 @@ export const attendanceRoutes = {
   }),
   undoCheckIn: route("POST /events/:eventId/undos", {
     ...forStaff,
-    /** With `checkInId`, a kid who is in under any other check-in is left alone. */
+    /** With `checkInId`, only that check-in is undone. Without it, all of the kid's attendance at the event is. */
     input: tap.extend({ personId: id, checkInId: id.nullish() }),
   }),
   markArrived: route("POST /events/:eventId/arrivals", { ...forStaff, input: tap.extend({ personId: id }) }),
@@ -63,6 +64,14 @@ export const attendanceRoutes = {
       personIds: z.array(id).max(limits.peopleInFamily),
       roomId: id.optional(),
       adultName: collectorName.optional(),
+    }),
+  }),
+  recordUnlistedPickup: route("POST /events/:eventId/unlisted-pickups", {
+    ...forStaff,
+    input: tap.extend({
+      roomId: id.optional(),
+      kidName: requiredText(fullNameLength, "Enter the kid's name."),
+      adultName: collectorName,
     }),
   }),
 

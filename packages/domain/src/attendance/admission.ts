@@ -10,7 +10,7 @@ export type CheckInOutcome = (typeof checkInOutcomes)[number];
 /** What it does to the kid's record. */
 export type Admission =
   | { outcome: "admitted"; as: "in"; overCapacity: boolean }
-  | { outcome: "admitted"; as: "two_tags" | "already_collected" }
+  | { outcome: "admitted"; as: "two_tags" | "already_in" | "already_collected" }
   | { outcome: Exclude<CheckInOutcome, "admitted"> };
 
 export interface Arrival {
@@ -29,7 +29,9 @@ export function admissionFor(
   record?: { checkoutAt: Instant | null },
 ): Admission {
   if (record?.checkoutAt === null) {
-    return printed ? { outcome: "admitted", as: "two_tags" } : { outcome: "already_checked_in" };
+    if (printed) return { outcome: "admitted", as: "two_tags" };
+    // An offline check-in is stored, since it may follow a check-out that another device has yet to sync.
+    return offline ? { outcome: "admitted", as: "already_in" } : { outcome: "already_checked_in" };
   }
   // A check-in that syncs late must never bring a collected child back.
   if (record && at < record.checkoutAt) return { outcome: "admitted", as: "already_collected" };

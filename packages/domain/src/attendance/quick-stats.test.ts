@@ -35,6 +35,12 @@ test("an overnight event is past only once the day of its end is over in the min
   ]);
 });
 
+test("an event that ends at 11:30 PM still allows pickup after midnight", () => {
+  const event = { startsAt: "2027-01-08T19:00:00.000Z", endsAt: "2027-01-08T23:30:00.000Z" };
+  expect(stageOf(event, "2027-01-09T02:29:00.000Z", "UTC")).toBe("ended");
+  expect(stageOf(event, "2027-01-09T02:30:00.000Z", "UTC")).toBe("past");
+});
+
 test("a tap is never in the future, and a few seconds on the way don't move it", () => {
   const now = new Date(out);
   expect(tapTime("2030-01-01T00:00:00.000Z", now)).toBe(out);

@@ -28,7 +28,7 @@ const guarded = pickupListsOf(
   family,
 );
 const plain = pickupListsOf({ pickups: [] }, family);
-const stay = { claimCodes: ["4827"], twoTags: false };
+const stay = { claimCodes: ["4827"], twoTags: false, checkoutAt: null };
 
 test("an adult on both lists may not collect, and neither may an archived parent", () => {
   expect(guarded.allowed.map(({ name }) => name)).toEqual(["Elise Dubois", "Marc Dubois Sr"]);
@@ -37,6 +37,13 @@ test("an adult on both lists may not collect, and neither may an archived parent
 test.each([
   ["the right code", stay, plain, { claimCode: "4827" }, "released"],
   ["a wrong code", stay, plain, { claimCode: "4828" }, "mismatch"],
+  [
+    "a used code",
+    { ...stay, checkoutAt: "2027-01-10T16:00:00.000Z" },
+    plain,
+    { claimCode: "4827" },
+    "mismatch",
+  ],
   ["no code", stay, plain, {}, "needs_adult"],
   ["a check-in with no code", { ...stay, claimCodes: [] }, plain, { claimCode: "4827" }, "needs_adult"],
   ["a check-in never heard of", undefined, plain, { claimCode: "4827" }, "needs_adult"],
@@ -54,6 +61,25 @@ test.each(["Marc", "DUBOIS, Marc J.", "marc lefevre"])(
     expect(releaseVerdict(stay, guarded, { claimCode: "4827", adult: { name } })).toBe("barred");
   },
 );
+
+const getAllowedNames = (barredName) =>
+  pickupListsOf({ pickups: [listed("1", "barred", barredName)] }, family).allowed.map(({ name }) => name);
+
+test.each(["Marc Lefevre (dad)", "Marc Paul Lefèvre", "Lefevre, Marc", "Marc Lefèvre Jr.", "Marc"])(
+  "a bar typed as %s excludes the parent of that name",
+  (barredName) => {
+    expect(getAllowedNames(barredName)).toEqual(["Elise Dubois"]);
+  },
+);
+
+test.each(["Lefèvre", "Anne Lefèvre", "Marc Hale"])("a bar typed as %s excludes no parent", (barredName) => {
+  expect(getAllowedNames(barredName)).toEqual(["Elise Dubois", "Marc Lefèvre"]);
+});
+
+test("a typed name with a different middle name still matches a barred adult", () => {
+  const lists = pickupListsOf({ pickups: [listed("1", "barred", "Victor James Hale")] }, family);
+  expect(releaseVerdict(stay, lists, { adult: { name: "Victor J. Hale" } })).toBe("barred");
+});
 
 test("one sibling's refusal holds them all", () => {
   expect(gravestVerdict(["released", "barred", "needs_adult"])).toBe("barred");

@@ -1,5 +1,6 @@
-import { isSubset } from "es-toolkit";
+import { isSubset, partition } from "es-toolkit";
 import { fold, fullName, type Named, type PersonKind, type PickupKind } from "../people";
+import type { Instant } from "../time";
 
 /** Gravest first: of several kids' verdicts, the first of these stands for them all. */
 export const releaseVerdicts = ["barred", "mismatch", "needs_adult", "released"] as const;
@@ -19,16 +20,27 @@ export type PickupLists = Record<PickupKind, ListedAdult[]>;
 
 const wordsOf = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [name];
 
-/**
- * A typed name is held to be a barred adult's where either holds all the words of the other, so that neither
- * "Marc" nor "Dubois, Marc J." gets Marc Dubois through. An adult on record must match in full.
- */
+const nameSuffixes = ["jr", "sr", "ii", "iii", "iv"];
+
+/** Whether `words` holds the first and the last of `otherWords`, so that middle names and notes don't count. */
+function containsName(words: string[], otherWords: string[]): boolean {
+  return isSubset(words, [...otherWords.slice(0, 1), ...otherWords.slice(-1)]);
+}
+
+function matchesName({ id, name }: Collector, barredName: string): boolean {
+  const isSuffix = (word: string, index: number): boolean => index > 0 && nameSuffixes.includes(word);
+  const [suffixes, words] = partition(wordsOf(name), isSuffix);
+  const [barredSuffixes, barredWords] = partition(wordsOf(barredName), isSuffix);
+  if (!containsName(words, barredWords) && !containsName(barredWords, words)) return false;
+  if (id === undefined) return true;
+  // An adult on record is a different person if only the last name is shared, or if they have another suffix.
+  const isFullName = words.length > 1 && barredWords.length > 1;
+  return (isFullName || words[0] === barredWords[0]) && isSubset(barredSuffixes, suffixes);
+}
+
+/** Errs towards a match: "Marc", "Dubois, Marc J." and "Marc Dubois" all match a barred "Marc Paul Dubois". */
 export function isBarred(adult: Collector, barred: readonly ListedAdult[]): boolean {
-  const given = wordsOf(adult.name);
-  return barred.some(({ id, name }) => {
-    const overlaps = [isSubset(given, wordsOf(name)), isSubset(wordsOf(name), given)];
-    return adult.id ? id === adult.id || overlaps.every(Boolean) : overlaps.some(Boolean);
-  });
+  return barred.some(({ id, name }) => id === adult.id || matchesName(adult, name));
 }
 
 export function pickupListsOf(
@@ -55,6 +67,7 @@ export function pickupListsOf(
 interface Claimable {
   claimCodes: readonly string[];
   twoTags: boolean;
+  checkoutAt: Instant | null;
 }
 
 /** Whether a kid may go, on a room's device and on the server alike. */
@@ -65,7 +78,8 @@ export function releaseVerdict(
 ): ReleaseVerdict {
   if (adult) return isBarred(adult, barred) ? "barred" : "released";
   if (!claimCode || !stay?.claimCodes.length) return "needs_adult";
-  if (!stay.claimCodes.includes(claimCode)) return "mismatch";
+  // A code is valid for one check-out: the kid may have returned through a kiosk that is offline.
+  if (stay.checkoutAt || !stay.claimCodes.includes(claimCode)) return "mismatch";
   return stay.twoTags || barred.length > 0 ? "needs_adult" : "released";
 }
 

@@ -8,7 +8,10 @@ import { Database } from "../database/database";
 import { ownRows, type Scope } from "../database/scope";
 import { attendanceNotes } from "./attendance.tables";
 
-export type NewNote = Pick<typeof attendanceNotes.$inferInsert, "kind" | "personId" | "roomId" | "adultName">;
+export type NewNote = Pick<
+  typeof attendanceNotes.$inferInsert,
+  "kind" | "personId" | "roomId" | "kidName" | "adultName"
+>;
 
 /** What happened out of the ordinary, kept on the event and on the kid. Nothing edits or removes a note. */
 @Injectable()

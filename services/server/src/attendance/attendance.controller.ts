@@ -47,6 +47,14 @@ export class AttendanceController {
     return this.checkOuts.recordRefusal(caller, input);
   }
 
+  @Route("recordUnlistedPickup")
+  recordUnlistedPickup(
+    @Who() caller: MemberCaller,
+    @Given() input: Input<"recordUnlistedPickup">,
+  ): Promise<void> {
+    return this.checkOuts.recordUnlistedPickup(caller, input);
+  }
+
   @Route("startServing")
   startServing(@Who() caller: MemberCaller, @Given() input: Input<"startServing">): Promise<void> {
     return this.serving.start(caller, input);

@@ -1,11 +1,11 @@
 import { Module } from "@nestjs/common";
 import { DirectoryModule } from "../families/directory.module";
 import { AttendanceRecord } from "./attendance-record";
+import { AttendanceStateLoader } from "./attendance-state";
 import { AttendanceController } from "./attendance.controller";
 import { CheckInStore } from "./check-in-store";
 import { CheckInsService } from "./check-ins.service";
 import { CheckOutsService } from "./check-outs.service";
-import { Door } from "./door";
 import { RollService } from "./roll.service";
 import { Rosters } from "./rosters";
 import { RostersController } from "./rosters.controller";
@@ -16,10 +16,10 @@ import { ServingService } from "./serving.service";
   controllers: [AttendanceController, RostersController],
   providers: [
     AttendanceRecord,
+    AttendanceStateLoader,
     CheckInStore,
     CheckInsService,
     CheckOutsService,
-    Door,
     RollService,
     Rosters,
     ServingService,

@@ -1,4 +1,4 @@
-import { attendanceNoteKinds, attendanceStatuses, checkInWays } from "@lambkin/domain";
+import { attendanceNoteKinds, attendanceStatuses, checkInWays, type Instant } from "@lambkin/domain";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -6,6 +6,7 @@ import {
   check,
   foreignKey,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -43,6 +44,15 @@ export const checkIns = pgTable(
   ],
 );
 
+interface PreviousStay {
+  roomId: string;
+  checkInId: string | null;
+  via: (typeof checkInWays)[number];
+  checkinAt: Instant;
+  arrivedAt: Instant | null;
+  checkoutAt: Instant | null;
+}
+
 /** One row for each kid or staff member at an event, however often they leave and come back. */
 export const attendance = pgTable(
   "attendance",
@@ -60,6 +70,10 @@ export const attendance = pgTable(
     /** Empty while a kid from a kiosk is still on the way to the room. */
     arrivedAt: instant(),
     checkoutAt: instant(),
+    /** The client's uuid for the last check-out that was applied, which makes its replay a no-op. */
+    checkOutId: uuid(),
+    /** The values that a returning kid's check-in replaced, for an undo to restore. */
+    previousStay: jsonb().$type<PreviousStay>(),
     overCapacity: boolean().notNull().default(false),
     twoTags: boolean().notNull().default(false),
   },
@@ -96,6 +110,8 @@ export const attendanceNotes = pgTable(
     kind: attendanceNoteKind().notNull(),
     personId: uuid(),
     roomId: uuid(),
+    /** As typed, for a kid with no `personId`. */
+    kidName: text(),
     adultName: text(),
     memberId: uuid(),
     at: instant().notNull(),

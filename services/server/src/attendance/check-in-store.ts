@@ -1,105 +1,158 @@
 import { randomInt } from "node:crypto";
 import { allClaimCodes, type Instant } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { sql, type Placeholder } from "drizzle-orm";
-import { mapValues, range, snakeCase } from "es-toolkit";
+import { arrayContains, desc, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
+import { range } from "es-toolkit";
 import { Database } from "../database/database";
-import { givenMinistry, ownRow, ownRows, type Scope } from "../database/scope";
+import { ownRow, ownRows, type Scope } from "../database/scope";
 import { Refusal } from "../http/refusal";
 import { kioskCodes } from "../kiosk/kiosk.tables";
+import type { Stay } from "./attendance-state";
 import { attendance, checkIns } from "./attendance.tables";
-import type { Stay } from "./door";
 
-interface NewCheckIn {
+type AttendanceRow = typeof attendance.$inferSelect;
+
+export type NewStay = Pick<
+  AttendanceRow,
+  "personId" | "roomId" | "via" | "checkinAt" | "arrivedAt" | "overCapacity"
+>;
+
+export interface NewCheckIn {
   id: string;
   eventId: string;
   personIds: string[];
   tappedAt: Instant;
+  /** For those of `personIds` that have no attendance row at the event yet. */
+  newStays: NewStay[];
 }
 
-const stayFields = ["roomId", "checkInId", "via", "checkinAt", "arrivedAt", "overCapacity"] as const;
-type NewStay = Pick<Stay, "eventId" | "personId" | (typeof stayFields)[number]>;
-
-const placeholders = <Name extends string>(names: readonly Name[]): Record<Name, Placeholder> =>
-  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<string, Placeholder>;
-
-const [mostDraws, codesPerDraw] = [500, 8];
+const [maxDrawCount, codesPerDraw] = [500, 8];
 
 function drawCodes(): string[] {
   const codes = allClaimCodes();
   return range(codesPerDraw).flatMap(() => codes[randomInt(codes.length)] ?? []);
 }
 
-/** The writes behind a kid's attendance. Those that every check-in makes are prepared. */
+const { placeholder } = sql;
+
+/** Takes the first free one of `codes`, and inserts nothing if there is none. `offset 0` forces index lookups. */
+const insertCheckIn = sql`
+  insert into ${checkIns} (id, ministry_id, event_id, claim_code, person_ids, tapped_at)
+  select ${placeholder("id")}, ${placeholder("ministryId")}, ${placeholder("eventId")}, candidate,
+    ${placeholder("personIds")}, ${placeholder("tappedAt")}
+  from unnest((select ${placeholder("codes")}::char(4)[])) candidate
+  where not exists (
+      select from ${checkIns} where event_id = ${placeholder("eventId")} and claim_code = candidate offset 0)
+    and not (${placeholder("skipReservedCodes")} and exists (
+      select from ${kioskCodes} where ministry_id = ${placeholder("ministryId")} and code = candidate offset 0))
+  limit 1
+  on conflict (event_id, claim_code) do nothing
+  returning id, ministry_id, event_id, claim_code`;
+
+const insertStays = sql`
+  insert into ${attendance}
+    (ministry_id, event_id, check_in_id, person_id, room_id, via, checkin_at, arrived_at, over_capacity)
+  select ministry_id, event_id, id, stay.*
+  from new_check_in, json_to_recordset(${placeholder("newStays")}) stay(
+    "personId" uuid, "roomId" uuid, via check_in_way,
+    "checkinAt" timestamptz, "arrivedAt" timestamptz, "overCapacity" boolean)`;
+
+/** Stores check-ins and the attendance rows of their kids. */
 @Injectable()
 export class CheckInStore {
-  private readonly insertCheckIn;
-  private readonly upsertStay;
+  private readonly insertQuery;
 
   constructor(private readonly db: Database) {
-    const given = placeholders(["id", "ministryId", "eventId", "personIds", "tappedAt", "codes", "drawn"]);
-    const taken = sql`select from ${checkIns} where event_id = ${given.eventId} and claim_code = offered`;
-    const reserved = sql`select from ${kioskCodes} where ${ownRows(givenMinistry, kioskCodes, sql`code = offered`)}`;
-    this.insertCheckIn = db.prepared((orm) =>
+    this.insertQuery = db.prepared((orm) =>
       orm
-        .insert(checkIns)
-        .select(
-          sql`select ${given.id}::uuid, ${given.ministryId}::uuid, ${given.eventId}::uuid, offered,
-            ${given.personIds}::uuid[], ${given.tappedAt}::timestamptz
-          from unnest(${given.codes}::char(4)[]) offered
-          where not (exists (${taken} offset 0) or (${given.drawn} and exists (${reserved} offset 0))) limit 1`,
-        )
-        .onConflictDoNothing({ target: [checkIns.eventId, checkIns.claimCode] })
-        .returning({ claimCode: checkIns.claimCode })
+        .with(orm.$with("new_check_in", {}).as(insertCheckIn), orm.$with("new_stays", {}).as(insertStays))
+        .select({ claimCode: sql<string | null>`claim_code` })
+        .from(sql`new_check_in`)
         .prepare("insert_check_in"),
     );
-
-    const stay = placeholders(stayFields);
-    const afresh = mapValues(stay, (_, field) => sql`excluded.${sql.identifier(snakeCase(field))}`);
-    this.upsertStay = db.prepared((orm) =>
-      orm
-        .insert(attendance)
-        .values({ ...stay, ...placeholders(["ministryId", "eventId", "personId"]) })
-        .onConflictDoUpdate({
-          target: [attendance.eventId, attendance.personId],
-          set: { ...afresh, status: "checked_in", checkoutAt: null, twoTags: false },
-        })
-        .prepare("upsert_stay"),
-    );
   }
 
-  /** With the code that is already on a kiosk's tags, or with none. False where that code is taken. */
-  async addWithCode({ ministry }: Scope, checkIn: NewCheckIn, code: string | null): Promise<boolean> {
-    const offer = { ministryId: ministry.id, codes: [code], drawn: false };
-    return (await this.insertCheckIn().execute({ ...checkIn, ...offer })).length > 0;
+  /** Returns false, and stores nothing, if another check-in of the event has `code`. */
+  async addWithCode(scope: Scope, checkIn: NewCheckIn, code: string | null): Promise<boolean> {
+    return (await this.insertRows(scope, checkIn, { codes: [code], skipReservedCodes: false })).length > 0;
   }
 
-  /** Gives a code that neither another check-in of the event nor any kiosk holds. */
-  async addWithNewCode({ ministry }: Scope, checkIn: NewCheckIn): Promise<string> {
-    for (let draw = 0; draw < mostDraws; draw++) {
-      const offer = { ministryId: ministry.id, codes: drawCodes(), drawn: true };
-      const [added] = await this.insertCheckIn().execute({ ...checkIn, ...offer });
+  /** Returns a code that neither another check-in of the event nor any kiosk holds. */
+  async addWithNewCode(scope: Scope, checkIn: NewCheckIn): Promise<string> {
+    for (let draw = 0; draw < maxDrawCount; draw++) {
+      const [added] = await this.insertRows(scope, checkIn, { codes: drawCodes(), skipReservedCodes: true });
       if (added?.claimCode) return added.claimCode;
     }
     throw new Refusal("conflict", "This event has run out of claim codes.");
   }
 
-  async setKids(scope: Scope, id: string, personIds: string[]): Promise<void> {
+  /** Adds kids to a stored check-in. */
+  async addKids(scope: Scope, { id, eventId, personIds, newStays }: NewCheckIn): Promise<void> {
     await this.db.orm
       .update(checkIns)
-      .set({ personIds })
+      .set({ personIds: sql`${checkIns.personIds} || ${sql.param(personIds)}::uuid[]` })
       .where(ownRow(scope, checkIns, id));
+    const rows = newStays.map((stay) => ({ ...stay, ministryId: scope.ministry.id, eventId, checkInId: id }));
+    await this.db.insertAll(attendance, rows);
   }
 
-  /** A kid who comes back keeps their one row. */
-  async beginStay({ ministry }: Scope, stay: NewStay): Promise<void> {
-    await this.upsertStay().execute({ ...stay, ministryId: ministry.id });
-  }
-
-  async changeStay(scope: Scope, { id }: Stay, changes: Partial<Stay>): Promise<void> {
+  async changeStay(scope: Scope, { id }: Stay, changes: Partial<AttendanceRow>): Promise<void> {
     await this.db.orm
       .update(attendance)
       .set(changes)
       .where(ownRow(scope, attendance, id));
+  }
+
+  /** Sets `twoTags` on the kids who are checked in under `claimCode`, and returns them. */
+  flagDuplicateCode(
+    scope: Scope,
+    eventId: string,
+    claimCode: string,
+  ): Promise<{ personId: string | null }[]> {
+    const { orm } = this.db;
+    const hasCode = ownRows(
+      scope,
+      checkIns,
+      eq(checkIns.eventId, eventId),
+      eq(checkIns.claimCode, claimCode),
+    );
+    const checkInIds = orm.select({ id: checkIns.id }).from(checkIns).where(hasCode);
+    return orm
+      .update(attendance)
+      .set({ twoTags: true })
+      .where(
+        ownRows(scope, attendance, inArray(attendance.checkInId, checkInIds), isNull(attendance.checkoutAt)),
+      )
+      .returning({ personId: attendance.personId });
+  }
+
+  /** The id of the kid's latest check-in that was tapped after `after`, other than `exceptId`. */
+  async findLaterCheckInId(
+    scope: Scope,
+    filter: { eventId: string; personId: string; after: Instant; exceptId?: string | null },
+  ): Promise<string | undefined> {
+    const isLater = ownRows(
+      scope,
+      checkIns,
+      eq(checkIns.eventId, filter.eventId),
+      arrayContains(checkIns.personIds, [filter.personId]),
+      gt(checkIns.tappedAt, filter.after),
+      filter.exceptId ? ne(checkIns.id, filter.exceptId) : undefined,
+    );
+    const [latest] = await this.db.orm
+      .select({ id: checkIns.id })
+      .from(checkIns)
+      .where(isLater)
+      .orderBy(desc(checkIns.tappedAt));
+    return latest?.id;
+  }
+
+  private insertRows(
+    { ministry }: Scope,
+    checkIn: NewCheckIn,
+    candidates: { codes: (string | null)[]; skipReservedCodes: boolean },
+  ): Promise<{ claimCode: string | null }[]> {
+    const newStays = JSON.stringify(checkIn.newStays);
+    return this.insertQuery().execute({ ...checkIn, ...candidates, ministryId: ministry.id, newStays });
   }
 }

@@ -1,12 +1,12 @@
 import type { CheckInAnswer, Input } from "@lambkin/contract";
 import { admissionFor, type Admission, type Arrival, type CheckInOutcome } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { uniqBy } from "es-toolkit";
+import { pick, uniqBy } from "es-toolkit";
 import type { MinistryCaller } from "../auth/caller";
 import { Refusal } from "../http/refusal";
 import { AttendanceRecord, type NewNote } from "./attendance-record";
-import { CheckInStore } from "./check-in-store";
-import { Door, type DoorView, type Stay } from "./door";
+import { AttendanceStateLoader, type AttendanceState, type Stay } from "./attendance-state";
+import { CheckInStore, type NewCheckIn, type NewStay } from "./check-in-store";
 
 export interface CheckIn extends Input<"checkIn">, Pick<Arrival, "printed"> {
   /** One that a kiosk drew from its own. */
@@ -16,15 +16,19 @@ export interface CheckIn extends Input<"checkIn">, Pick<Arrival, "printed"> {
 /** A kid whom this request lets in. */
 type Entry = Extract<Admission, { outcome: "admitted" }> & { personId: string; roomId: string; stay?: Stay };
 
-function decide(checkIn: CheckIn, door: DoorView): Pick<CheckInAnswer, "kids"> & { entries: Entry[] } {
-  const arrival = { ...checkIn, at: door.at };
-  const outcomes = new Map<string, CheckInOutcome>(door.earlier?.personIds.map((id) => [id, "admitted"]));
+function decideOutcomes(
+  checkIn: CheckIn,
+  state: AttendanceState,
+): Pick<CheckInAnswer, "kids"> & { entries: Entry[] } {
+  const arrival = { ...checkIn, at: state.at };
+  const admittedIds = state.storedCheckIn?.personIds ?? [];
+  const outcomes = new Map<string, CheckInOutcome>(admittedIds.map((id) => [id, "admitted"]));
   const entries: Entry[] = [];
   // Kids who were never checked out keep a room full for good, which must not stop a correction.
-  const correcting = checkIn.withoutCode && door.event?.past;
+  const correcting = checkIn.withoutCode && state.event?.past;
 
-  function outcomeFor(askedId: string, roomId: string): CheckInOutcome {
-    const [kid, room] = [door.kids.get(askedId), door.rooms.get(roomId)];
+  function decideOutcome(requestedId: string, roomId: string): CheckInOutcome {
+    const [kid, room] = [state.kids.get(requestedId), state.rooms.get(roomId)];
     const settled = kid && outcomes.get(kid.id);
     if (settled || !kid || !room) return settled ?? "not_found";
 
@@ -37,8 +41,10 @@ function decide(checkIn: CheckIn, door: DoorView): Pick<CheckInAnswer, "kids"> &
     return admission.outcome;
   }
 
-  const asked = uniqBy(checkIn.kids, (kid) => kid.personId);
-  const kids = asked.map(({ personId, roomId }) => ({ personId, outcome: outcomeFor(personId, roomId) }));
+  const kids = uniqBy(checkIn.kids, (kid) => kid.personId).map(({ personId, roomId }) => ({
+    personId,
+    outcome: decideOutcome(personId, roomId),
+  }));
   return { kids, entries };
 }
 
@@ -48,69 +54,89 @@ function notesOn({ overrideCapacity }: CheckIn, { personId, roomId, ...entry }: 
   return [{ kind: overrideCapacity ? "override" : "over_capacity", personId, roomId }];
 }
 
+function buildStay({ kiosk }: MinistryCaller, { at, event }: AttendanceState, entry: Entry): NewStay {
+  const { personId, roomId } = entry;
+  const overCapacity = entry.as === "in" && entry.overCapacity;
+  if (kiosk) return { personId, roomId, overCapacity, via: "kiosk", checkinAt: at, arrivedAt: null };
+  const checkinAt = event?.entryAt ?? at;
+  return { personId, roomId, overCapacity, via: "manual", checkinAt, arrivedAt: checkinAt };
+}
+
 @Injectable()
 export class CheckInsService {
   constructor(
-    private readonly door: Door,
+    private readonly states: AttendanceStateLoader,
     private readonly store: CheckInStore,
     private readonly record: AttendanceRecord,
   ) {}
 
   /** Answers for each kid, and leaves it to the route to say what "nobody" means. */
   async admit(caller: MinistryCaller, checkIn: CheckIn): Promise<CheckInAnswer> {
-    const { eventId } = checkIn;
-    const door = await this.door.open(caller, checkIn);
-    if (door.event?.cancelled && !checkIn.printed) throw new Refusal("conflict", "This event is cancelled.");
-    if (door.earlier && door.earlier.eventId !== eventId)
+    const { id, eventId } = checkIn;
+    const state = await this.states.loadForUpdate(caller, { ...checkIn, checkInId: id });
+    const { at, event, storedCheckIn } = state;
+    if (event?.cancelled && !checkIn.printed) throw new Refusal("conflict", "This event is cancelled.");
+    if (storedCheckIn && storedCheckIn.eventId !== eventId)
       throw new Refusal("conflict", "That check-in is for another event.");
 
-    const { kids, entries } = decide(checkIn, door);
-    if (entries.length === 0) return { claimCode: door.earlier?.claimCode ?? null, kids };
+    const { kids, entries } = decideOutcomes(checkIn, state);
+    let claimCode = storedCheckIn?.claimCode ?? null;
+    if (entries.length === 0) return { claimCode, kids };
 
-    const claimCode = await this.confirm(caller, checkIn, door, entries);
-    for (const entry of entries) await this.enter(caller, checkIn, door, entry);
+    const personIds = entries.map((entry) => entry.personId);
+    const newStays = entries.filter((entry) => !entry.stay).map((entry) => buildStay(caller, state, entry));
+    const row = { id, eventId, personIds, newStays, tappedAt: at };
+    if (storedCheckIn) await this.store.addKids(caller, row);
+    else claimCode = await this.addCheckIn(caller, checkIn, row);
+
+    for (const entry of entries) await this.updateExistingStay(caller, id, state, entry);
     const notes = entries.flatMap((entry) => notesOn(checkIn, entry));
-    await this.record.add(caller, { eventId, at: door.at }, notes);
+    await this.record.add(caller, { eventId, at }, notes);
     return { claimCode, kids };
   }
 
-  /** Stores the check-in itself, and gives its code. */
-  private async confirm(
+  /** Returns the claim code that was stored. */
+  private async addCheckIn(
     caller: MinistryCaller,
-    { id, eventId, claimCode, withoutCode, offline, printed }: CheckIn,
-    { at, earlier }: DoorView,
-    entries: Entry[],
+    { eventId, claimCode, withoutCode, offline, printed }: CheckIn,
+    row: NewCheckIn,
   ): Promise<string | null> {
-    const personIds = entries.map((entry) => entry.personId);
-    if (earlier) {
-      await this.store.setKids(caller, id, [...earlier.personIds, ...personIds]);
-      return earlier.claimCode;
-    }
-    const checkIn = { id, eventId, personIds, tappedAt: at };
-    if (claimCode && (await this.store.addWithCode(caller, checkIn, claimCode))) return claimCode;
-    if (!withoutCode && !offline && !printed) return this.store.addWithNewCode(caller, checkIn);
+    if (claimCode && (await this.store.addWithCode(caller, row, claimCode))) return claimCode;
+    if (!withoutCode && !offline && !printed) return this.store.addWithNewCode(caller, row);
+
     // A code drawn now would be on no tag.
-    await this.store.addWithCode(caller, checkIn, null);
+    await this.store.addWithCode(caller, row, null);
+    if (claimCode) {
+      // Two families now hold `claimCode`, so it must not release the first family's kids by itself.
+      const kids = await this.store.flagDuplicateCode(caller, eventId, claimCode);
+      const notes = kids.map(({ personId }): NewNote => ({ kind: "two_tags", personId }));
+      await this.record.add(caller, { eventId, at: row.tappedAt }, notes);
+    }
     return null;
   }
 
-  private async enter(
+  /** A kid has one attendance row for each event, so a later check-in updates it. */
+  private async updateExistingStay(
     caller: MinistryCaller,
-    { id: checkInId, eventId }: CheckIn,
-    { at, event }: DoorView,
+    checkInId: string,
+    state: AttendanceState,
     entry: Entry,
   ): Promise<void> {
-    const { personId, roomId, stay } = entry;
+    const { stay } = entry;
+    if (!stay) return;
     if (entry.as === "in") {
-      const checkinAt = caller.kiosk ? at : (event?.entryAt ?? at);
-      await this.store.beginStay(caller, {
-        ...{ eventId, personId, roomId, checkInId, checkinAt, overCapacity: entry.overCapacity },
-        ...(caller.kiosk ? { via: "kiosk", arrivedAt: null } : { via: "manual", arrivedAt: checkinAt }),
+      await this.store.changeStay(caller, stay, {
+        ...buildStay(caller, state, entry),
+        checkInId,
+        status: "checked_in",
+        checkoutAt: null,
+        twoTags: false,
+        previousStay: pick(stay, ["roomId", "checkInId", "via", "checkinAt", "arrivedAt", "checkoutAt"]),
       });
-    } else if (stay && entry.as === "two_tags") {
+    } else if (entry.as === "two_tags") {
       await this.store.changeStay(caller, stay, { twoTags: true });
-    } else if (stay) {
-      const checkinAt = at < stay.checkinAt ? at : stay.checkinAt;
+    } else if (entry.as === "already_collected") {
+      const checkinAt = state.at < stay.checkinAt ? state.at : stay.checkinAt;
       await this.store.changeStay(caller, stay, { checkInId: stay.checkInId ?? checkInId, checkinAt });
     }
   }

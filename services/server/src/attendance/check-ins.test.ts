@@ -82,8 +82,8 @@ test("a check-in made offline has no code, and is not refused for a full room or
 test("the server never draws a code that a kiosk owns", async () => {
   const { ministry, checkIn, mia, eli } = await sundayMorning(site);
   await site.query(
-    `with lobby as (insert into kiosks (ministry_id, name, created_at) values ($1, 'Lobby', now()) returning id)
-     insert into kiosk_codes (ministry_id, kiosk_id, code) select $1, id, unnest($2::text[]) from lobby`,
+    `insert into kiosk_codes (ministry_id, kiosk_id, code)
+     select ministry_id, id, unnest($2::text[]) from kiosks where ministry_id = $1 on conflict do nothing`,
     [ministry.id, allClaimCodes().filter((code) => code >= "0200")],
   );
   for (const kid of [mia, eli]) expect((await checkIn([kid])).claimCode).toMatch(/^0[01]/);
@@ -100,6 +100,24 @@ test("an undo is recorded, outlasts a replay, and leaves another device's check-
   await checkIn([mia], { id });
   expect(await rows()).toEqual([]);
   expect(await notes()).toMatchObject([{ kind: "undo", personId: mia.id }]);
+});
+
+test("undoing a return restores the earlier stay and its check-out", async () => {
+  const { admin, eventId, checkIn, checkOut, printed, rowOf, mia, nook } = await sundayMorning(site);
+  await printed([mia], { claimCode: "1111", at: minutesAgo(50) });
+  await checkOut([mia], { claimCode: "1111", at: minutesAgo(10) });
+  const expected = await rowOf(mia);
+
+  const { id: checkInId } = await checkIn([mia], { roomId: nook.id });
+  await admin.undoCheckIn({ eventId, personId: mia.id, checkInId });
+  expect(await rowOf(mia)).toEqual(expected);
+});
+
+test("a sibling sent later under the same id joins the check-in and its code", async () => {
+  const { checkIn, rowOf, mia, eli } = await sundayMorning(site);
+  const { id, claimCode } = await checkIn([mia]);
+  await checkIn([eli], { id });
+  expect(await rowOf(eli)).toMatchObject({ checkInId: id, claimCodes: [claimCode] });
 });
 
 test("a move keeps the code, respects the new room's capacity, and is recorded", async () => {

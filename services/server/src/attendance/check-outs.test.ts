@@ -89,6 +89,48 @@ test("a check-out that syncs after the kid came back leaves them on the room's l
   expect(await rowOf(mia)).toMatchObject({ status: "checked_in" });
 });
 
+test("a code that has released a kid is a mismatch the second time", async () => {
+  const { checkIn, checkOut, mia } = await sundayMorning(site);
+  const { claimCode } = await checkIn([mia]);
+  await checkOut([mia], { claimCode });
+  expect(await checkOut([mia], { claimCode })).toBe("mismatch");
+});
+
+test("a check-out that is resent after the kid returned changes and records nothing", async () => {
+  const { checkIn, checkOut, rowOf, notes, mia } = await sundayMorning(site);
+  const request = { id: uuid(), claimCode: (await checkIn([mia])).claimCode };
+  await checkOut([mia], request);
+  await checkIn([mia]);
+  await checkOut([mia], { ...request, offline: true });
+  expect(await rowOf(mia)).toMatchObject({ status: "checked_in" });
+  expect(await notes()).toEqual([]);
+});
+
+test("an offline return that syncs before its check-out keeps the kid in, and invalidates the used code", async () => {
+  const { checkIn, checkOut, rowOf, mia } = await sundayMorning(site);
+  const { id: checkInId, claimCode } = await checkIn([mia], { at: minutesAgo(50) });
+  await checkIn([mia], { at: minutesAgo(30), offline: true });
+  expect(await rowOf(mia)).toMatchObject({ checkInId });
+  await checkOut([mia], { claimCode, at: minutesAgo(40), offline: true });
+  expect(await rowOf(mia)).toMatchObject({ status: "checked_in", claimCodes: [] });
+});
+
+test("a code that an offline kiosk also printed for another family needs a named adult", async () => {
+  const { ministry, checkIn, printed, checkOut, mia } = await sundayMorning(site);
+  const { claimCode } = await checkIn([mia]);
+  const otherKid = await ministry.addKid("Owen");
+  await printed([otherKid], { claimCode });
+  expect(await checkOut([mia], { claimCode })).toBe("needs_adult");
+  expect(await checkOut([otherKid], { claimCode })).toBe("needs_adult");
+});
+
+test("an offline check-out applies to the siblings that still exist", async () => {
+  const { checkIn, checkOut, rowOf, mia } = await sundayMorning(site);
+  const { claimCode } = await checkIn([mia]);
+  await checkOut([mia, { id: uuid() }], { claimCode, offline: true });
+  expect(await rowOf(mia)).toMatchObject({ status: "checked_out" });
+});
+
 test.each([-180, 180])(
   "a tap is put at its true time when the device's clock is %i minutes out",
   async (error) => {

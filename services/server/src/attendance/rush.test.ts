@@ -27,11 +27,11 @@ async function lobby(capacity) {
   return {
     seat: (number, room = 0) => ({ personId: kids[number].id, roomId: rooms[room].id }),
     rows: async () => (await ministry.admin.listAttendance({ eventId })).items,
-    atOnce: (checkInOf) =>
+    atOnce: (buildInput, route = "checkIn") =>
       Promise.all(
-        range(50).map((number) =>
-          servers[number % 2]
-            .checkIn({ id: uuid(), eventId, ...checkInOf(number) })
+        range(50).map((index) =>
+          servers[index % 2]
+            [route]({ id: uuid(), eventId, ...buildInput(index) })
             .catch((refusal) => refusal),
         ),
       ),
@@ -73,4 +73,25 @@ test("families that name the same kids and rooms in opposite orders never deadlo
   }));
   expect(tally(answers)).toEqual({ admitted: 25, already_checked_in: 25 });
   expect(await rows()).toHaveLength(50);
+});
+
+test("one code, presented 50 times at once, releases the kid once", async () => {
+  const { atOnce, seat } = await lobby();
+  const id = uuid();
+  const [{ claimCode }] = await atOnce(() => ({ id, kids: [seat(0)] }));
+  const answers = await atOnce(() => ({ claimCode, kids: [seat(0)] }), "checkOut");
+  expect(countBy(answers, (answer) => answer.verdict)).toEqual({ released: 1, mismatch: 49 });
+});
+
+test("50 concurrent moves fill a room of 20 exactly", async () => {
+  const { atOnce, seat, rows } = await lobby(20);
+  await atOnce((index) => ({ kids: [seat(index)], overrideCapacity: true }));
+  await atOnce((index) => seat(index, 1), "moveKid");
+  expect((await rows()).filter((row) => row.roomId === seat(0, 1).roomId)).toHaveLength(20);
+});
+
+test("50 concurrent check-ins to a room without a capacity get 50 distinct codes", async () => {
+  const { atOnce, seat } = await lobby();
+  const answers = await atOnce((index) => ({ kids: [seat(index)] }));
+  expect(uniq(answers.map((answer) => answer.claimCode))).toHaveLength(50);
 });

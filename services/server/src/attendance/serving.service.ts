@@ -8,15 +8,15 @@ import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
 import { found } from "../http/refusal";
 import { members } from "../members/members.tables";
+import { AttendanceStateLoader } from "./attendance-state";
 import { attendance } from "./attendance.tables";
-import { Door } from "./door";
 
 /** Staff and helpers in rooms. They have no claim code, and take no place in a room's capacity. */
 @Injectable()
 export class ServingService {
   constructor(
     private readonly db: Database,
-    private readonly door: Door,
+    private readonly states: AttendanceStateLoader,
   ) {}
 
   /** Someone who was serving in another room of the event moves here. */
@@ -24,8 +24,8 @@ export class ServingService {
     const { orm } = this.db;
     const onStaff = ownRows(caller, members, eq(members.id, memberId), ne(members.role, "parent"));
     found(await orm.select({ id: members.id }).from(members).where(onStaff), "staff member");
-    const door = await this.door.open(caller, { ...tap, kids: [] });
-    const { entryAt } = found(compact([door.event]), "event");
+    const { event } = await this.states.loadForUpdate(caller, { ...tap, kids: [] });
+    const { entryAt } = found(compact([event]), "event");
 
     await orm
       .insert(attendance)

@@ -40,6 +40,11 @@ export default {
   moveKid: aboutKid(({ roomId }) => ({ roomId })),
   checkOut: aboutKid(({ claimCode, ...seat }) => ({ id: uuid(), kids: [seat], claimCode })),
   recordRefusedPickup: aboutKid(({ personId }) => ({ kind: "mismatch", personIds: [personId] })),
+  recordUnlistedPickup: aboutKid(({ roomId }) => ({
+    roomId,
+    kidName: "Noor Haddad",
+    adultName: "Lina Haddad",
+  })),
   startServing: aboutHelper,
   stopServing: aboutHelper,
   listAttendance: aboutKid(),

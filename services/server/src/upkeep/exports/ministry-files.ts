@@ -56,6 +56,7 @@ const gatherings: ExportFile[] = [
       When: attendanceNotes.at,
       What: asWords(attendanceNotes.kind),
       Kid: personNamed(attendanceNotes.personId),
+      "Unlisted kid": attendanceNotes.kidName,
       Adult: attendanceNotes.adultName,
       Room: lookUp(rooms.name, attendanceNotes.roomId),
       By: memberNamed(attendanceNotes.memberId),

@@ -32,6 +32,11 @@ const looks: Record<AttendanceNoteKind, NoteLook> = {
     tone: "meadow",
     say: ({ kid, adult }) => `${adult} collected ${kid}`,
   },
+  unlisted_pickup: {
+    icon: "help-circle-outline",
+    tone: "honey",
+    say: ({ kid, adult }) => `${adult} collected ${kid}, who wasn't listed`,
+  },
   two_tags: { icon: "copy-outline", tone: "honey", say: ({ kid }) => `Two tags were printed for ${kid}` },
   override: {
     icon: "people-outline",
@@ -63,7 +68,7 @@ export function NoteRow({ note }: { note: AttendanceNote }): ReactElement {
   return (
     <Row
       title={say({
-        kid: note.personId ? nameOfKid(note.personId) : "",
+        kid: note.personId ? nameOfKid(note.personId) : (note.kidName ?? ""),
         room: nameOf(note.roomId),
         adult: note.adultName ?? "",
       })}
