@@ -1,20 +1,8 @@
 import { kid } from "@lambkin/server/test/ministry";
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, field, heading, shown, test } from "../support/fixtures";
+import { group, openRoom, radio, tick } from "../support/rooms";
 import { site } from "../support/site";
-
-const group = (page, name) => page.getByRole("group", { name });
-const tick = (page, name) => page.getByRole("checkbox", { name });
-const radio = (page, name) => page.getByRole("radio", { name });
-const openRoom = (open, { ministry, eventId, hall }) =>
-  open(ministry.adminEmail, `/events/${eventId}/rooms/${hall.id}`);
-const kindsOf = async (notes) => (await notes()).map((note) => note.kind);
-
-/** As a keyboard-style scanner does: into whatever has the focus, and then Enter. */
-async function scan(page, code) {
-  await expect(field(page, "Claim code")).toBeFocused();
-  await page.keyboard.type(`${code}\n`);
-}
 
 test("acceptance 04: with 2 staff and 9 kids, quick stats show 1 : 4.5 and the gender counts", async ({
   open,
@@ -89,87 +77,6 @@ test("a room sees kids coming, notices one who is overdue, and moves one next do
   await expect.poll(() => rowOf(mia)).toMatchObject({ roomId: nook.id, arrivedAt: expect.any(String) });
 });
 
-test("at the door, a wrong code frees nobody, siblings may leave apart, and a tag works once", async ({
-  open,
-}) => {
-  const sunday = await sundayMorning(site);
-  const { checkIn, notes, mia, eli } = sunday;
-  const { claimCode } = await checkIn([mia, eli]);
-  const page = await openRoom(open, sunday);
-  await button(page, "Scan or enter claim code").click();
-  await scan(page, "6660");
-  await expect(page.getByRole("alert")).toContainText("Nobody was released");
-
-  await scan(page, claimCode);
-  await expect(group(page, "May collect")).toContainText("Rosa Alvarez");
-  await tick(page, "Eli Alvarez").click();
-  await button(page, "Release Mia").click();
-  await expect(shown(page, "In the room · 1")).toBeVisible();
-  await scan(page, claimCode);
-  await button(page, "Release Eli").click();
-  await expect(shown(page, "Checked out · 2")).toBeVisible();
-
-  await scan(page, claimCode);
-  await expect(page.getByRole("alert")).toContainText("That tag was already used");
-  await expect.poll(() => kindsOf(notes)).toEqual(["mismatch", "mismatch", "mismatch"]);
-});
-
-test("offline, a room still checks codes, refuses a barred adult, and leaves a record on the kid", async ({
-  open,
-}) => {
-  const sunday = await sundayMorning(site);
-  const { checkIn, bar, notes, rowOf, mia, marc } = sunday;
-  await bar(mia, { name: "Marc Alvarez", parentId: marc.id });
-  const { claimCode } = await checkIn([mia]);
-  const page = await openRoom(open, sunday);
-  await expect(shown(page, "Must not collect: Marc Alvarez")).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(shown(page, "This list is from")).toBeVisible();
-
-  await button(page, "Check out: Mia Alvarez").click();
-  await scan(page, "6660");
-  await expect(page.getByRole("alert")).toContainText("doesn't match Mia's");
-  await scan(page, claimCode);
-  await button(page, "Release Mia").click();
-  await expect(page.getByRole("alert")).toContainText("Say who is collecting");
-  await radio(page, "Marc Alvarez").click();
-  await button(page, "Turn away and record").click();
-  await expect(page.getByRole("alert")).toContainText("Do not release");
-  await radio(page, "Rosa Alvarez").click();
-  await button(page, "Release Mia").click();
-  await expect(group(page, "Checked out · 1")).toBeVisible();
-  expect(await rowOf(mia)).toMatchObject({ status: "checked_in" });
-
-  await page.context().setOffline(false);
-  await expect.poll(() => kindsOf(notes)).toEqual(["mismatch", "barred_adult", "named_adult"]);
-  await page.goto(`${site.url}/families/people/${mia.id}`);
-  await expect(group(page, "Check-in record")).toContainText(
-    "Marc Alvarez came for Mia Alvarez and was refused",
-  );
-  await expect(group(page, /^Attendance$/)).toContainText(/Room A · In .* · Out /);
-});
-
-test("a tag that the room has not heard of needs a named adult, and its late check-in brings nobody back", async ({
-  open,
-}) => {
-  const sunday = await sundayMorning(site);
-  const { printed, rows, notes, mia } = sunday;
-  const page = await openRoom(open, sunday);
-  await button(page, "Scan or enter claim code").click();
-  await scan(page, "4827");
-  await button(page, "Find the kid by name").click();
-  await page.getByRole("button", { name: /^Mia Alvarez/ }).click();
-  await expect(shown(page, "Can't verify: match the letters and name the adult")).toBeVisible();
-  await radio(page, "Someone else").click();
-  await field(page, "Adult's full name").fill("Elena Ruiz");
-  await button(page, "Release Mia").click();
-  await expect(shown(page, "Mia checked out.")).toBeVisible();
-
-  await printed([mia], { claimCode: "4827", at: minutesAgo(45) });
-  expect(await rows()).toMatchObject([{ status: "checked_out", claimCodes: ["4827"] }]);
-  expect(await notes()).toMatchObject([{ kind: "named_adult", adultName: "Elena Ruiz" }]);
-});
-
 test("a roll call runs offline from today's overview alone, with parents' phones but never a barred one's", async ({
   open,
 }) => {
@@ -189,6 +96,8 @@ test("a roll call runs offline from today's overview alone, with parents' phones
   await tick(page, "Mia Alvarez").click();
   await page.getByRole("tab", { name: "All rooms" }).click();
   await expect(shown(page, "1 of 2 accounted for")).toBeVisible();
+  await button(page, "Who's left?").click();
+  await expect(page.getByRole("checkbox")).toHaveText([/Eli Alvarez/]);
   await tick(page, "Eli Alvarez").click();
   await expect(shown(page, "All 2 accounted for")).toBeVisible();
 });
@@ -212,4 +121,20 @@ test("a past event takes attendance offline, and shows the kid as not checked ou
   await expect
     .poll(async () => (await ministry.admin.listAttendance({ eventId: event.id })).items)
     .toMatchObject([{ checkinAt: event.startsAt, claimCodes: [] }]);
+});
+
+test("siblings who are ticked before the first response share one code", async ({ open }) => {
+  const sunday = await sundayMorning(site);
+  const page = await openRoom(open, sunday);
+  await button(page, "Check in").click();
+  const tickSiblingFirst = (route) =>
+    tick(page, "Eli Alvarez")
+      .click()
+      .then(() => route.continue());
+  await page.route("**/check-ins", tickSiblingFirst, { times: 1 });
+  await tick(page, "Mia Alvarez").click();
+
+  await expect.poll(sunday.rows).toHaveLength(2);
+  const [first, second] = await sunday.rows();
+  expect(second.checkInId).toBe(first.checkInId);
 });

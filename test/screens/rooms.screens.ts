@@ -1,5 +1,6 @@
 import { dateIn, shiftDate } from "@lambkin/domain";
 import { clientFor } from "@lambkin/server/test/client";
+import { kid, parent } from "@lambkin/server/test/ministry";
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, field, shown } from "../support/fixtures";
 import { logins, shoot } from "../support/shoot";
@@ -55,7 +56,7 @@ shootDemo("event", "event");
 shootDemo("room", "room");
 shootDemo("room-kid", "room", (page) => page.getByRole("button", { name: /^Sofia Alvarez/ }).click());
 shootDemo("room-staff", "room", (page) => button(page, "Change who is serving").click());
-shootDemo("roll-call", "rollCall");
+shootDemo("roll-call", "rollCall", (page) => page.getByRole("checkbox").first().click());
 shoot("my-room", ({ open }) => open("noel@example.org", "/my-room"));
 shoot("my-room-quiet-day", async ({ open, ministry }) => {
   await ministry.addEvent({ startsAt: minutesAgo(-3 * 24 * 60) });
@@ -81,8 +82,38 @@ shootTrouble("room-offline", inNook, async (page) => {
 });
 shootTrouble("check-out-mismatch", inNook, enterCode("6660"));
 shootTrouble("check-out-name-the-adult", inNook, enterCode("1111"));
+shootTrouble("check-out-unlisted", inNook, async (page) => {
+  await enterCode("6660")(page);
+  await button(page, "Find the kid by name").click();
+  await button(page, "The kid isn't listed").click();
+});
 shootTrouble(
   "event-record",
   ({ eventId }) => `/events/${eventId}`,
   (page) => button(page, "Record · 3").click(),
 );
+
+/** A kid with long names and every care note, checked in to a room with a long name. */
+async function openWithLongNames(open, getPath) {
+  const sunday = await sundayMorning(site);
+  const { ministry, admin, nook } = sunday;
+  await admin.updateRoom({ id: nook.id, name: "Fellowship Hall East, Upper Elementary Explorers" });
+  const longName = { last: "Featherstonehaugh-Cholmondeley" };
+  const careNotes = { allergies: "Tree nuts", specialNeeds: "Needs a quiet corner after loud songs." };
+  const { people } = await ministry.addFamily([
+    kid("Maximiliana Guadalupe", { ...longName, ...careNotes }),
+    parent("Wilhelmina", longName),
+  ]);
+  const { claimCode } = await sunday.checkIn(people.slice(0, 1), { roomId: nook.id });
+  return { page: await open(ministry.adminEmail, getPath(sunday)), claimCode };
+}
+
+shoot("event-long-names", async ({ open }) => {
+  const { page } = await openWithLongNames(open, ({ eventId }) => `/events/${eventId}`);
+  return page;
+});
+shoot("check-out-match", async ({ open }) => {
+  const { page, claimCode } = await openWithLongNames(open, inNook);
+  await enterCode(claimCode)(page);
+  return page;
+});

@@ -25,7 +25,7 @@ async function kidInRoom() {
   });
   const { claimCode } = await admin.checkIn({ id: uuid(), eventId, kids: [{ personId, roomId }] });
   const open = (path = `events/${eventId}/rooms/${roomId}`) => launch(server, { as: admin, path });
-  return { db: server.db, claimCode, open };
+  return { db: server.db, eventId, claimCode, open };
 }
 
 async function holdUp(data) {
@@ -73,4 +73,13 @@ test("a leader goes from today's event to its roll and its roll call, and phones
   expect(await screen.findByText(/1 of 2 accounted for/)).toBeOnTheScreen();
   await tap(/^Call Rosa Alvarez/);
   expect(dial).toHaveBeenCalledWith("tel:+16155550142");
+});
+
+test("a roll call counts a kid whose person record has not reached the device", async () => {
+  const { db, eventId, open } = await kidInRoom();
+  const [row] = db.attendance.values();
+  db.attendance.set("unsynced", { ...row, personId: uuid() });
+  await open(`events/${eventId}/roll-call`);
+  await tap(/Mia Alvarez/, "checkbox");
+  expect(await screen.findByText("1 to find")).toBeOnTheScreen();
 });

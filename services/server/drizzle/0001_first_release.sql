@@ -1,4 +1,4 @@
-CREATE TYPE "public"."attendance_note_kind" AS ENUM('mismatch', 'named_adult', 'barred_adult', 'doubtful_pickup', 'override', 'over_capacity', 'two_tags', 'undo', 'move', 'reprint');--> statement-breakpoint
+CREATE TYPE "public"."attendance_note_kind" AS ENUM('mismatch', 'named_adult', 'barred_adult', 'doubtful_pickup', 'unlisted_pickup', 'override', 'over_capacity', 'two_tags', 'undo', 'move', 'reprint');--> statement-breakpoint
 CREATE TYPE "public"."attendance_status" AS ENUM('checked_in', 'checked_out');--> statement-breakpoint
 CREATE TYPE "public"."check_in_way" AS ENUM('kiosk', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."care_field" AS ENUM('allergies', 'specialNeeds');--> statement-breakpoint
@@ -27,6 +27,8 @@ CREATE TABLE "attendance" (
 	"checkin_at" timestamp with time zone NOT NULL,
 	"arrived_at" timestamp with time zone,
 	"checkout_at" timestamp with time zone,
+	"check_out_id" uuid,
+	"previous_stay" jsonb,
 	"over_capacity" boolean DEFAULT false NOT NULL,
 	"two_tags" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "attendance_kid_key" UNIQUE("event_id","person_id"),
@@ -42,6 +44,7 @@ CREATE TABLE "attendance_notes" (
 	"kind" "attendance_note_kind" NOT NULL,
 	"person_id" uuid,
 	"room_id" uuid,
+	"kid_name" text,
 	"adult_name" text,
 	"member_id" uuid,
 	"at" timestamp with time zone NOT NULL,

@@ -22,7 +22,7 @@ export function CareBadges({ people }: { people: readonly Person[] }): ReactNode
   const alert = people.some(hasPickupAlert);
   if (!first && !needs && !alert) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+    <View className="max-w-full flex-row flex-wrap gap-1.5 pt-0.5">
       {/* The whole text or just the word: a part of an allergy would pass for all of it. */}
       {first && (
         <Badge

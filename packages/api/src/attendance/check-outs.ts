@@ -16,3 +16,7 @@ export function useRefusedPickupMutation(): QueuedWrite<"recordRefusedPickup"> {
     kind === "mismatch" ? "Record a code that didn't match" : "Record an adult who was turned away",
   );
 }
+
+export function useUnlistedPickupMutation(): QueuedWrite<"recordUnlistedPickup"> {
+  return useTap("recordUnlistedPickup", ({ kidName }) => `Record the pickup of ${kidName}`);
+}

@@ -3,7 +3,13 @@ import { useQueuedWrite, useStanding, type QueuedWrite, type WriteNote } from ".
 import type { Delivery } from "../core/outbox";
 
 type Decision = "checkIn" | "checkOut" | "moveKid";
-type Fact = "undoCheckIn" | "markArrived" | "recordRefusedPickup" | "startServing" | "stopServing";
+type Fact =
+  | "undoCheckIn"
+  | "markArrived"
+  | "recordRefusedPickup"
+  | "recordUnlistedPickup"
+  | "startServing"
+  | "stopServing";
 
 const stamped = <Tap extends object>(tap: Tap): Tap => ({ at: new Date().toISOString(), ...tap });
 

@@ -44,7 +44,6 @@ export function RosterActions({ roster, room, children }: RosterActionsProps): R
           onPress={() => serving.start(me.id, room)}
         />
       )}
-      {children}
       {stage !== "past" && (
         <Button
           {...quietAction}
@@ -55,6 +54,7 @@ export function RosterActions({ roster, room, children }: RosterActionsProps): R
           }
         />
       )}
+      {children}
       {textParents && kids.length > 0 && (
         <Button {...quietAction} icon="chatbubble-outline" label="Text parents" onPress={textThem} />
       )}

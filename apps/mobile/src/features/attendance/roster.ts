@@ -35,6 +35,8 @@ export interface Roster {
   /** Each A to Z. */
   kids: KidStay[];
   staff: Stay[];
+  /** Kids whose attendance row reached this device before their person record did. */
+  unsyncedKids: Stay[];
   directory: Directory;
   /** When the server last confirmed the list. Empty where it never has. */
   confirmedAt?: Date;
@@ -55,11 +57,16 @@ export function useRoster(eventId: string): Read<Roster> {
       const kid = directory.personById.get(row.personId ?? "");
       return kid ? { ...row, id: kid.id, name: fullName(kid), kid } : [];
     });
+    const unsyncedKids = list.items.flatMap((row) =>
+      row.personId && !directory.personById.has(row.personId)
+        ? { ...row, id: row.personId, name: "New kid (name not loaded yet)" }
+        : [],
+    );
     const staff = list.items.flatMap((row) =>
       row.memberId ? { ...row, id: row.memberId, name: nameOf(row.memberId) } : [],
     );
     return {
-      ...{ event, directory, now, name: nameOfEvent(event), attendees: list.items },
+      ...{ event, directory, now, unsyncedKids, name: nameOfEvent(event), attendees: list.items },
       stage: stageOf(event, now.toISOString(), timezone),
       rooms: all.rooms.filter((room) => event.roomIds.includes(room.id)),
       kids: alphabetical(kids, (stay) => stay.name),

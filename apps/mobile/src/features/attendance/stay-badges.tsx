@@ -32,10 +32,16 @@ export function StatusBadge({
   );
 }
 
-export function StayFlags({ stay, children }: { stay: Attendee; children?: ReactNode }): ReactNode {
+export interface StayFlagsProps {
+  stay: Attendee;
+  className?: string;
+  children?: ReactNode;
+}
+
+export function StayFlags({ stay, className = "", children }: StayFlagsProps): ReactNode {
   if (!children && !stay.firstTime && !stay.twoTags && !stay.overCapacity) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+    <View className={`max-w-full flex-row flex-wrap gap-1.5 pt-0.5 ${className}`}>
       {children}
       {stay.firstTime && <Badge tone="meadow" icon="sparkles" label="First time" />}
       {stay.twoTags && <Badge tone="alarm" icon="copy" label="Two tags" />}

@@ -1,5 +1,6 @@
 import { Avatar, Row, type RowProps } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { CareBadges } from "../../components/care-badges";
 import { PersonAvatar } from "../../components/person-avatar";
 import type { Stay } from "./roster";
@@ -7,10 +8,12 @@ import type { Stay } from "./roster";
 export interface StayRowProps extends Omit<RowProps, "title" | "leading" | "detail"> {
   stay: Stay;
   detail: ReactElement | false;
+  /** Rendered before the care badges, on the same line where they fit. */
+  badges?: ReactElement;
 }
 
 /** A kid or a staff member, in a list that holds both. */
-export function StayRow({ stay: { name, kid }, detail, ...row }: StayRowProps): ReactElement {
+export function StayRow({ stay: { name, kid }, detail, badges, ...row }: StayRowProps): ReactElement {
   return (
     <Row
       {...row}
@@ -19,7 +22,10 @@ export function StayRow({ stay: { name, kid }, detail, ...row }: StayRowProps): 
       detail={
         <>
           {detail}
-          {kid && <CareBadges people={[kid]} />}
+          <View className="flex-row flex-wrap gap-x-1.5 gap-y-1">
+            {badges}
+            {kid && <CareBadges people={[kid]} />}
+          </View>
         </>
       }
     />

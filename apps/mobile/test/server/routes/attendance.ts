@@ -18,7 +18,7 @@ const present = { status: "checked_in", checkoutAt: null };
 const leftAt = (at) => ({ at, status: "checked_out", checkoutAt: at });
 
 function note({ db, caller, now }, fields) {
-  const blank = { id: uuid(), personId: null, roomId: null, adultName: null };
+  const blank = { id: uuid(), personId: null, roomId: null, kidName: null, adultName: null };
   db.attendanceNotes.set(blank.id, { ...blank, memberId: caller.member.id, at: now, ...fields });
 }
 
@@ -66,6 +66,7 @@ export default {
   },
   recordRefusedPickup: ({ personIds: [personId = null], ...refusal }, context) =>
     note(context, { ...refusal, personId }),
+  recordUnlistedPickup: (pickup, context) => note(context, { ...pickup, kind: "unlisted_pickup" }),
 
   startServing: (duty, { db, now }) => put(db, { at: now, ...duty, ...present }),
   stopServing: ({ eventId, memberId, undo }, { db, now }) =>

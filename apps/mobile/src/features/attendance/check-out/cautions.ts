@@ -1,11 +1,22 @@
+import { formatTime } from "@lambkin/domain";
 import type { Claimed } from "./use-release";
 
 export const cannotVerify = "Can't verify: match the letters and name the adult.";
 
 /** Why the code alone won't release a kid. */
-export function cautionsFor({ kid, stay, lists }: Claimed, claimCode?: string): string[] {
+export function getCautions(
+  { kid, stay, checkoutAt, lists }: Claimed,
+  claimCode: string | undefined,
+  timezone: string,
+): string[] {
   const { first } = kid;
   const alert = lists.barred.length > 0 ? [`${first} has a pickup alert.`] : [];
+  if (checkoutAt)
+    return [
+      `${first} was already checked out at ${formatTime(checkoutAt, timezone)}.`,
+      cannotVerify,
+      ...alert,
+    ];
   if (!stay) return [cannotVerify, ...alert];
   if (stay.twoTags) return [`Two tags are out for ${first}, so neither is proof.`, ...alert];
   if (stay.claimCodes.length === 0) return [`${first} was checked in without a code.`, ...alert];

@@ -8,6 +8,7 @@ import { ClaimedKids } from "./claimed-kids";
 import { CodeEntry } from "./code-entry";
 import { Collectors } from "./collectors";
 import { Stop } from "./stop";
+import { UnlistedPickupSheet } from "./unlisted-pickup-sheet";
 import { useClaim, type Claim } from "./use-claim";
 import { useRelease } from "./use-release";
 
@@ -22,11 +23,13 @@ export interface CheckOutSheetProps {
 // Both steps share one sheet: a new one would take the focus, and a scanner's closing Enter would shut it.
 export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetProps): ReactElement {
   const { online } = useConnection();
-  const { claim, mismatch, tryCode, claimByName, setClaim } = useClaim(roster, room, kidId);
+  const { claim, mismatch, tryCode, claimByName, setClaim, clearMismatch } = useClaim(roster, room, kidId);
   const step = useRelease(roster, room, claim);
-  const [finding, setFinding] = useState(false);
+  const [overlay, setOverlay] = useState<"search" | "unlisted">();
   const [last, setLast] = useState<{ names: string; claimCode?: string }>();
   const asked = kidId && stayOf(roster, kidId)?.kid;
+  // Offline, or after an unknown code, the kid's check-in may be missing from the roster.
+  const searchesAllKids = !online || mismatch !== undefined;
   const waitingIds = inRoom(roster.kids, room)
     .filter(isIn)
     .map((stay) => stay.id);
@@ -70,7 +73,7 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
     <Button
       variant="quiet"
       label={mismatch && !kidId ? "Find the kid by name" : "No tag? Name the adult"}
-      onPress={() => (kidId ? claimByName(kidId) : setFinding(true))}
+      onPress={() => (kidId ? claimByName(kidId) : setOverlay("search"))}
     />
   );
 
@@ -84,15 +87,31 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
       ) : (
         <CodeEntry mismatch={mismatch?.message} anyKid={!kidId} last={last} onCode={tryCode} />
       )}
-      {finding && (
+      {overlay === "search" && (
         <PersonPicker
           title="Who is being collected?"
-          only={online && !mismatch ? (kid) => waitingIds.includes(kid.id) : undefined}
+          only={searchesAllKids ? undefined : (kid) => waitingIds.includes(kid.id)}
           onPick={(kid) => {
-            setFinding(false);
+            setOverlay(undefined);
             claimByName(kid.id);
           }}
-          onClose={() => setFinding(false)}
+          footer={
+            searchesAllKids && (
+              <Button variant="quiet" label="The kid isn't listed" onPress={() => setOverlay("unlisted")} />
+            )
+          }
+          onClose={() => setOverlay(undefined)}
+        />
+      )}
+      {overlay === "unlisted" && (
+        <UnlistedPickupSheet
+          eventId={roster.event.id}
+          roomId={room?.id}
+          onSaved={(names) => {
+            setLast({ names, claimCode: mismatch?.claimCode });
+            clearMismatch();
+          }}
+          onClose={() => setOverlay(undefined)}
         />
       )}
     </Sheet>

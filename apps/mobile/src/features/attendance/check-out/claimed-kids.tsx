@@ -1,8 +1,8 @@
-import { useSetup } from "@lambkin/api";
+import { useMinistry, useSetup } from "@lambkin/api";
 import { Callout, Rows, toggled } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { PersonRow } from "../../../components/person-row";
-import { cautionsFor } from "./cautions";
+import { getCautions } from "./cautions";
 import type { Claim } from "./use-claim";
 import type { ReleaseStep } from "./use-release";
 
@@ -14,12 +14,18 @@ export interface ClaimedKidsProps {
 
 export function ClaimedKids({ step, claim, onChange }: ClaimedKidsProps): ReactElement {
   const { nameOf } = useSetup();
-  const cautions = step.leavers.flatMap((leaver) => cautionsFor(leaver, claim.claimCode));
+  const { timezone } = useMinistry();
+  const cautions = step.leavers.flatMap((leaver) => getCautions(leaver, claim.claimCode, timezone));
   const hasChoice = step.claimed.length > 1 || step.leavers.length === 0;
   return (
     <>
       {cautions.length > 0 && <Callout tone="honey" icon="alert-circle" text={cautions.join(" ")} />}
-      {!step.needsAdult && <Callout tone="meadow" icon="checkmark-circle" text="The code matches." />}
+      {claim.otherRoomsOnly && (
+        <Callout tone="honey" icon="alert-circle" lead="Not for this room." text="That code is only for:" />
+      )}
+      {!step.needsAdult && !claim.otherRoomsOnly && (
+        <Callout tone="meadow" icon="checkmark-circle" text="The code matches." />
+      )}
       <Rows>
         {step.claimed.map(({ kid, stay, leaving }) => (
           <PersonRow

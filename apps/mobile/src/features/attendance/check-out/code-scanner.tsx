@@ -12,16 +12,18 @@ export interface CodeScannerProps {
   onCode: (claimCode: string) => void;
 }
 
+const rescanDelayMs = 3_000;
+
 export function CodeScanner({ usedCode, onCode }: CodeScannerProps): ReactElement {
   const [permission, askPermission] = useCameraPermissions();
   const [scanning, setScanning] = useScanning();
-  const lastSeen = useRef(usedCode);
+  const lastScan = useRef({ data: usedCode, seenAt: Date.now() });
 
-  // The camera reports a tag on every frame.
+  // The camera reports a tag on every frame, so a tag counts again only after `rescanDelayMs` out of view.
   function onScan({ data }: { data: string }): void {
-    if (data === lastSeen.current) return;
-    lastSeen.current = data;
-    if (allClaimCodes().includes(data)) onCode(data);
+    const isRepeat = data === lastScan.current.data && Date.now() - lastScan.current.seenAt < rescanDelayMs;
+    lastScan.current = { data, seenAt: Date.now() };
+    if (!isRepeat && allClaimCodes().includes(data)) onCode(data);
   }
 
   async function start(): Promise<void> {

@@ -11,6 +11,8 @@ export interface Claim {
   /** Those who are leaving by this door. Siblings in other rooms are collected there. */
   leavingIds: string[];
   claimCode?: string;
+  /** The code is valid, but for no kid in the room that it was presented to. */
+  otherRoomsOnly?: boolean;
 }
 
 export interface ClaimStep {
@@ -21,6 +23,7 @@ export interface ClaimStep {
   /** Goes on without a matching code, which means naming the adult. */
   claimByName: (kidId: string) => void;
   setClaim: (claim: Claim | undefined) => void;
+  clearMismatch: () => void;
 }
 
 const claimFor = (kidId: string, claimCode?: string): Claim => ({
@@ -44,7 +47,12 @@ export function useClaim(roster: Roster, room?: Room, kidId?: string): ClaimStep
     if (kidId ? kidIds.includes(kidId) : kidIds.length > 0) {
       const here = inRoom(waiting, room).filter((stay) => !asked || stay.roomId === asked.roomId);
       setMismatch(undefined);
-      return setClaim({ kidIds, leavingIds: here.map((stay) => stay.id), claimCode });
+      return setClaim({
+        kidIds,
+        leavingIds: here.map((stay) => stay.id),
+        claimCode,
+        otherRoomsOnly: here.length === 0,
+      });
     }
 
     const spent = holders.filter((stay) => !kidId || stay.id === kidId);
@@ -66,5 +74,5 @@ export function useClaim(roster: Roster, room?: Room, kidId?: string): ClaimStep
     setMismatch(undefined);
   }
 
-  return { claim, mismatch, tryCode, claimByName, setClaim };
+  return { claim, mismatch, tryCode, claimByName, setClaim, clearMismatch: () => setMismatch(undefined) };
 }

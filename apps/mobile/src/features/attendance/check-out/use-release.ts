@@ -7,6 +7,7 @@ import {
   releaseVerdict,
   suggestRoom,
   type Collector,
+  type Instant,
   type PickupLists,
   type ReleaseVerdict,
 } from "@lambkin/domain";
@@ -19,6 +20,8 @@ export interface Claimed {
   kid: Person;
   /** Empty where this device knows of no check-in that is still open. */
   stay?: KidStay;
+  /** Set where the kid was already checked out. */
+  checkoutAt?: Instant | null;
   lists: PickupLists;
   leaving: boolean;
 }
@@ -41,7 +44,7 @@ export interface ReleaseStep {
 
 function refusalFor(verdict: ReleaseVerdict, adult?: Collector): string {
   if (verdict === "barred") return `Do not release. ${adult?.name} must not collect. Get an admin now.`;
-  if (verdict === "mismatch") return "That code is no longer the right one. Name the adult.";
+  if (verdict === "mismatch") return "That code was already used or replaced. Nobody was released.";
   return "Say who is collecting.";
 }
 
@@ -57,10 +60,9 @@ export function useRelease(roster: Roster, room: Room | undefined, claim: Claim 
   const { kidIds = [], leavingIds = [], claimCode } = claim ?? {};
   const claimed = kidIds.flatMap((id): Claimed[] => {
     const [kid, stay] = [directory.personById.get(id), stayOf(roster, id)];
-    const open = stay && isIn(stay) ? stay : undefined;
-    return kid
-      ? [{ kid, stay: open, lists: pickupListsFor(directory, kid), leaving: leavingIds.includes(id) }]
-      : [];
+    if (!kid) return [];
+    const status = stay && isIn(stay) ? { stay } : { checkoutAt: stay?.checkoutAt };
+    return [{ ...status, kid, lists: pickupListsFor(directory, kid), leaving: leavingIds.includes(id) }];
   });
   const leavers = claimed.filter(({ leaving }) => leaving);
   const verdictOf = ({ stay, lists }: Claimed, named?: Collector): ReleaseVerdict =>

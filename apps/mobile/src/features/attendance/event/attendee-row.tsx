@@ -20,12 +20,12 @@ export function AttendeeRow({ stay, stage, roomName, onPress }: AttendeeRowProps
       stay={stay}
       onPress={onPress}
       detail={
-        <>
-          <Text variant="small">{[roomName, formatStay(stay, timezone)].filter(Boolean).join(" · ")}</Text>
-          <StayFlags stay={stay}>
-            <StatusBadge stay={stay} stage={stage} />
-          </StayFlags>
-        </>
+        <Text variant="small">{[roomName, formatStay(stay, timezone)].filter(Boolean).join(" · ")}</Text>
+      }
+      badges={
+        <StayFlags stay={stay}>
+          <StatusBadge stay={stay} stage={stage} />
+        </StayFlags>
       }
     />
   );

@@ -54,7 +54,7 @@ function Attendees({ roster, room, open, before }: TabProps & { before?: ReactEl
     <List
       joined
       before={before}
-      items={inRoom([...roster.kids, ...roster.staff], room)}
+      items={inRoom([...roster.kids, ...roster.unsyncedKids, ...roster.staff], room)}
       keyOf={(stay) => stay.id}
       renderItem={(stay) => (
         <AttendeeRow

@@ -20,7 +20,7 @@ const phonesPerKid = 2;
 export function RollCallRow({ stay, directory, ...tick }: RollCallRowProps): ReactElement {
   const { country } = useMinistry();
   const contacts = stay.kid ? contactsOf(directory, stay.kid).slice(0, phonesPerKid) : [];
-  const notes = stay.kid
+  const notes = stay.personId
     ? [stay.arrivedAt === null && "Was on the way to the room", contacts.length === 0 && "No phone on record"]
     : ["Staff"];
   const detail = notes.filter(Boolean).join(" · ");

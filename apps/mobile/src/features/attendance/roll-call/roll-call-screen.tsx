@@ -1,53 +1,13 @@
-import {
-  Badge,
-  Button,
-  Card,
-  confirm,
-  EmptyState,
-  List,
-  Loaded,
-  Meter,
-  PageFrame,
-  Text,
-  columnOf,
-} from "@lambkin/ui";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Button, columnOf, confirm, EmptyState, List, Loaded, PageFrame } from "@lambkin/ui";
+import { useState, type ReactElement } from "react";
 import type { ScreenProps } from "../../../navigation/screens";
 import { chosenRoom, RoomTabs } from "../room-tabs";
 import { inRoom, isIn, useRoster, type Roster, type Stay } from "../roster";
 import { RosterNotices } from "../roster-state";
 import { OtherEvents } from "./other-events";
+import { RollCallProgress, RoomHeading, type Tally } from "./roll-call-progress";
 import { RollCallRow } from "./roll-call-row";
 import { useTicks } from "./use-ticks";
-
-interface Tally {
-  found: number;
-  of: number;
-}
-
-function Progress({ found, of }: Tally): ReactElement {
-  const done = found === of;
-  return (
-    <Card tone={done ? "meadow" : undefined} className="gap-2">
-      <Text role="status" variant="strong" color={done ? "meadow" : "ink"}>
-        {done ? `All ${of} accounted for` : `${found} of ${of} accounted for · ${of - found} to find`}
-      </Text>
-      <Meter value={found} of={of} />
-    </Card>
-  );
-}
-
-function RoomHeading({ name, found, of }: Tally & { name: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-3 pb-2 pt-4">
-      <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-        {name}
-      </Text>
-      <Badge tone={found === of ? "meadow" : "honey"} label={`${found} of ${of}`} />
-    </View>
-  );
-}
 
 function RollCallPage({
   roster,
@@ -56,12 +16,20 @@ function RollCallPage({
 }: ScreenProps<"RollCall"> & { roster: Roster }): ReactElement {
   const ticks = useTicks(roster.now);
   const room = chosenRoom(roster.rooms, route.params.roomId);
-  const everyone = inRoom([...roster.kids, ...roster.staff], room).filter(isIn);
+  const [missingOnly, setMissingOnly] = useState(false);
+  const everyone = inRoom([...roster.kids, ...roster.unsyncedKids, ...roster.staff], room).filter(isIn);
   const isFound = ({ id }: Stay): boolean => ticks.ids.includes(id);
-  const tallyOf = (stays: Stay[]): Tally => ({ found: stays.filter(isFound).length, of: stays.length });
+  const getTally = (stays: Stay[]): Tally => ({
+    foundCount: stays.filter(isFound).length,
+    totalCount: stays.length,
+  });
+  const missing = everyone.filter((stay) => !isFound(stay));
+  const visible = missingOnly && missing.length > 0 ? missing : everyone;
   const lines = roster.rooms.flatMap((each) => {
-    const stays = inRoom(everyone, each);
-    return stays.length > 0 ? [{ id: each.id, name: each.name, ...tallyOf(stays) }, ...stays] : [];
+    const stays = inRoom(visible, each);
+    return stays.length > 0
+      ? [{ id: each.id, name: each.name, ...getTally(inRoom(everyone, each)) }, ...stays]
+      : [];
   });
 
   async function startOver(): Promise<void> {
@@ -80,7 +48,15 @@ function RollCallPage({
       pinned={
         <RoomTabs rooms={roster.rooms} room={room} onChange={(roomId) => navigation.setParams({ roomId })} />
       }
-      footer={everyone.length > 0 && <Progress {...tallyOf(everyone)} />}
+      footer={
+        everyone.length > 0 && (
+          <RollCallProgress
+            {...getTally(everyone)}
+            missingOnly={missingOnly}
+            onToggleFilter={() => setMissingOnly(!missingOnly)}
+          />
+        )
+      }
     >
       <List
         joined
@@ -88,7 +64,7 @@ function RollCallPage({
         items={lines}
         keyOf={(line) => line.id}
         renderItem={(line) =>
-          "found" in line ? (
+          "foundCount" in line ? (
             <RoomHeading {...line} />
           ) : (
             <RollCallRow

@@ -1,7 +1,7 @@
 import { useCheckInMutation } from "@lambkin/api";
 import type { Person, Room } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import type { KidStay, Roster } from "../roster";
 import { useUndo } from "./use-undo";
 import { withSpaceIn } from "./with-space";
@@ -13,6 +13,8 @@ export interface RollTick {
   claimCode: string | null;
 }
 
+type RequestedTick = Omit<RollTick, "claimCode">;
+
 interface Roll {
   latest?: RollTick;
   tickOf: (stay: KidStay) => RollTick | undefined;
@@ -21,7 +23,7 @@ interface Roll {
 }
 
 /** Siblings ticked in one sitting join one check-in, so that their parent carries one claim tag. */
-function checkInIdFor(kid: Person, ticks: readonly RollTick[]): string {
+function chooseCheckInId(kid: Person, ticks: readonly RequestedTick[]): string {
   const shared = ticks.findLast((tick) => tick.kid.familyId === kid.familyId)?.checkInId;
   // A check-in admits each kid only once, so one who was unticked needs another.
   const spent = ticks.some((tick) => tick.checkInId === shared && tick.kid.id === kid.id);
@@ -32,6 +34,8 @@ export function useRoll(roster: Roster): Roll {
   const checkIn = useCheckInMutation();
   const undo = useUndo(roster);
   const [ticks, setTicks] = useState<RollTick[]>([]);
+  // Includes requests in flight, so that a sibling who is tapped before the response still shares its code.
+  const requestedTicks = useRef<RequestedTick[]>([]);
   const tickOf: Roll["tickOf"] = (stay) => ticks.find((tick) => tick.checkInId === stay.checkInId);
 
   return {
@@ -39,7 +43,8 @@ export function useRoll(roster: Roster): Roll {
     latest: ticks.find((tick) => tick.checkInId === ticks.at(-1)?.checkInId),
     untick: (stay) => undo(stay, tickOf(stay) !== undefined),
     async tick(kid, room) {
-      const id = checkInIdFor(kid, ticks);
+      const id = chooseCheckInId(kid, requestedTicks.current);
+      requestedTicks.current.push({ kid, checkInId: id });
       const kids = [{ personId: kid.id, roomId: room.id }];
       const delivery = await withSpaceIn(roster, room, kid, (overrideCapacity) =>
         checkIn({

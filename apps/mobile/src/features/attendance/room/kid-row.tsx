@@ -1,4 +1,4 @@
-import { Row, Text, type RowProps } from "@lambkin/ui";
+import { Row, type RowProps } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { CareNotes } from "../../../components/care-badges";
 import { PersonAvatar } from "../../../components/person-avatar";
@@ -11,19 +11,11 @@ export interface KidRowProps extends Pick<RowProps, "trailing" | "onPress" | "ch
 }
 
 /** A kid in a leader's care, with every care note in full. */
-export function KidRow({ stay, detail, children, ...row }: KidRowProps): ReactElement {
+export function KidRow({ stay, children, ...row }: KidRowProps): ReactElement {
   return (
-    <Row
-      {...row}
-      title={stay.name}
-      leading={<PersonAvatar person={stay.kid} />}
-      detail={
-        <>
-          <Text variant="small">{detail}</Text>
-          <StayFlags stay={stay} />
-        </>
-      }
-    >
+    <Row {...row} title={stay.name} leading={<PersonAvatar person={stay.kid} />}>
+      {/* Indented to the title, but as wide as the row, so that badges don't stack beside the button. */}
+      <StayFlags stay={stay} className="-mt-2 pl-14" />
       {children}
       <CareNotes person={stay.kid} />
     </Row>
