@@ -1,6 +1,6 @@
 import type { Input, Output } from "@lambkin/contract";
 import { Injectable } from "@nestjs/common";
-import { desc, eq, getTableColumns, inArray, max, ne, or, type SQL } from "drizzle-orm";
+import { desc, eq, getTableColumns, inArray, max, ne, sql, type SQL } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 import type { MemberCaller } from "../auth/caller";
 import { now } from "../database/columns";
@@ -21,22 +21,16 @@ export class TextLogService {
   ) {}
 
   async list(caller: MemberCaller, { personId, runs }: Input<"listTexts">): Promise<Output<"listTexts">> {
-    const { orm } = this.db;
-    const theirs = personId ? this.concerning(caller, personId) : undefined;
-    const newest = await orm
-      .select({ runId: texts.runId })
-      .from(texts)
-      .where(ownRows(caller, texts, theirs))
-      .groupBy(texts.runId)
-      .orderBy(desc(max(texts.at)), texts.runId)
-      .limit(runs + 1);
-    const runIds = newest.slice(0, runs).map(({ runId }) => runId);
-    const items = await orm
+    const personFilter = personId ? this.buildPersonFilter(caller, personId) : undefined;
+    const runIds = personFilter
+      ? await this.findMatchingRunIds(caller, personFilter, runs + 1)
+      : await this.findLatestRunIds(caller, runs + 1);
+    const items = await this.db.orm
       .select({ ...getTableColumns(texts), kidIds: kidsOfText.idsOf(texts.id) })
       .from(texts)
-      .where(ownRows(caller, texts, theirs, anyId(texts.runId, runIds)))
+      .where(ownRows(caller, texts, personFilter, anyId(texts.runId, runIds.slice(0, runs))))
       .orderBy(desc(texts.at), texts.id);
-    return { items, more: newest.length > runs };
+    return { items, more: runIds.length > runs };
   }
 
   async latest(caller: MemberCaller): Promise<Output<"listLastTexts">> {
@@ -75,12 +69,46 @@ export class TextLogService {
     );
   }
 
-  private concerning(caller: MemberCaller, personId: string): SQL | undefined {
-    const aboutKid = this.db.orm
+  /** Newest first. Scans `texts_by_time` backwards from run to run, so the cost does not grow with the log. */
+  private async findLatestRunIds(caller: MemberCaller, limit: number): Promise<string[]> {
+    const { rows } = await this.db.orm.execute<{ id: string }>(sql`
+      with recursive runs (id, at, visited_ids) as (
+        select null::uuid, 'infinity'::timestamptz, '{}'::uuid[]
+        union all
+        select older.run_id, older.at::timestamptz, visited_ids || older.run_id
+        from runs, lateral (
+          select ${texts.runId}, ${texts.at} from ${texts}
+          where ${ownRows(caller, texts)} and ${texts.at} <= runs.at and ${texts.runId} <> all(visited_ids)
+          order by ${texts.at} desc, ${texts.runId} desc limit 1
+        ) older
+      )
+      select id from runs where id is not null limit ${limit}`);
+    return rows.map(({ id }) => id);
+  }
+
+  /** Newest first. */
+  private async findMatchingRunIds(caller: MemberCaller, filter: SQL, limit: number): Promise<string[]> {
+    const rows = await this.db.orm
+      .select({ id: texts.runId })
+      .from(texts)
+      .where(ownRows(caller, texts, filter))
+      .groupBy(texts.runId)
+      .orderBy(desc(max(texts.at)), texts.runId)
+      .limit(limit);
+    return rows.map(({ id }) => id);
+  }
+
+  /** Matches the texts to the parent, or about the kid, `personId`. An OR of the two would use neither index. */
+  private buildPersonFilter(caller: MemberCaller, personId: string): SQL {
+    const idsByParent = this.db.orm
+      .select({ id: texts.id })
+      .from(texts)
+      .where(ownRows(caller, texts, eq(texts.parentId, personId)));
+    const idsByKid = this.db.orm
       .select({ id: textKids.textId })
       .from(textKids)
       .where(ownRows(caller, textKids, eq(textKids.kidId, personId)));
-    return or(eq(texts.parentId, personId), inArray(texts.id, aboutKid));
+    return inArray(texts.id, idsByParent.unionAll(idsByKid));
   }
 
   /** Who each id stands for now: one person, following merges, or nobody. */

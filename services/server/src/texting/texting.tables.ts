@@ -27,6 +27,7 @@ export const texts = pgTable(
     sameMinistry(t, t.parentId, people).onDelete("cascade"),
     index("texts_by_parent").on(t.parentId, t.at),
     index("texts_by_run").on(t.ministryId, t.runId, t.at),
+    index("texts_by_time").on(t.ministryId, t.at, t.runId),
   ],
 );
 

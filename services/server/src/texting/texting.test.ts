@@ -41,6 +41,13 @@ test("the log comes newest first, in whole runs", async () => {
   ]);
 });
 
+test("runs logged at the same instant are all listed", async () => {
+  const { admin, rosa, daniel, bodies } = await withFamily();
+  await admin.logText(textOn(1, [to(rosa)]));
+  await admin.logText(textOn(1, [to(daniel)]));
+  expect(await bodies({ runs: 2 })).toEqual(["Day 1", "Day 1"]);
+});
+
 test("the last text to a parent names who sent it, and a cancelled one doesn't count", async () => {
   const { ministry, admin, rosa } = await withFamily();
   const sam = await ministry.addStaff({ canText: true });
