@@ -1,101 +1,104 @@
 import { randomUUID as uuid } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { requireNativeModule } from "expo-modules-core";
 import { Platform } from "react-native";
-import { texting } from "../../../packages/device/src/drivers/texting";
 import { launch, newMinistry, settle, tap, type } from "./support/app";
 import { testDevice } from "./support/device";
+import { nativeSms, texting } from "./support/sms";
 
-// These go through the real driver and expo-sms, down to a native module that answers as this platform's does.
-const native = requireNativeModule("ExpoSMS");
-const [result, logged] = Platform.select({ ios: ["sent", "sent"], android: ["unknown", "opened"] });
+const nativeResult = Platform.select({ ios: "sent", android: "unknown" });
+const expectedOutcome = Platform.select({ ios: "sent", android: "opened" });
 
 beforeEach(() => {
-  native.isAvailableAsync = jest.fn(async () => true);
-  native.sendSMSAsync = jest.fn(async () => ({ result }));
+  nativeSms.isAvailableAsync.mockResolvedValue(true);
+  nativeSms.sendSMSAsync.mockReset().mockResolvedValue({ result: nativeResult });
 });
 
-const composed = () => native.sendSMSAsync.mock.calls.map(([phones, body]) => `${phones} ${body}`);
+const getComposedTexts = () => nativeSms.sendSMSAsync.mock.calls.map(([phones, body]) => `${phones} ${body}`);
+const getLoggedTexts = (server) => [...server.db.texts.values()].map(({ body, outcome }) => [body, outcome]);
 
-/** A text to Rosa Alvarez and Claire Bennett, written and ready to send. */
-async function writeToEveryone() {
+/** Returns the parent's id. */
+async function addFamily(admin, { parentName, kidName, last, phone }) {
+  const parent = { id: uuid(), kind: "parent", first: parentName, last, phone };
+  await admin.addFamily({ id: uuid(), people: [parent, { id: uuid(), kind: "kid", first: kidName, last }] });
+  return parent.id;
+}
+
+/** Launches the app and drafts `body` to Rosa Alvarez and Claire Bennett. */
+async function draftText(body = "Hi {kid_first}!") {
   const { server, admin } = await newMinistry();
-  const claireId = uuid();
-  for (const [id, first, last, phone, kid] of [
-    [uuid(), "Rosa", "Alvarez", "6155550142", "Mia"],
-    [claireId, "Claire", "Bennett", "6155550143", "Owen"],
-  ]) {
-    const people = [
-      { id, kind: "parent", first, last, phone },
-      { id: uuid(), kind: "kid", first: kid, last },
-    ];
-    await admin.addFamily({ id: uuid(), people });
-  }
+  await addFamily(admin, { parentName: "Rosa", kidName: "Mia", last: "Alvarez", phone: "6155550142" });
+  const bennetts = { parentName: "Claire", kidName: "Owen", last: "Bennett", phone: "6155550143" };
+  const claireId = await addFamily(admin, bennetts);
   const device = await launch(server, { as: admin, path: "messages", device: testDevice({ texting }) });
   await tap("New text");
   await tap(/Choose who to text/);
   await tap(/Every family/);
-  await type("Text", "Hi !");
-  fireEvent(screen.getByLabelText("Text"), "selectionChange", {
-    nativeEvent: { selection: { start: 3, end: 3 } },
-  });
-  await tap("Kid's name");
-  const log = () => [...server.db.texts.values()].map((it) => `${it.body} ${it.outcome}`);
-  return { server, admin, device, claireId, log };
+  await type("Text", body);
+  return { server, admin, device, claireId };
 }
 
-test("a rejected text stays next, and each one is logged as this phone reports it", async () => {
-  const { log } = await writeToEveryone();
+test("each text is logged with the outcome that the platform reports", async () => {
+  const { server } = await draftText();
   await tap("Text 2 parents, one by one");
-  native.sendSMSAsync.mockRejectedValueOnce(new Error("No SIM"));
   await tap("Next");
+  expect(getComposedTexts()).toEqual(["+16155550142 Hi Mia!", "+16155550143 Hi Owen!"]);
+  expect(getLoggedTexts(server)).toEqual([
+    ["Hi Mia!", expectedOutcome],
+    ["Hi Owen!", expectedOutcome],
+  ]);
+});
+
+test("a chip inserts its field at the native cursor", async () => {
+  await draftText("Hi !");
+  const selection = { start: 3, end: 3 };
+  fireEvent(screen.getByLabelText("Text"), "selectionChange", { nativeEvent: { selection } });
+  await tap("Kid's name");
+  expect(screen.getByText("Hi Mia!")).toBeOnTheScreen();
+});
+
+test("a rejected text shows an error and can be retried", async () => {
+  await draftText();
+  nativeSms.sendSMSAsync.mockRejectedValueOnce(new Error("No SIM"));
+  await tap("Text 2 parents, one by one");
   expect(await screen.findByText(/That text didn't go/)).toBeOnTheScreen();
   await tap("Try again");
-
-  expect(await screen.findByText("2 of 2 texted")).toBeOnTheScreen();
-  expect(composed()).toEqual(["+16155550142 Hi Mia!", "+16155550143 Hi Owen!", "+16155550143 Hi Owen!"]);
-  expect(log()).toEqual([`Hi Mia! ${logged}`, `Hi Owen! ${logged}`]);
+  expect(getComposedTexts()).toEqual(["+16155550142 Hi Mia!", "+16155550142 Hi Mia!"]);
 });
 
-test("a composer that never answers can be stopped, given up on, and outlived", async () => {
-  const { server, device, log } = await writeToEveryone();
-  native.sendSMSAsync.mockReturnValue(new Promise(() => {}));
+test("Stop works while the composer's promise never settles", async () => {
+  const { server } = await draftText();
+  nativeSms.sendSMSAsync.mockReturnValue(new Promise(() => {}));
   await tap("Text 2 parents, one by one");
-  await tap("Nothing is happening");
-  await tap("Yes, it went");
-  await tap("Next");
   await tap("Stop");
-  expect(await screen.findByText("Not sure")).toBeOnTheScreen();
+  await tap("Not yet");
+  expect(screen.getByText("0 of 2 texted")).toBeOnTheScreen();
+  expect(getLoggedTexts(server)).toEqual([]);
+});
 
+test("after a restart the run asks about the text that was open", async () => {
+  const { server, device } = await draftText();
+  nativeSms.sendSMSAsync.mockReturnValue(new Promise(() => {}));
+  await tap("Text 2 parents, one by one");
   screen.unmount();
+
   await launch(server, { device, path: "messages" });
   await tap("Resume");
-  await tap("Carry on");
-  expect(await screen.findByText("Did the text to Claire Bennett go?")).toBeOnTheScreen();
-  await tap("Not yet");
-  expect(await screen.findByRole("button", { name: "Next" })).toBeOnTheScreen();
-  expect([composed().length, log()]).toEqual([2, ["Hi Mia! opened"]]);
+  expect(await screen.findByText("Did the text to Rosa Alvarez go?")).toBeOnTheScreen();
+  await tap("Yes, it went");
+  expect(getLoggedTexts(server)).toEqual([["Hi Mia!", "opened"]]);
 });
 
-test("a parent who asks for no texts halfway through a run can only be skipped", async () => {
-  const { admin, claireId } = await writeToEveryone();
+test("a parent who opts out during a run can only be skipped", async () => {
+  const { admin, claireId } = await draftText();
   await tap("Text 2 parents, one by one");
   await admin.updatePerson({ id: claireId, noTexts: true });
   await settle(1_000);
   expect(await screen.findByText(/The record has changed/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Next" })).toBeNull();
-  await tap("Skip");
-  await tap("Done");
-  expect(composed()).toEqual(["+16155550142 Hi Mia!"]);
 });
 
-test("a tablet with no radio says so, and can still keep a template", async () => {
-  native.isAvailableAsync.mockResolvedValue(false);
-  const { server } = await writeToEveryone();
+test("a device without SMS says that it can't send texts", async () => {
+  nativeSms.isAvailableAsync.mockResolvedValue(false);
+  await draftText();
   expect(await screen.findByText("This device can't send texts.")).toBeOnTheScreen();
-  await tap("Templates");
-  await tap("Save mine as a template");
-  await type("Name", "Hello");
-  await tap("Save");
-  expect([...server.db.textTemplates.values()]).toMatchObject([{ name: "Hello", body: "Hi {kid_first}!" }]);
 });

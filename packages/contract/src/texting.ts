@@ -1,4 +1,11 @@
-import { fieldMistakeIn, limits, partsOf, starterTemplateIds, textOutcomes } from "@lambkin/domain";
+import {
+  fieldMistakeIn,
+  limits,
+  maxRecipientsPerLogRequest,
+  partsOf,
+  starterTemplateIds,
+  textOutcomes,
+} from "@lambkin/domain";
 import { z } from "zod";
 import { id, ids, instant, listOf, maybeText, requiredName, requiredText, text } from "./fields";
 import { route } from "./route";
@@ -55,7 +62,7 @@ export const textingRoutes = {
       recipients: z
         .array(z.object({ id, parentId: id, kidIds: ids() }))
         .min(1)
-        .max(5_000),
+        .max(maxRecipientsPerLogRequest),
     }),
   }),
 

@@ -606,5 +606,6 @@ CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("ministry_id",lower("
 CREATE INDEX "text_kids_by_kid" ON "text_kids" USING btree ("kid_id");--> statement-breakpoint
 CREATE INDEX "texts_by_parent" ON "texts" USING btree ("parent_id","at");--> statement-breakpoint
 CREATE INDEX "texts_by_run" ON "texts" USING btree ("ministry_id","run_id","at");--> statement-breakpoint
+CREATE INDEX "texts_by_time" ON "texts" USING btree ("ministry_id","at","run_id");--> statement-breakpoint
 CREATE INDEX "distinct_pairs_by_other" ON "distinct_pairs" USING btree ("other_id");--> statement-breakpoint
 CREATE INDEX "grade_moves_by_person" ON "grade_moves" USING btree ("person_id");

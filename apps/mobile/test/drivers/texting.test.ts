@@ -1,43 +1,48 @@
-import { requireNativeModule } from "expo-modules-core";
-import { texting } from "../../../../packages/device/src/drivers/texting";
+import { nativeSms, texting } from "../support/sms";
 
-// expo-sms itself runs. Only the native module under it is played by the test.
-const native = requireNativeModule("ExpoSMS");
-const [phones, body] = [["+16155550142", "+16155550177"], "Pizza & games 🎉\nSee you at 6"];
+const phones = ["+16155550142", "+16155550177"];
+const body = "Pizza & games 🎉\nSee you at 6";
 
-function phoneThatAnswers(answer) {
-  native.sendSMSAsync = jest.fn(answer);
-  return native.sendSMSAsync;
-}
+beforeEach(() => {
+  nativeSms.sendSMSAsync.mockReset().mockResolvedValue({ result: "unknown" });
+});
+
+test("compose passes the phones and body to the native module unchanged", async () => {
+  await texting.compose(phones, body);
+  expect(nativeSms.sendSMSAsync.mock.calls).toEqual([[phones, body, {}]]);
+});
 
 test.each([
   ["sent", "sent"],
   ["cancelled", "cancelled"],
   ["unknown", "opened"],
-])("the composer is filled in as given, and its answer %s is reported as %s", async (result, outcome) => {
-  const send = phoneThatAnswers(async () => ({ result }));
-  expect(await texting.compose(phones, body)).toBe(outcome);
-  expect(send.mock.calls).toEqual([[phones, body, {}]]);
+])("compose maps the native result %s to %s", async (result, expectedOutcome) => {
+  nativeSms.sendSMSAsync.mockResolvedValue({ result });
+  expect(await texting.compose(phones, body)).toBe(expectedOutcome);
 });
 
-test("a rejection is a failure, not a crash", async () => {
-  phoneThatAnswers(() => Promise.reject(new Error("No messaging application available")));
+test("compose maps a rejection to failed", async () => {
+  nativeSms.sendSMSAsync.mockRejectedValue(new Error("No messaging application available"));
   expect(await texting.compose(phones, body)).toBe("failed");
 });
 
-test("a composer that never answers claims nothing, and doesn't hold up the next", async () => {
-  phoneThatAnswers(async () => ({ result: "unknown" })).mockReturnValueOnce(new Promise(() => {}));
-  const first = jest.fn();
-  void texting.compose(phones, body).then(first);
+test("a call that never settles stays pending and does not block the next call", async () => {
+  nativeSms.sendSMSAsync.mockReturnValueOnce(new Promise(() => {}));
+  const onFirstSettled = jest.fn();
+  void texting.compose(phones, body).then(onFirstSettled);
   expect(await texting.compose(phones, body)).toBe("opened");
-  expect(first).not.toHaveBeenCalled();
+  expect(onFirstSettled).not.toHaveBeenCalled();
 });
 
 test.each([
-  ["can text", "group", async () => true],
-  ["is unavailable", "none", async () => false],
-  ["won't say", "none", () => Promise.reject(new Error("No telephony"))],
-])("a device that %s has the ability %s", async (_device, ability, answer) => {
-  native.isAvailableAsync = jest.fn(answer);
-  expect(await texting.ability()).toBe(ability);
+  [true, "group"],
+  [false, "none"],
+])("ability maps the availability %s to %s", async (isAvailable, expectedAbility) => {
+  nativeSms.isAvailableAsync.mockResolvedValue(isAvailable);
+  expect(await texting.ability()).toBe(expectedAbility);
+});
+
+test("ability maps a rejection to none", async () => {
+  nativeSms.isAvailableAsync.mockRejectedValue(new Error("No telephony"));
+  expect(await texting.ability()).toBe("none");
 });

@@ -1,39 +1,43 @@
 import { newId } from "@lambkin/device";
-import type { StarterTemplateId, TextAudience } from "@lambkin/domain";
-import { useRemembered, withChanged, withRemoved } from "../core";
+import type { TextDraftContent } from "@lambkin/domain";
+import { useRemembered, useRememberedAccessor, withChanged, withRemoved } from "../core";
 
-export interface TextDraft {
+const storageKey = "textDrafts";
+
+export interface TextDraft extends TextDraftContent {
   id: string;
-  audience?: TextAudience;
-  /** Stands in for the body until there is one. */
-  template?: StarterTemplateId;
-  body?: string;
-  onePerFamily?: boolean;
-  /** The numbers that were unticked. */
-  leftOut?: string[];
-  /** Missing while the draft is as the app made it, with nothing of its author's to keep. */
+  /** Undefined until the user changes what the app prefilled. */
   edited?: true;
 }
 
-export interface TextDrafts {
-  drafts: TextDraft[];
-  /** Gives the new draft's id. */
-  begin: (draft: Omit<TextDraft, "id">) => string;
-  change: (changes: Partial<TextDraft> & { id: string }) => void;
-  discard: (id: string) => Promise<void>;
+export interface TextDraftActions {
+  /** Returns the new draft's id, and deletes drafts without user content. */
+  createDraft: (draft: Omit<TextDraft, "id">) => string;
+  updateDraft: (changes: Partial<TextDraft> & { id: string }) => void;
+  deleteDraft: (id: string) => Promise<void>;
 }
 
-/** This member's unsent texts, which stay on this device. */
-export function useTextDrafts(): TextDrafts {
-  const [drafts = [], store] = useRemembered<TextDraft[]>("textDrafts");
+/** False for a draft that is unedited or blank. */
+export function hasUserContent({ edited, body, template }: TextDraft): boolean {
+  const hasBody = body === undefined ? template !== undefined : body.trim() !== "";
+  return edited === true && hasBody;
+}
+
+/** This member's unsent texts, which stay on this device. The caller re-renders on each keystroke in a draft. */
+export function useTextDrafts(): TextDraft[] {
+  return useRemembered<TextDraft[]>(storageKey)[0] ?? [];
+}
+
+export function useTextDraftActions(): TextDraftActions {
+  const { getValue, setValue: setDrafts } = useRememberedAccessor<TextDraft[]>(storageKey);
+  const getDrafts = (): TextDraft[] => getValue() ?? [];
   return {
-    drafts,
-    begin(draft) {
+    createDraft(draft) {
       const id = newId();
-      void store([{ ...draft, id }, ...drafts.filter((it) => it.edited)]);
+      void setDrafts([{ ...draft, id }, ...getDrafts().filter(hasUserContent)]);
       return id;
     },
-    change: (changes) => void store(withChanged(drafts, { ...changes, edited: true })),
-    discard: (id) => store(withRemoved(drafts, id)),
+    updateDraft: (changes) => void setDrafts(withChanged(getDrafts(), { ...changes, edited: true })),
+    deleteDraft: (id) => setDrafts(withRemoved(getDrafts(), id)),
   };
 }

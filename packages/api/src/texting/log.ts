@@ -1,6 +1,7 @@
-import type { Draft, LastText, Output } from "@lambkin/contract";
+import type { LastText, Output } from "@lambkin/contract";
 import { orderBy, uniqBy } from "es-toolkit";
-import { defineRead, derived, partOf, useRead, type Read } from "../core";
+import { useState } from "react";
+import { defineRead, derived, partOf, useConnection, useRead, type Read } from "../core";
 
 const newestFirst = <Item extends { at: string }>(items: Item[]): Item[] => orderBy(items, ["at"], ["desc"]);
 
@@ -25,9 +26,26 @@ const lastTextsRead = defineRead("listLastTexts", {
   },
 });
 
-/** Raising `runs` keeps the shorter list on show while the longer one loads. */
-export function useTextsQuery(filter: Draft<"listTexts">): Read<Output<"listTexts">> {
-  return useRead(textsRead, filter, { keepPrevious: true });
+export interface TextsQueryOptions {
+  personId?: string;
+  /** In runs. */
+  pageSize: number;
+  enabled?: boolean;
+}
+
+export interface TextsQuery extends Read<Output<"listTexts">> {
+  /** Undefined when there are no older runs, or the device is offline. */
+  loadOlder?: () => void;
+}
+
+export function useTextsQuery({ pageSize, enabled, ...filter }: TextsQueryOptions): TextsQuery {
+  const { online } = useConnection();
+  const [runCount, setRunCount] = useState(pageSize);
+  // Offline, a larger `runCount` may not be cached, and its failure would replace the cached first page.
+  const runs = online ? runCount : pageSize;
+  const query = useRead(textsRead, { ...filter, runs }, { enabled, keepPrevious: true });
+  const loadOlder = (): void => setRunCount(runCount * 2);
+  return { ...query, loadOlder: online && query.data?.more ? loadOlder : undefined };
 }
 
 const byParent = derived(

@@ -2,7 +2,7 @@ import { newId, type TextingAbility } from "@lambkin/device";
 import type { TextingRun } from "@lambkin/domain";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { useDevice, useRemembered, useStanding } from "../core";
+import { useDevice, useRemembered, useRememberedAccessor, useStanding } from "../core";
 import type { Workspace } from "../core/workspace";
 import { TextSender, type ComposerState } from "./text-sender";
 
@@ -18,14 +18,14 @@ export function useTextRuns(): TextingRun[] {
 export function useTextSender(): TextSender {
   const { workspace } = useStanding();
   const { texting } = useDevice();
-  const [, store] = useRemembered<TextingRun[]>(shelfName);
+  const { getValue, setValue } = useRememberedAccessor<TextingRun[]>(shelfName);
   const sender =
     senders.get(workspace) ??
     new TextSender({
       texting,
       newId,
-      store,
-      runs: () => (workspace.remembered.getState()[shelfName] as TextingRun[] | undefined) ?? [],
+      store: setValue,
+      runs: () => getValue() ?? [],
       // Straight into the outbox: the next text must not wait for the server.
       async log(text) {
         const note = { label: `Log a text: ${text.label}`, records: [] };

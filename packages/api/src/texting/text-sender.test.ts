@@ -1,5 +1,5 @@
 import { randomUUID as newId } from "node:crypto";
-import { positionOf } from "@lambkin/domain";
+import { maxRecipientsPerLogRequest, positionOf } from "@lambkin/domain";
 import { expect, test, vi } from "vitest";
 import { TextSender } from "./text-sender";
 
@@ -16,6 +16,7 @@ async function phoneWithRun() {
     runs: () => JSON.parse(stored),
     store: vi.fn(async (runs) => void (stored = JSON.stringify(runs))),
     async log({ recipients, body, outcome }) {
+      if (recipients.length > maxRecipientsPerLogRequest) throw new Error("recipients exceeds the limit");
       for (const { id } of recipients) if (!logged.has(id)) logged.set(id, `${body}: ${outcome}`);
     },
   };
@@ -53,6 +54,34 @@ test("no composer opens unless its place was stored", async () => {
   store.mockRejectedValueOnce(new Error("Disk full"));
   await expect(sender.open(id, 0)).rejects.toThrow("Disk full");
   expect(compose).not.toHaveBeenCalled();
+});
+
+test("a failed write leaves the step pending, so that it can be retried", async () => {
+  const { id, sender, store, outcomes } = await phoneWithRun();
+  const updateMemory = store.getMockImplementation();
+  store.mockImplementationOnce(async (runs) => {
+    await updateMemory(runs);
+    throw new Error("Disk full");
+  });
+  await expect(sender.open(id, 0)).rejects.toThrow("Disk full");
+  await sender.open(id, 0);
+  expect(outcomes()[0]).toBe("sent");
+});
+
+test("a group text with more recipients than one request allows is logged in full", async () => {
+  const { sender, log } = await phoneWithRun();
+  const recipientCount = maxRecipientsPerLogRequest + 1;
+  const to = Array.from({ length: recipientCount }, (_, index) => stepTo(index).to[0]);
+  await sender.open(await sender.begin({ label: "Everyone", steps: [{ to, body: "No club" }] }), 0);
+  expect(log()).toHaveLength(recipientCount);
+});
+
+test("a run with a cancelled text is kept when another run begins", async () => {
+  const { id, sender, compose, outcomes } = await phoneWithRun();
+  compose.mockResolvedValueOnce("cancelled");
+  for (const index of [0, 1, 2]) await sender.open(id, index);
+  await sender.begin({ label: "Nursery", steps: [stepTo("Erin")] });
+  expect(outcomes()).toEqual(["cancelled", "sent", "sent"]);
 });
 
 test("a double tap opens one composer", async () => {
@@ -135,6 +164,6 @@ test("an urgent text in the middle of a run leaves that run where it was", async
   await sender.open(id, 0);
   const urgent = await sender.begin({ label: "Nursery", steps: [stepTo("Erin")] });
   await sender.open(urgent, 0);
-  await sender.finish(urgent);
+  await sender.deleteRun(urgent);
   expect([positionOf(run()), log()]).toEqual([1, ["Hi Rosa: sent", "Hi Erin: sent"]]);
 });

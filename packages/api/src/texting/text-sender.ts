@@ -1,7 +1,8 @@
 import type { Draft } from "@lambkin/contract";
 import type { Texting } from "@lambkin/device";
 import {
-  positionOf,
+  isRunIncomplete,
+  maxRecipientsPerLogRequest,
   resumed,
   withOutcome,
   withStep,
@@ -9,7 +10,7 @@ import {
   type TextOutcome,
   type TextingRun,
 } from "@lambkin/domain";
-import { isEqual, uniq, zipWith } from "es-toolkit";
+import { chunk, isEqual, uniq, zipWith } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 interface Surroundings {
@@ -31,11 +32,11 @@ export class TextSender {
 
   constructor(private readonly around: Surroundings) {}
 
-  /** Gives the run's id. Earlier runs that aren't through stay, so an urgent text costs no one their place. */
-  async begin(plan: Pick<TextingRun, "label" | "steps" | "unreached">): Promise<string> {
+  /** Returns the run's id. Incomplete runs are kept, so that an urgent text can be sent during another run. */
+  async begin(plan: Pick<TextingRun, "label" | "draft" | "steps" | "unreached">): Promise<string> {
     const { newId, runs, store } = this.around;
     const id = newId();
-    await store([{ ...plan, id }, ...runs().filter((run) => positionOf(run) !== undefined)]);
+    await store([{ ...plan, id }, ...runs().filter(isRunIncomplete)]);
     return id;
   }
 
@@ -48,7 +49,13 @@ export class TextSender {
 
     const opening = { index, at: new Date().toISOString(), logIds: step.to.map(() => newId()) };
     this.composers.setState({ [runId]: "open" });
-    await this.change(runId, (now) => ({ ...now, opening }));
+    try {
+      await this.change(runId, (current) => ({ ...current, opening }));
+    } catch (error) {
+      // The in-memory run holds `opening` even when the write fails, but no composer will open.
+      await this.settle(run, opening, undefined);
+      throw error;
+    }
     const answer = await texting.compose(uniq(step.to.map((it) => it.phone)), step.body);
     await this.settle(run, opening, answer === "failed" ? undefined : answer);
     if (answer === "failed" && !step.outcome) this.composers.setState({ [runId]: "failed" });
@@ -84,10 +91,8 @@ export class TextSender {
     return this.change(runId, resumed);
   }
 
-  /** Forgets the run. A text still in doubt was at least opened, and is logged so. */
-  async finish(runId: string): Promise<void> {
-    await this.resolveDoubt(runId, true);
-    await this.around.store(this.around.runs().filter((run) => run.id !== runId));
+  deleteRun(runId: string): Promise<void> {
+    return this.around.store(this.around.runs().filter((run) => run.id !== runId));
   }
 
   /** The log comes first: a kill between the two asks about the text again, and loses nothing. */
@@ -96,7 +101,9 @@ export class TextSender {
     const step = run.steps[index];
     if (step && outcome) {
       const recipients = zipWith(step.to, logIds, ({ parentId, kidIds }, id) => ({ id, parentId, kidIds }));
-      await this.around.log({ runId: run.id, label: run.label, body: step.body, outcome, at, recipients });
+      const entry = { runId: run.id, label: run.label, body: step.body, outcome, at };
+      for (const batch of chunk(recipients, maxRecipientsPerLogRequest))
+        await this.around.log({ ...entry, recipients: batch });
     }
     // A late answer may find the next composer already open.
     const current = isEqual(this.find(run.id)?.opening, opening);

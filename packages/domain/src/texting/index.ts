@@ -1,4 +1,5 @@
 export * from "./audience";
+export * from "./draft";
 export * from "./length";
 export * from "./log";
 export * from "./merge-fields";

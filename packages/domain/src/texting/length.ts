@@ -1,4 +1,4 @@
-import { groupBy, maxBy } from "es-toolkit";
+import { maxBy, memoize, partition } from "es-toolkit";
 import { SegmentedMessage } from "sms-segments-calculator";
 
 /** How many texts a carrier counts. One emoji or "ë" cuts each from 160 characters to 70. */
@@ -6,8 +6,18 @@ export function lengthInTexts(body: string): number {
   return new SegmentedMessage(body).segmentsCount;
 }
 
-/** The most that any of them takes. Counting is slow, so of those with the same accents only the longest is counted. */
+const isGsmCharacter = memoize(
+  (character: string) => new SegmentedMessage(character).encodingName === "GSM-7",
+);
+
+function isGsmEncoded(body: string): boolean {
+  return (body.match(/[^\w ]/gu) ?? []).every((character) => isGsmCharacter(character));
+}
+
+/** The highest segment count in `bodies`. Counting is slow, so only the longest body of each encoding is counted. */
 export function longestInTexts(bodies: readonly string[]): number {
-  const alike = Object.values(groupBy(bodies, (body) => body.replace(/[ -~]+/g, "")));
-  return Math.max(0, ...alike.map((group) => lengthInTexts(maxBy(group, (body) => body.length) ?? "")));
+  const longestBodies = partition(bodies, isGsmEncoded).flatMap(
+    (group) => maxBy(group, (body) => body.length) ?? [],
+  );
+  return Math.max(0, ...longestBodies.map(lengthInTexts));
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { lengthInTexts, longestInTexts } from "./length";
-import { fieldMistakeIn, fieldsFor, partsOf } from "./merge-fields";
+import { fieldMistakeIn, fieldsFor, insertField, partsOf } from "./merge-fields";
 import { starterTemplates, withStarterTemplates } from "./templates";
 
 test.each([
@@ -37,6 +37,26 @@ test("streak and room are fields only where a screen supplied them", () => {
   const fromStreaks = fieldsFor({ label: "Drifting", fields: { streak: {} } });
   expect(fieldMistakeIn(partsOf("{streak}", fromStreaks))).toBeUndefined();
   expect(fieldMistakeIn(partsOf("{room}", fromStreaks))).toMatch(/only when you start from a room/);
+});
+
+// "|" marks the cursor.
+test.each([
+  ["|", "{kid_first}|"],
+  ["Hi |!", "Hi {kid_first}|!"],
+  ["Hi|", "Hi {kid_first}|"],
+  ["Hi |and all", "Hi {kid_first}| and all"],
+  ["{parent_first}|", "{parent_first} {kid_first}|"],
+  ["(|'s bag)", "({kid_first}|'s bag)"],
+])("inserting a field into %j gives %j", (input, expected) => {
+  const index = input.indexOf("|");
+  expect(insertField(input.replace("|", ""), { start: index, end: index }, "kid_first")).toEqual({
+    body: expected.replace("|", ""),
+    cursorIndex: expected.indexOf("|"),
+  });
+});
+
+test("an inserted field replaces the selection", () => {
+  expect(insertField("Hi Mia!", { start: 3, end: 6 }, "kid_first").body).toBe("Hi {kid_first}!");
 });
 
 test.each([

@@ -54,6 +54,20 @@ export function partsOf(body: string, offered: readonly MergeField[] = mergeFiel
   });
 }
 
+/** Replaces `selection` with `field`, adding a space on each side where it would touch a word or another field. */
+export function insertField(
+  body: string,
+  selection: { start: number; end: number },
+  field: MergeField,
+): { body: string; cursorIndex: number } {
+  const prefix = body.slice(0, selection.start);
+  const suffix = body.slice(selection.end);
+  const leadingSpace = /[\p{L}\p{N},.!?}]$/u.test(prefix) ? " " : "";
+  const trailingSpace = /^[\p{L}\p{N}{]/u.test(suffix) ? " " : "";
+  const beforeCursor = `${prefix}${leadingSpace}{${field}}`;
+  return { body: beforeCursor + trailingSpace + suffix, cursorIndex: beforeCursor.length };
+}
+
 /** Why a body can't be sent as it stands, if it can't. */
 export function fieldMistakeIn(parts: readonly BodyPart[]): string | undefined {
   for (const part of parts) {

@@ -137,6 +137,17 @@ describe("filling in", () => {
     });
   });
 
+  test.each([
+    ["Hannah Reed", "Hannah"],
+    ["Pastor Hannah Reed", "Pastor Hannah"],
+    ["Mrs. Reed", "Mrs. Reed"],
+    ["Missy Reed", "Missy"],
+  ])("{my_first} for the sender %s is %s", (senderName, expected) => {
+    const { recipients } = recipientsOf({ parentIds: ["Rosa"] }, book);
+    const { texts } = personalize(partsOf("{my_first}"), recipients, { senderName });
+    expect(texts[0].body).toBe(expected);
+  });
+
   test("a parent is skipped only when a field in use has nothing to fill it", () => {
     expect(textsFor(book, { parentIds: ["Ann"] })).toEqual({
       texts: {},

@@ -13,12 +13,19 @@ export interface PersonalText<Person extends Textable = Textable> extends TextRe
   body: string;
 }
 
+const honorificPattern = /^(pastor|rev|reverend|father|fr|sister|brother|deacon|dr|mr|mrs|ms|miss)\.? /i;
+
+/** "Hannah" for "Hannah Reed", and "Pastor Hannah" for "Pastor Hannah Reed". */
+function getInformalName(name: string): string {
+  return name.split(" ", honorificPattern.test(name) ? 2 : 1).join(" ");
+}
+
 const valuesOf: Record<MergeField, (to: TextRecipient, context: TextContext) => (string | undefined)[]> = {
   kid_first: ({ kids }) => kids.map((kid) => kid.first),
   kid_last: ({ kids }) => kids.map((kid) => kid.last),
   parent_first: ({ parents }) => parents.map((parent) => parent.first),
   parent_last: ({ parents }) => parents.map((parent) => parent.last),
-  my_first: (_to, { senderName }) => senderName.split(" ", 1),
+  my_first: (_to, { senderName }) => [getInformalName(senderName)],
   ministry: (_to, { ministryName }) => [ministryName],
   streak: ({ kids }, { fields }) => kids.map((kid) => fields?.streak?.[kid.id]),
   room: ({ kids }, { fields }) => kids.map((kid) => fields?.room?.[kid.id]),

@@ -1,6 +1,7 @@
-import { chunk } from "es-toolkit";
+import { chunk, union } from "es-toolkit";
 import type { Instant } from "../time";
 import { recipientsOf, type PhoneBook, type SkipReason, type Textable } from "./audience";
+import type { TextDraftContent } from "./draft";
 import type { TextOutcome } from "./log";
 import type { PersonalText } from "./personal-texts";
 
@@ -25,6 +26,8 @@ export interface Opening {
 export interface TextingRun {
   id: string;
   label: string;
+  /** The draft that `steps` was computed from, with its merge fields. */
+  draft: TextDraftContent;
   steps: RunStep[];
   /** Those who had no text to begin with. The summary names them, so that somebody can call. */
   unreached: { personId: string; reason: SkipReason }[];
@@ -53,6 +56,26 @@ export function inBatches(texts: readonly PersonalText[]): RunStep[] {
 
 export function wentOut({ outcome }: Pick<RunStep, "outcome">): boolean {
   return outcome === "sent" || outcome === "opened";
+}
+
+/** Counts the pending, skipped and cancelled steps. */
+export function countUnsentSteps({ steps }: TextingRun): number {
+  return steps.filter((step) => !wentOut(step)).length;
+}
+
+export function isRunIncomplete(run: TextingRun): boolean {
+  return run.opening !== undefined || countUnsentSteps(run) > 0;
+}
+
+/** "12 of 14 texted". */
+export function formatRunProgress(run: TextingRun): string {
+  return `${run.steps.filter(wentOut).length} of ${run.steps.length} texted`;
+}
+
+/** The draft of `run`, with every phone that was already texted deselected. */
+export function createRemainderDraft({ draft, steps }: TextingRun): TextDraftContent {
+  const textedPhones = steps.filter(wentOut).flatMap((step) => step.to.map(({ phone }) => phone));
+  return { ...draft, excludedPhones: union(draft.excludedPhones ?? [], textedPhones) };
 }
 
 /** The step in doubt, or else the first that is still to do. Undefined once there is neither. */

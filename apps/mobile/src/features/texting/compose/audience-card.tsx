@@ -1,6 +1,8 @@
-import { useTextDrafts, type TextDraft } from "@lambkin/api";
+import { useTextDraftActions, type TextDraft } from "@lambkin/api";
 import { Avatar, Row, Rows } from "@lambkin/ui";
+import { intersection } from "es-toolkit";
 import { useState, type ReactElement } from "react";
+import { RecentlyTextedNotice, StaleAudienceNotice } from "./audience-notices";
 import { AudiencePicker } from "./audience-picker";
 import { RecipientsSheet } from "./recipients-sheet";
 import type { Composition } from "./use-composition";
@@ -12,12 +14,20 @@ export interface AudienceCardProps {
 
 /** Who the text is for. It opens the list to untick from, or the choice of somebody else. */
 export function AudienceCard({ draft, composition }: AudienceCardProps): ReactElement {
-  const { id, audience } = draft;
+  const { id, audience, excludedPhones = [] } = draft;
   const { candidates, texts, skipped } = composition;
-  const { change } = useTextDrafts();
+  const { updateDraft } = useTextDraftActions();
   const [open, setOpen] = useState<"picker" | "recipients">();
   const close = (): void => setOpen(undefined);
-  const tally = [`${texts.length} to text`, skipped.length > 0 && `${skipped.length} skipped`];
+  const excludedCount = intersection(
+    candidates.map(({ phone }) => phone),
+    excludedPhones,
+  ).length;
+  const tally = [
+    `${texts.length} to text`,
+    excludedCount > 0 && `${excludedCount} unticked`,
+    skipped.length > 0 && `${skipped.length} skipped`,
+  ];
 
   return (
     <>
@@ -29,11 +39,20 @@ export function AudienceCard({ draft, composition }: AudienceCardProps): ReactEl
           onPress={() => setOpen(candidates.length > 0 ? "recipients" : "picker")}
         />
       </Rows>
+      {candidates.length > 1 && (
+        <StaleAudienceNotice chosenAt={draft.audienceChosenAt} onChoose={() => setOpen("picker")} />
+      )}
+      <RecentlyTextedNotice draft={draft} recipients={texts} />
       {open === "picker" && (
         <AudiencePicker
           onClose={close}
           onPick={(chosen) => {
-            change({ id, audience: chosen, leftOut: [] });
+            updateDraft({
+              id,
+              audience: chosen,
+              audienceChosenAt: new Date().toISOString(),
+              excludedPhones: [],
+            });
             close();
           }}
         />

@@ -1,4 +1,11 @@
-import { useDirectoryQuery, useMay, useTextDrafts, type Directory, type TextDraft } from "@lambkin/api";
+import {
+  useDirectoryQuery,
+  useMay,
+  useTextDraftActions,
+  useTextDrafts,
+  type Directory,
+  type TextDraft,
+} from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
 import { fieldsFor, longestInTexts } from "@lambkin/domain";
 import { EmptyState, Loaded, Page, useIsWide } from "@lambkin/ui";
@@ -14,8 +21,8 @@ import { PreviewPager } from "./preview-pager";
 import { SendFooter } from "./send-footer";
 import { useComposition, type Composition } from "./use-composition";
 
-function lengthNote({ sound, texts }: Composition): string {
-  if (!sound || texts.length === 0) return "";
+function lengthNote({ isValid, texts }: Composition): string {
+  if (!isValid || texts.length === 0) return "";
   const longest = longestInTexts(texts.map((text) => text.body));
   if (longest === 1) return "Fits in 1 text";
   return texts.length === 1 ? `Takes ${longest} texts` : `Takes up to ${longest} texts each`;
@@ -23,13 +30,13 @@ function lengthNote({ sound, texts }: Composition): string {
 
 function Compose({ draft, directory }: { draft: TextDraft; directory: Directory }): ReactElement {
   const wide = useIsWide();
-  const { change } = useTextDrafts();
+  const { updateDraft } = useTextDraftActions();
   const composition = useComposition(draft, directory);
   const mayAddPhone = useMay("updatePerson");
   const [phoneless, setPhoneless] = useState<Person>();
   // A new key for each template, so that the editor forgets where the cursor was in the old words.
   const [editorKey, setEditorKey] = useState(0);
-  const write = (body: string): void => change({ id: draft.id, body });
+  const write = (body: string): void => updateDraft({ id: draft.id, body });
 
   return (
     <Page
@@ -54,6 +61,7 @@ function Compose({ draft, directory }: { draft: TextDraft; directory: Directory 
             value={composition.body}
             fields={fieldsFor(draft.audience)}
             note={lengthNote(composition)}
+            error={composition.error}
             onChange={write}
           />
         </View>
@@ -69,7 +77,7 @@ function Compose({ draft, directory }: { draft: TextDraft; directory: Directory 
 
 export function ComposeScreen({ route }: ScreenProps<"NewText">): ReactElement {
   const directory = useDirectoryQuery();
-  const draft = useTextDrafts().drafts.find(({ id }) => id === route.params.draftId);
+  const draft = useTextDrafts().find(({ id }) => id === route.params.draftId);
   if (!draft) {
     return (
       <Page form title="New text">

@@ -7,7 +7,11 @@ import { CopyButton, TextCard } from "../text-card";
 import type { Composition } from "./use-composition";
 
 /** Pages through the texts as their parents will get them. */
-export function PreviewPager({ composition: { texts, sound } }: { composition: Composition }): ReactElement {
+export function PreviewPager({
+  composition: { texts, isValid },
+}: {
+  composition: Composition;
+}): ReactElement {
   const ability = useTextingAbility();
   const [wanted, setWanted] = useState(0);
   const index = Math.min(wanted, texts.length - 1);
@@ -29,7 +33,7 @@ export function PreviewPager({ composition: { texts, sound } }: { composition: C
       </View>
       {text ? (
         <TextCard step={stepFor([text])}>
-          {ability === "none" && sound && (
+          {ability === "none" && isValid && (
             <>
               <CopyButton what="number" text={text.phone} />
               <CopyButton what="text" text={text.body} />

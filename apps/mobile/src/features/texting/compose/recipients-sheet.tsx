@@ -1,4 +1,4 @@
-import { useMinistry, useTextDrafts, type TextDraft } from "@lambkin/api";
+import { useMinistry, useTextDraftActions, type TextDraft } from "@lambkin/api";
 import { formatPhone, joinWithAnd, type TextRecipient } from "@lambkin/domain";
 import { Button, List, Row, Segmented, Sheet, Text, toggled } from "@lambkin/ui";
 import { compact, difference } from "es-toolkit";
@@ -25,13 +25,13 @@ export function RecipientsSheet({
   onChooseOthers,
   onClose,
 }: RecipientsSheetProps): ReactElement {
-  const { id, leftOut = [], onePerFamily = false } = draft;
-  const { change } = useTextDrafts();
+  const { id, excludedPhones = [], onePerFamily = false } = draft;
+  const { updateDraft } = useTextDraftActions();
   const { country } = useMinistry();
   const addressee = useAddressee();
   const lastTexted = useLastTexted();
   const phones = candidates.map((it) => it.phone);
-  const ticked = difference(phones, leftOut).length;
+  const ticked = difference(phones, excludedPhones).length;
   const all = ticked === phones.length;
 
   function row({ phone, parents, kids }: TextRecipient): ReactElement {
@@ -41,8 +41,8 @@ export function RecipientsSheet({
       <Row
         {...addressee(parentIds)}
         detail={compact([about, lastTexted(parentIds)]).join("\n")}
-        checked={!leftOut.includes(phone)}
-        onPress={() => change({ id, leftOut: toggled(leftOut, phone) })}
+        checked={!excludedPhones.includes(phone)}
+        onPress={() => updateDraft({ id, excludedPhones: toggled(excludedPhones, phone) })}
       />
     );
   }
@@ -57,7 +57,7 @@ export function RecipientsSheet({
           <Segmented
             options={parentChoices}
             value={onePerFamily}
-            onChange={(one) => change({ id, onePerFamily: one })}
+            onChange={(one) => updateDraft({ id, onePerFamily: one })}
           />
           <View className="-mb-3 -mr-3 flex-row items-center pt-1">
             <Text variant="caps" className="flex-1">{`${ticked} of ${phones.length} ticked`}</Text>
@@ -65,7 +65,7 @@ export function RecipientsSheet({
               variant="text"
               size="small"
               label={all ? "Untick all" : "Tick all"}
-              onPress={() => change({ id, leftOut: all ? phones : [] })}
+              onPress={() => updateDraft({ id, excludedPhones: all ? phones : [] })}
             />
           </View>
         </View>

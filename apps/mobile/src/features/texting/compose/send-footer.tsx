@@ -1,4 +1,4 @@
-import { useTextDrafts, useTextingAbility, useTextSender, type TextDraft } from "@lambkin/api";
+import { useTextDraftActions, useTextingAbility, useTextSender, type TextDraft } from "@lambkin/api";
 import { counted, joinWithAnd, stepFor, type PersonalText, type RunStep } from "@lambkin/domain";
 import { Button, Callout, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
@@ -19,23 +19,24 @@ export interface SendFooterProps {
 }
 
 export function SendFooter({ draft, composition }: SendFooterProps): ReactElement {
-  const { sound, hasFields, texts, skipped } = composition;
+  const { body, isValid, hasFields, texts, skipped } = composition;
   const ability = useTextingAbility();
   const sender = useTextSender();
   const navigator = useNavigator();
-  const { discard } = useTextDrafts();
+  const { deleteDraft } = useTextDraftActions();
   const [grouping, setGrouping] = useState(false);
 
-  const ready = ability !== undefined && sound && texts.length > 0;
+  const ready = ability !== undefined && isValid && texts.length > 0;
   const mayGroup = ready && ability === "group" && !hasFields && texts.length > 1;
 
   async function send(steps: RunStep[]): Promise<void> {
     Keyboard.dismiss();
     setGrouping(false);
     const unreached = skipped.map(({ person, reason }) => ({ personId: person.id, reason }));
-    const runId = await sender.begin({ label: draft.audience?.label || "Parents", steps, unreached });
+    const label = draft.audience?.label || "Parents";
+    const runId = await sender.begin({ label, draft: { ...draft, body }, steps, unreached });
     navigator.replace("SendTexts", { runId });
-    await discard(draft.id);
+    await deleteDraft(draft.id);
     await sender.open(runId, 0);
   }
 

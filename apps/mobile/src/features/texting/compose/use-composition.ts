@@ -1,8 +1,9 @@
 import { useMe, useMinistry, useTextTemplates, type Directory, type TextDraft } from "@lambkin/api";
-import type { Person } from "@lambkin/contract";
+import { typedText, type Person } from "@lambkin/contract";
 import {
   fieldMistakeIn,
   fieldsFor,
+  limits,
   onePerFamily,
   partsOf,
   personalize,
@@ -15,13 +16,23 @@ import { useMemo } from "react";
 
 export interface Composition {
   body: string;
-  /** There are words, and no field is mistyped. */
-  sound: boolean;
+  /** Why `body` can't be sent. Undefined for a blank body. */
+  error: string | undefined;
+  /** `body` is not blank and has no `error`. */
+  isValid: boolean;
   hasFields: boolean;
   /** Everyone who could be texted, ticked or not. */
   candidates: TextRecipient<Person>[];
   texts: PersonalText<Person>[];
   skipped: Skipped<Person>[];
+}
+
+// `logText` validates a text only after it was sent, so its limits are checked here first.
+const bodySchema = typedText(limits.note);
+
+function findExpandedLengthError(texts: readonly PersonalText[]): string | undefined {
+  const isTooLong = texts.some(({ body }) => body.length > limits.longText);
+  return isTooLong ? "This is too long once the names are filled in." : undefined;
 }
 
 /** What a draft comes to, worked out from the families on this device. */
@@ -30,16 +41,23 @@ export function useComposition(draft: TextDraft, directory: Directory): Composit
   const template = useTextTemplates().find(({ id }) => id === draft.template);
   const context = { senderName: useMe().name, ministryName: useMinistry().name, fields: audience?.fields };
   const everyone = useMemo(() => recipientsOf(audience ?? {}, directory), [audience, directory]);
+  const candidates = useMemo(
+    () => (draft.onePerFamily ? onePerFamily(everyone.recipients) : everyone.recipients),
+    [draft.onePerFamily, everyone],
+  );
 
   const body = draft.body ?? template?.body ?? "";
   const parts = partsOf(body, fieldsFor(audience));
-  const candidates = draft.onePerFamily ? onePerFamily(everyone.recipients) : everyone.recipients;
-  const leftOut = new Set(draft.leftOut);
-  const ticked = candidates.filter(({ phone }) => !leftOut.has(phone));
-  const { texts, skipped } = personalize(parts, ticked, context);
+  const excludedPhones = new Set(draft.excludedPhones);
+  const selectedRecipients = candidates.filter(({ phone }) => !excludedPhones.has(phone));
+  const schemaError = bodySchema.safeParse(body).error?.issues[0]?.message;
+  // A pasted body can be any length, so one that fails the schema is not expanded per recipient.
+  const { texts, skipped } = personalize(schemaError ? [] : parts, selectedRecipients, context);
+  const error = schemaError ?? fieldMistakeIn(parts) ?? findExpandedLengthError(texts);
   return {
     body,
-    sound: body.trim() !== "" && !fieldMistakeIn(parts),
+    error,
+    isValid: body.trim() !== "" && !error,
     hasFields: parts.some((part) => part.kind !== "words"),
     candidates,
     texts,

@@ -1,4 +1,4 @@
-import { fieldMistakeIn, limits, partsOf, type MergeField } from "@lambkin/domain";
+import { fieldMistakeIn, insertField, partsOf, type MergeField } from "@lambkin/domain";
 import { Button, FieldError, Text } from "@lambkin/ui";
 import { clsx } from "clsx";
 import { useRef, useState, type ReactElement } from "react";
@@ -27,9 +27,9 @@ export function BodyEditor({ value, onChange, fields, note, error }: BodyEditorP
   const slip = parts.find((part) => part.kind === "mistyped");
 
   function insert(field: MergeField): void {
-    const upToCursor = `${value.slice(0, cursor.current.start)}{${field}}`;
-    onChange(upToCursor + value.slice(cursor.current.end));
-    cursor.current = { start: upToCursor.length, end: upToCursor.length };
+    const { body, cursorIndex } = insertField(value, cursor.current, field);
+    onChange(body);
+    cursor.current = { start: cursorIndex, end: cursorIndex };
     setPlaced(cursor.current);
     input.current?.focus();
   }
@@ -46,7 +46,6 @@ export function BodyEditor({ value, onChange, fields, note, error }: BodyEditorP
           ref={input}
           aria-label="Text"
           placeholder="Write it once. Each parent gets their own."
-          maxLength={limits.note}
           parts={parts}
           selection={placed}
           onChangeText={onChange}

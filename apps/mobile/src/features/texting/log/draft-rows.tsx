@@ -1,4 +1,4 @@
-import { useTextDrafts, type TextDraft } from "@lambkin/api";
+import { hasUserContent, useTextDraftActions, useTextDrafts, type TextDraft } from "@lambkin/api";
 import { Avatar, confirm, IconButton, Row, Rows, Section, Text } from "@lambkin/ui";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/screens";
@@ -7,19 +7,19 @@ const titleOf = ({ audience }: TextDraft): string => audience?.label ?? "Nobody 
 
 export function DraftRows(): ReactNode {
   const navigator = useNavigator();
-  const { drafts, discard } = useTextDrafts();
-  const kept = drafts.filter((draft) => draft.edited);
-  if (kept.length === 0) return null;
+  const { deleteDraft } = useTextDraftActions();
+  const drafts = useTextDrafts().filter(hasUserContent);
+  if (drafts.length === 0) return null;
 
   async function askToDiscard(draft: TextDraft): Promise<void> {
     const question = { title: "Discard this draft?", message: draft.body, yes: "Discard", danger: true };
-    if (await confirm(question)) await discard(draft.id);
+    if (await confirm(question)) await deleteDraft(draft.id);
   }
 
   return (
     <Section title="Drafts">
       <Rows>
-        {kept.map((draft) => (
+        {drafts.map((draft) => (
           <Row
             key={draft.id}
             title={titleOf(draft)}

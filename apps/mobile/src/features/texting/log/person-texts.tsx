@@ -1,15 +1,15 @@
 import { useMay, useTextsQuery } from "@lambkin/api";
 import type { Person } from "@lambkin/contract";
 import { Button, Card, Loaded, Rows, Section, Text } from "@lambkin/ui";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { LoggedTextRow } from "./logged-text-row";
 import { byOpening } from "./logged-together";
 
 function TheirTexts({ person }: { person: Person }): ReactElement {
-  const [runs, setRuns] = useState(3);
+  const query = useTextsQuery({ personId: person.id, pageSize: 3 });
   return (
-    <Loaded query={useTextsQuery({ personId: person.id, runs })} as="section">
-      {({ items, more }) =>
+    <Loaded query={query} as="section">
+      {({ items }) =>
         items.length === 0 ? (
           <Card>
             <Text color="soft">{`No texts ${person.kind === "kid" ? "about" : "to"} ${person.first} yet.`}</Text>
@@ -21,13 +21,8 @@ function TheirTexts({ person }: { person: Person }): ReactElement {
                 <LoggedTextRow key={opening[0].id} opening={opening} />
               ))}
             </Rows>
-            {more && (
-              <Button
-                variant="text"
-                size="small"
-                label="Show older texts"
-                onPress={() => setRuns(runs + 10)}
-              />
+            {query.loadOlder && (
+              <Button variant="text" size="small" label="Show older texts" onPress={query.loadOlder} />
             )}
           </>
         )

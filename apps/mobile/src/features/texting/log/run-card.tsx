@@ -1,6 +1,6 @@
-import { counted, textOutcomes } from "@lambkin/domain";
+import { counted, countParentsByOutcome, textOutcomes } from "@lambkin/domain";
 import { Card, Text, type CardProps } from "@lambkin/ui";
-import { countBy, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { OutcomeBadge } from "../outcome-badge";
@@ -18,7 +18,7 @@ export function RunCard({ run, ...card }: RunCardProps): ReactElement {
   const parentIds = uniqBy(run, (text) => text.parentId).map((text) => text.parentId);
   const { leading } = useAddressee()(parentIds);
   const textedBy = useTextedBy();
-  const counts = countBy(run, (text) => text.outcome);
+  const counts = countParentsByOutcome(run);
   return (
     <Card {...card} className="flex-row gap-3">
       {leading}
@@ -37,7 +37,7 @@ export function RunCard({ run, ...card }: RunCardProps): ReactElement {
               <OutcomeBadge
                 key={outcome}
                 outcome={outcome}
-                count={run.length > 1 ? counts[outcome] : undefined}
+                count={parentIds.length > 1 ? counts[outcome] : undefined}
               />
             ))}
         </View>

@@ -1,4 +1,4 @@
-import { useTextDrafts, useTextsQuery } from "@lambkin/api";
+import { useTextDraftActions, useTextsQuery } from "@lambkin/api";
 import {
   Button,
   Chip,
@@ -9,6 +9,7 @@ import {
   useIsWide,
   type PageFrameProps,
 } from "@lambkin/ui";
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useNavigator } from "../../../navigation/screens";
 import { UnfinishedTexts } from "../run/unfinished-texts";
@@ -17,15 +18,13 @@ import { byRun } from "./logged-together";
 import { RunCard } from "./run-card";
 import { RunLogPane, RunLogSheet } from "./run-log";
 
-const runsAtFirst = 20;
-
 export function TextsTab(frame: PageFrameProps): ReactElement {
   const wide = useIsWide();
   const navigator = useNavigator();
-  const { begin } = useTextDrafts();
-  const [wanted, setWanted] = useState(runsAtFirst);
+  const { createDraft } = useTextDraftActions();
   const [chosenId, setChosenId] = useState<string>();
-  const query = useTextsQuery({ runs: wanted });
+  // This tab stays mounted during a run, and would refetch the log after every text.
+  const query = useTextsQuery({ pageSize: 10, enabled: useIsFocused() });
   const runs = byRun(query.data?.items ?? []);
   const chosen = runs.find(([{ runId }]) => runId === chosenId) ?? (wide ? runs[0] : undefined);
 
@@ -38,7 +37,7 @@ export function TextsTab(frame: PageFrameProps): ReactElement {
         <Button
           icon="create-outline"
           label="New text"
-          onPress={() => navigator.navigate("NewText", { draftId: begin({}) })}
+          onPress={() => navigator.navigate("NewText", { draftId: createDraft({}) })}
         />
       }
       before={
@@ -57,11 +56,7 @@ export function TextsTab(frame: PageFrameProps): ReactElement {
       renderItem={(run) => (
         <RunCard run={run} highlighted={wide && run === chosen} onPress={() => setChosenId(run[0].runId)} />
       )}
-      after={
-        query.data?.more && (
-          <Button variant="quiet" label="Show older texts" onPress={() => setWanted(wanted * 2)} />
-        )
-      }
+      after={query.loadOlder && <Button variant="quiet" label="Show older texts" onPress={query.loadOlder} />}
       empty={
         <EmptyState
           title="No texts yet"

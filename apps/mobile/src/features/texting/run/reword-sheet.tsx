@@ -28,7 +28,12 @@ export function RewordSheet({ body, onSave, onClose }: RewordSheetProps): ReactE
       onSave={(checked) => onSave(checked.body)}
       onClose={onClose}
     >
-      <TextField label="Text" kind="notes" hint="The other texts stay as they are." {...form.field("body")} />
+      <TextField
+        label="Text"
+        kind="notes"
+        hint="Only this one changes. To change the others too, tap Stop, then Edit."
+        {...form.field("body")}
+      />
     </FormSheet>
   );
 }

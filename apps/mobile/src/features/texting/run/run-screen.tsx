@@ -43,7 +43,7 @@ function Stepper({ run, index, step, directory }: StepperProps): ReactElement {
           </View>
         </View>
       }
-      footer={<RunControls run={run} index={index} step={step} allowed={allowed} />}
+      footer={<RunControls run={run} index={index} allowed={allowed} />}
     >
       {failed && (
         <Callout
@@ -58,7 +58,7 @@ function Stepper({ run, index, step, directory }: StepperProps): ReactElement {
           tone="honey"
           icon="warning"
           lead="The record has changed since you wrote this."
-          text="Skip this one, and write a new text if it should still go."
+          text="Skip it for now. At the end, Edit writes it afresh if it may still go."
         />
       )}
       <Section title={run.opening ? "Opened in Messages" : "Up next"}>

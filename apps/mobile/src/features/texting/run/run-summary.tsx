@@ -1,11 +1,11 @@
-import { useTextSender, type Directory } from "@lambkin/api";
-import { counted, positionOf, wentOut, type TextingRun } from "@lambkin/domain";
-import { Avatar, Button, Card, columnOf, confirm, List, PageFrame, Text } from "@lambkin/ui";
+import type { Directory } from "@lambkin/api";
+import { countUnsentSteps, formatRunProgress, positionOf, type TextingRun } from "@lambkin/domain";
+import { Avatar, Card, columnOf, List, PageFrame, Text } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useNavigator } from "../../../navigation/screens";
 import { SkippedParents } from "../skipped-parents";
 import { StepRow } from "./step-row";
+import { SummaryActions } from "./summary-actions";
 
 const outcomeWords = [
   ["sent", "sent"],
@@ -26,46 +26,18 @@ function tallyOf({ steps }: TextingRun): string {
 }
 
 export function RunSummary({ run, directory }: { run: TextingRun; directory: Directory }): ReactElement {
-  const sender = useTextSender();
-  const navigator = useNavigator();
-  const through = positionOf(run) === undefined;
-  const toGo = run.steps.filter((step) => !step.outcome).length;
-  const missed = run.steps.filter((step) => !wentOut(step)).length;
+  const isComplete = countUnsentSteps(run) === 0;
   const unreached = run.unreached.flatMap(({ personId, reason }) => {
     const person = directory.personById.get(personId);
     return person ? { person, reason } : [];
   });
-  const tone = missed === 0 ? "meadow" : "honey";
-
-  async function finish(): Promise<void> {
-    const question = {
-      title: `Leave ${counted(toGo, "text")} unsent?`,
-      yes: "Leave unsent",
-      no: "Not now",
-      danger: true,
-    };
-    if (toGo > 0 && !(await confirm(question))) return;
-    navigator.goBack();
-    await sender.finish(run.id);
-  }
 
   return (
     <PageFrame
       narrow
       above={run.label}
-      title={through ? "Finished" : "Stopped"}
-      footer={
-        <>
-          {(missed > 0 || !through) && (
-            <Button
-              variant={through ? "quiet" : "main"}
-              label={through ? `Go back to the ${missed} not texted` : "Carry on"}
-              onPress={() => sender.resume(run.id)}
-            />
-          )}
-          <Button variant={through ? "main" : "quiet"} label="Done" onPress={finish} />
-        </>
-      }
+      title={positionOf(run) === undefined ? "Finished" : "Stopped"}
+      footer={<SummaryActions run={run} />}
     >
       <List
         joined
@@ -74,12 +46,15 @@ export function RunSummary({ run, directory }: { run: TextingRun; directory: Dir
           <Card className="flex-row items-center gap-3">
             <Avatar
               size="large"
-              tone={tone}
-              icon={missed === 0 ? "checkmark-done" : "chatbubble-ellipses-outline"}
+              tone={isComplete ? "meadow" : "honey"}
+              icon={isComplete ? "checkmark-done" : "chatbubble-ellipses-outline"}
             />
             <View className="flex-1">
-              <Text variant="figure">{`${run.steps.length - missed} of ${run.steps.length} texted`}</Text>
+              <Text variant="figure">{formatRunProgress(run)}</Text>
               <Text variant="small">{tallyOf(run)}</Text>
+              {unreached.length > 0 && (
+                <Text variant="small">{`${unreached.length} more can't be texted`}</Text>
+              )}
             </View>
           </Card>
         }

@@ -37,7 +37,14 @@ export function StepRow({ run, index, step, directory }: StepRowProps): ReactEle
       }
       trailing={
         step.outcome &&
-        !run.opening && <Button variant="outline" size="small" label="Again" onPress={again} />
+        !run.opening && (
+          <Button
+            variant="outline"
+            size="small"
+            label={step.outcome === "skipped" ? "Text" : "Again"}
+            onPress={again}
+          />
+        )
       }
     />
   );
