@@ -85,6 +85,9 @@ export function Sheet({ title, onClose, pinned, footer, fill, held, children }: 
           accessibilityLabel={null}
           enablePanDownToClose={!held}
           enableContentPanningGesture={false}
+          // An attached sheet's container clips its overflow, and a browser scrolls that container on focus.
+          detached
+          enableOverDrag={false}
           handleComponent={Handle}
           backgroundComponent={null}
           style={{

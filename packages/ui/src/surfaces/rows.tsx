@@ -30,7 +30,14 @@ export interface RowSliceProps {
 /** One row's share of such a card, for a long list that draws only what is on screen. */
 export function RowSlice({ first, last, children }: RowSliceProps): ReactElement {
   return (
-    <View className={clsx("bg-card px-4", first && "rounded-t-card pt-1.5", last && "rounded-b-card pb-1.5")}>
+    // FlashList tolerates a 1 px error in a row's height, so each slice overlaps the next to hide the seam.
+    <View
+      className={clsx(
+        "bg-card px-4",
+        first && "rounded-t-card pt-1.5",
+        last ? "rounded-b-card pb-1.5" : "-mb-px pb-px",
+      )}
+    >
       <View className={clsx("border-line", !first && "border-t")}>{children}</View>
     </View>
   );

@@ -41,9 +41,9 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
           <FirstSteps>
             <TodayEvents />
           </FirstSteps>
+          <Shortcuts />
         </View>
         <View className="gap-3 wide:flex-1">
-          <Shortcuts />
           <DriftingPrompt />
           <ReviewPrompt />
           <LatestMoments />
