@@ -4,8 +4,9 @@ import { blockApi, clickButtons, fillFields, getRow, listFamilies } from "../sup
 import { button, expect, shown, test } from "../support/fixtures";
 import { choosePhoto } from "../support/photos";
 
+const fakeCameraArgs = ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"];
 test.use({
-  launchOptions: { ...launchOptions, args: [...launchOptions.args, "--use-fake-device-for-media-stream"] },
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, ...fakeCameraArgs] },
 });
 
 async function expectHeroPhoto(page, title, width) {
@@ -27,7 +28,7 @@ async function openPhotoSheet(open, ministry, savedPhoto) {
       ownerId: id,
       bytes: savedPhoto,
     });
-  const page = await open(ministry.adminEmail, `/families/${id}`, { permissions: ["camera"] });
+  const page = await open(ministry.adminEmail, `/families/${id}`);
   await button(page, savedPhoto ? "View photo" : "Add a photo").click();
   return page;
 }
