@@ -30,7 +30,8 @@ shoot("streaks", after("/stats"));
 shoot("streaks-drifting", after("/stats?show=drifting"));
 shoot("streaks-range", after("/stats", /^Range/));
 shoot("streaks-filter", after("/stats", "Filter"));
-shoot("streaks-kid", after("/stats?show=drifting", /Current streak/, /^Correct/));
+shoot("streaks-kid", after("/stats?show=drifting", /Current streak/, /^Change/));
+shoot("streaks-milestone", after("/stats", /Current streak/));
 
 shoot("streaks-snow-day", async ({ open, ministry }) => {
   const longName = { last: "Featherstonehaugh-Okonkwo" };

@@ -31,9 +31,8 @@ test("a wrongly missed Sunday is corrected offline, and the streak and its expor
   const { server, admin } = await fourSundays();
   const device = await launch(server, { as: admin, path: "stats" });
   await tap(/^Mia Alvarez. Current streak 1. Longest 2/);
-  await tap("Change Sun, Jan 3");
-  await screen.findByRole("button", { name: "Came at 9:00 AM" });
   server.offline = true;
+  await tap("Change Sun, Jan 3");
   await tap("Came at 9:00 AM");
   await tap("Close");
   expect(await screen.findByRole("button", { name: /^Mia Alvarez. Current streak 4/ })).toBeOnTheScreen();
@@ -42,7 +41,7 @@ test("a wrongly missed Sunday is corrected offline, and the streak and its expor
   expect(device.files.share).toHaveBeenCalledWith({
     name: "streaks-sunday-2026-10-20-to-2027-01-11.csv",
     contentType: "text/csv",
-    contents: expect.stringContaining("Mia,Alvarez,,4,4,4,4,2027-01-10,No,1,1,1,1"),
+    contents: expect.stringContaining("Mia,Alvarez,,4,4,4,4,2027-01-10,No,4,1,1,1,1"),
   });
 });
 

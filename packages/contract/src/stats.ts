@@ -5,6 +5,7 @@ import { route } from "./route";
 
 const countedEvent = z.object({
   id: text,
+  seriesId: maybeText,
   date: text,
   startsAt: text,
   endsAt: text,
@@ -19,11 +20,15 @@ const kidStreak = z.object({
   longest: z.number(),
   attended: z.number(),
   outOf: z.number(),
+  /** `current`, counted back past the range's start. */
+  overall: z.number(),
   driftingFor: z.number(),
   /** Up to the range's end, however long before its start. */
   lastSeen: maybeText,
   /** A "1" or "0" for each of the report's events. */
   presence: text,
+  /** The kid's figures before the report's first event, where `overall` or `lastSeen` can depend on them. */
+  prior: z.object({ current: z.number(), lastSeen: maybeText }).optional(),
 });
 export type KidStreak = z.infer<typeof kidStreak>;
 

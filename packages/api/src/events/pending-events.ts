@@ -1,5 +1,5 @@
 import type { Input, MinistryEvent } from "@lambkin/contract";
-import { dateIn, plannedEvents, rescheduled } from "@lambkin/domain";
+import { dateIn, isInSeriesPart, plannedEvents, rescheduled } from "@lambkin/domain";
 import { mapValues, unionBy } from "es-toolkit";
 import { overlaid, withRemoved } from "../core";
 
@@ -7,9 +7,6 @@ type EventWrite = "planEvents" | "updateEvent" | "deleteEvent" | "updateSeries" 
 type Rules<Data, Context = unknown> = {
   [Write in EventWrite]: (data: Data, write: Input<Write>, context: Context & { timezone: string }) => Data;
 };
-
-const isIn = ({ seriesId, from }: Input<"deleteSeries">, event: MinistryEvent): boolean =>
-  event.seriesId === seriesId && event.date >= from;
 
 const rules: Rules<MinistryEvent[]> = {
   planEvents(events, plan, { timezone }) {
@@ -32,12 +29,12 @@ const rules: Rules<MinistryEvent[]> = {
   updateSeries(events, change, { timezone }) {
     const { eventTypeId, roomIds, cancelled } = change;
     return events.map((event) =>
-      isIn(change, event)
+      isInSeriesPart(change, event)
         ? overlaid(event, { eventTypeId, roomIds, cancelled, ...rescheduled(event, change, timezone) })
         : event,
     );
   },
-  deleteSeries: (events, part) => events.filter((event) => !isIn(part, event)),
+  deleteSeries: (events, part) => events.filter((event) => !isInSeriesPart(part, event)),
 };
 
 /** The pending rules of any read that holds events, given how to take them out of it and put them back. */

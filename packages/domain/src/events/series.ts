@@ -67,3 +67,11 @@ export function rescheduled(
   const { weekday = weekdayOf(was.date), time = was.time, minutes = was.minutes } = change;
   return eventTimesOf({ date: nearestWeekday(was.date, weekday), time, minutes }, timezone);
 }
+
+/** "This and following": whether `event` belongs to the series and falls on `part.from` or later. */
+export function isInSeriesPart(
+  part: { seriesId: string; from: LocalDate },
+  event: { seriesId: string | null; date: LocalDate },
+): boolean {
+  return event.seriesId === part.seriesId && event.date >= part.from;
+}

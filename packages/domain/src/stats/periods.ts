@@ -49,11 +49,17 @@ export function chosenRange(choice: RangeChoice, now: Instant, { timezone, count
 
 const rollingPeriods: readonly (Period | undefined)[] = ["4-weeks", "12-weeks", "12-months"];
 
-/** A rolling period starts on its first Sunday here, or the chart would open on a stub of a week. */
+/**
+ * The range in whole weeks, so that a week has the same figure in every range.
+ * A rolling period starts on its first Sunday, which keeps "4 weeks" at four.
+ */
 export function chosenWeeks(choice: RangeChoice, now: Instant, place: Place): DateRange {
   const { from, to } = chosenRange(choice, now, place);
   const rolls = !choice.from && rollingPeriods.includes(choice.period);
-  return { from: rolls ? weekOf(shiftDate(from, { days: 6 })) : from, to };
+  return {
+    from: weekOf(rolls ? shiftDate(from, { days: 6 }) : from),
+    to: shiftDate(weekOf(to), { days: 6 }),
+  };
 }
 
 /** "Oct 25 – Jan 10", with the years once either end is far enough from today to be mistaken. */

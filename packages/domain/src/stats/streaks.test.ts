@@ -72,9 +72,19 @@ test("drifting and last seen look back past the range's start, and runs don't", 
     longest: 0,
     attended: 0,
     outOf: 2,
+    overall: 0,
     driftingFor: 4,
     lastSeen: "2026-12-13",
   });
+});
+
+test.each([
+  ["a miss in the range", "11101", 1],
+  ["a miss before the range", "10111", 3],
+  ["the start of the prior run", "11111", 25],
+])("the overall streak counts back to %s", (_limit, presence, expected) => {
+  const countStreak = streakCounter({ ...afterwards, events: sundays(5), from: "2027-01-01" });
+  expect(countStreak(presence, { current: 20, lastSeen: "2026-12-06" }).overall).toBe(expected);
 });
 
 test("a timeline keeps its range, and whole days before it until there are enough finished gatherings", () => {
@@ -105,11 +115,11 @@ test.each([
   ["4-weeks", "2026-12-11", "2026-12-13"],
   ["12-weeks", "2026-10-16", "2026-10-18"],
   ["12-months", "2026-01-08", "2026-01-11"],
-  ["school-year", "2026-08-01", "2026-08-01"],
-  ["this-year", "2027-01-01", "2027-01-01"],
+  ["school-year", "2026-08-01", "2026-07-26"],
+  ["this-year", "2027-01-01", "2026-12-27"],
 ])("%s ends on the ministry's today, and starts on %s, or for a chart on %s", (period, from, chartFrom) => {
   expect(chosenRange({ period }, thursdayEvening, chicago)).toEqual({ from, to: "2027-01-07" });
-  expect(chosenWeeks({ period }, thursdayEvening, chicago).from).toBe(chartFrom);
+  expect(chosenWeeks({ period }, thursdayEvening, chicago)).toEqual({ from: chartFrom, to: "2027-01-09" });
 });
 
 test("a southern school year is the calendar's", () => {

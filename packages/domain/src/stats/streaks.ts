@@ -23,10 +23,15 @@ interface Runs {
 }
 
 export interface Streak extends Runs {
+  /** `current` without the cut at the range's start. It is larger only for a kid with no miss in the range. */
+  overall: number;
   /** How many gatherings in a row a drifting kid has missed. It is 0 for everyone else. */
   driftingFor: number;
   lastSeen: LocalDate | null;
 }
+
+/** A kid's figures over all the events before a timeline's first. */
+export type PriorStreak = Pick<Streak, "current" | "lastSeen">;
 
 const settled = (marks: Marks): Marks => marks.replaceAll(gatheringMarks.notOver, "");
 
@@ -56,16 +61,28 @@ export function driftOf(marks: Marks): number {
   return attendedOfLast(beforeRun, drift.outOf) >= drift.attended ? misses : 0;
 }
 
-/** The one streak calculation. Runs stay inside the range; drifting and last seen look back past its start. */
-export function streakCounter(timeline: Timeline): (presence: Presence) => Streak {
+/** The one streak calculation. `Runs` stay inside the range; the other figures look back past its start. */
+export function streakCounter(timeline: Timeline): (presence: Presence, prior?: PriorStreak) => Streak {
   const gatherings = gatheringsOf(timeline);
   const beforeRange = gatherings.filter(({ date }) => date < timeline.from).length;
-  return (presence) => {
+  return (presence, prior) => {
     const marks = marksOf(presence, gatherings);
     const { current, longest, attended, outOf } = runsOf(marks.slice(beforeRange));
-    const lastSeen = gatherings[marks.lastIndexOf(gatheringMarks.attended)]?.date ?? null;
-    return { current, longest, attended, outOf, driftingFor: driftOf(marks), lastSeen };
+    const overall = current < outOf ? current : countOverallRun(marks, prior);
+    const lastSeen = gatherings[marks.lastIndexOf(gatheringMarks.attended)]?.date ?? prior?.lastSeen ?? null;
+    return { current, longest, attended, outOf, overall, driftingFor: driftOf(marks), lastSeen };
   };
+}
+
+function countOverallRun(marks: Marks, prior: PriorStreak | undefined): number {
+  const { current, outOf } = runsOf(marks);
+  return current < outOf ? current : current + (prior?.current ?? 0);
+}
+
+/** Whether a `PriorStreak` affects the figures for these marks, now or after one correction made offline. */
+export function needsPriorStreak(marks: Marks): boolean {
+  const occursAtMostOnce = (mark: string): boolean => marks.indexOf(mark) === marks.lastIndexOf(mark);
+  return occursAtMostOnce(gatheringMarks.attended) || occursAtMostOnce(gatheringMarks.missed);
 }
 
 /** The highest milestone that a run has reached. */

@@ -1,5 +1,5 @@
 import { groupBy, mean, partition, uniq } from "es-toolkit";
-import { fallsIn, weekOf, weeksIn, type EventTimes } from "../events";
+import { weekOf, weeksIn, type EventTimes } from "../events";
 import { shiftDate, type DateRange, type Instant, type LocalDate } from "../time";
 
 /** A trend's line is the id of an event type or a room, or this one for all of them together. */
@@ -32,10 +32,7 @@ export function tallyWeeks(
   range: DateRange,
   { events, crowds, asOf }: { events: readonly TrendEvent[]; crowds: readonly Crowd[]; asOf: Instant },
 ): TrendWeek[] {
-  const eventsByWeek = groupBy(
-    events.filter(({ date }) => fallsIn(range, date)),
-    ({ date }) => weekOf(date),
-  );
+  const eventsByWeek = groupBy(events, ({ date }) => weekOf(date));
   const crowdsByWeek = groupBy(crowds, ({ week }) => week);
 
   return weeksIn(range).map((week) => {
@@ -47,7 +44,7 @@ export function tallyWeeks(
   });
 }
 
-/** As many weeks again, cut on the same weekdays, so that like is compared with like. */
+/** The same number of whole weeks, ending the day before `range.from`. */
 export function periodBefore(range: DateRange): DateRange {
   const back = { weeks: -weeksIn(range).length };
   return { from: shiftDate(range.from, back), to: shiftDate(range.to, back) };

@@ -1,7 +1,7 @@
 import type { CountedEvent } from "@lambkin/contract";
-import { dateIn, type Instant, type LocalDate, type Presence } from "@lambkin/domain";
+import { dateIn, type Instant, type Presence } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, isNull, lt, max, not, sql, type SQL } from "drizzle-orm";
+import { eq, isNull, lt, not, sql } from "drizzle-orm";
 import { attendance } from "../attendance/attendance.tables";
 import type { MinistryCaller } from "../auth/caller";
 import { Database } from "../database/database";
@@ -11,15 +11,9 @@ import { people } from "../families/families.tables";
 
 export type InMinistry = Pick<MinistryCaller, "ministry">;
 
-/** The events of one type that start before an instant, or without one, all of them. */
-interface Span {
-  eventTypeId: string;
-  before?: Instant;
-}
-
-function counted(caller: InMinistry, { eventTypeId, before }: Span): SQL {
-  const inTime = before ? lt(events.startsAt, before) : undefined;
-  return ownRows(caller, events, eq(events.eventTypeId, eventTypeId), not(events.cancelled), inTime);
+export interface KidPresence extends Record<string, unknown> {
+  personId: string;
+  presence: Presence;
 }
 
 /**
@@ -30,32 +24,43 @@ function counted(caller: InMinistry, { eventTypeId, before }: Span): SQL {
 export class PresenceRecords {
   constructor(private readonly db: Database) {}
 
-  async events(caller: InMinistry, span: Span): Promise<CountedEvent[]> {
+  /** The type's events that start before the instant `before` and aren't cancelled, oldest first. */
+  async listEvents(caller: InMinistry, eventTypeId: string, before: Instant): Promise<CountedEvent[]> {
+    const conditions = [
+      eq(events.eventTypeId, eventTypeId),
+      not(events.cancelled),
+      lt(events.startsAt, before),
+    ];
     const anyKid = sql`select 1 from ${attendance}
       where ${attendance.eventId} = ${events.id} and ${attendance.personId} is not null
       order by ${attendance.personId} limit 1`;
     const rows = await this.db.orm
       .select({
         id: events.id,
+        seriesId: events.seriesId,
         startsAt: events.startsAt,
         endsAt: events.endsAt,
         empty: sql<boolean>`(${anyKid}) is null`,
       })
       .from(events)
-      .where(counted(caller, span))
+      .where(ownRows(caller, events, ...conditions))
       .orderBy(events.startsAt, events.id);
     return rows.map((row) => ({ ...row, date: dateIn(caller.ministry.timezone, row.startsAt) }));
   }
 
-  /** Every kid who isn't archived. One bit for each event, OR-ed per kid, takes half the time of window functions. */
-  async kids(
+  /**
+   * For `kidIds`, or without them for every kid. Archived kids are left out.
+   * One bit for each event, OR-ed per kid, takes half the time of window functions.
+   */
+  async listPresences(
     caller: InMinistry,
     at: readonly { id: string }[],
-    onlyKidId?: string,
-  ): Promise<{ personId: string; presence: Presence }[]> {
+    kidIds?: readonly string[],
+  ): Promise<KidPresence[]> {
     const absent = sql`repeat('0', ${at.length})::varbit`;
-    const only = onlyKidId ? eq(people.id, onlyKidId) : undefined;
-    const { rows } = await this.db.orm.execute<{ personId: string; presence: Presence }>(sql`
+    const kidFilter = kidIds && anyId(people.id, kidIds);
+    const attendanceFilter = kidIds ? anyId(attendance.personId, kidIds) : sql`true`;
+    const { rows } = await this.db.orm.execute<KidPresence>(sql`
       with slot as materialized (
         select id, set_bit(${absent}, position::int - 1, 1) as mask
         from unnest(${sql.param(at.map(({ id }) => id))}::uuid[]) with ordinality as given (id, position)
@@ -64,22 +69,10 @@ export class PresenceRecords {
       from ${people} left join (
         select ${attendance.personId}, bit_or(slot.mask)::varbit as presence
         from slot join ${attendance} on ${attendance.eventId} = slot.id
+        where ${attendanceFilter}
         group by 1
       ) as seen on seen.person_id = ${people.id}
-      where ${ownRows(caller, people, eq(people.kind, "kid"), isNull(people.archivedAt), only)}`);
+      where ${ownRows(caller, people, eq(people.kind, "kid"), isNull(people.archivedAt), kidFilter)}`);
     return rows;
-  }
-
-  async lastSeen(caller: InMinistry, span: Span, kidIds: string[]): Promise<Map<string | null, LocalDate>> {
-    if (kidIds.length === 0) return new Map();
-    const rows = await this.db.orm
-      .select({ kidId: attendance.personId, at: max(events.startsAt) })
-      .from(events)
-      .innerJoin(attendance, eq(attendance.eventId, events.id))
-      .where(ownRows(caller, events, counted(caller, span), anyId(attendance.personId, kidIds)))
-      .groupBy(attendance.personId);
-    return new Map(
-      rows.flatMap(({ kidId, at }) => (at ? [[kidId, dateIn(caller.ministry.timezone, at)]] : [])),
-    );
   }
 }

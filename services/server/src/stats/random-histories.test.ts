@@ -121,6 +121,7 @@ function naiveStreak(kidId, events, { timezone, from, to, by }) {
     longest: Math.max(0, ...inRange.map((_, start) => runFrom(inRange, start, true))),
     attended: inRange.filter(({ came }) => came).length,
     outOf: inRange.length,
+    overall: runFrom(newestFirst, 0, true),
     lastSeen: newestFirst.find(({ came }) => came)?.day ?? null,
     driftingFor: misses >= 3 && misses <= 8 && wasRegular ? misses : 0,
   };

@@ -1,15 +1,17 @@
-import type { EventType, Input, StreakReport } from "@lambkin/contract";
+import type { CountedEvent, EventType, Input, StreakReport } from "@lambkin/contract";
 import {
   boundsIn,
   chosenRange,
   dateIn,
   driftLookBack,
+  driftOf,
   gatheringsOf,
   marksOf,
+  needsPriorStreak,
   streakCounter,
-  streakTests,
   trimTimeline,
   type Marks,
+  type PriorStreak,
   type RangeChoice,
 } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
@@ -19,9 +21,13 @@ import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
 import { found } from "../http/refusal";
 import { eventTypes } from "../setup/setup.tables";
-import { PresenceRecords, type InMinistry } from "./presence-records";
+import { PresenceRecords, type InMinistry, type KidPresence } from "./presence-records";
 
-type ReportTimeline = Omit<StreakReport, "items">;
+/** An event type's events up to a range's end, split into those that a report carries and those before them. */
+interface EventHistory {
+  timeline: Omit<StreakReport, "items">;
+  priorEvents: CountedEvent[];
+}
 
 @Injectable()
 export class StreaksService {
@@ -35,82 +41,103 @@ export class StreaksService {
     { eventTypeId, by, ...range }: Input<"listStreaks">,
   ): Promise<StreakReport> {
     const type = await this.type(caller, eventTypeId);
-    return this.count(
+    const history = await this.loadHistory(caller, { ...type, streaksBy: by ?? type.streaksBy }, range);
+    return this.buildReport(
       caller,
-      await this.timeline(caller, { ...type, streaksBy: by ?? type.streaksBy }, range),
+      history,
+      await this.records.listPresences(caller, history.timeline.events),
     );
   }
 
   async drifting(caller: InMinistry): Promise<StreakReport[]> {
-    return (await this.eachType(caller, { period: "12-weeks" }))
-      .map((report) => ({ ...report, items: report.items.filter(streakTests.drifting) }))
-      .filter(({ items }) => items.length > 0);
+    const reports = [];
+    for (const history of await this.loadActiveHistories(caller, { period: "12-weeks" })) {
+      const { timeline } = history;
+      // Without a gathering in the range the type is out of season, and its last misses would be reported forever.
+      if (!timeline.events.some(({ date }) => date >= timeline.from)) continue;
+      const gatherings = gatheringsOf(timeline);
+      const kids = await this.records.listPresences(caller, timeline.events);
+      const driftingKids = kids.filter(({ presence }) => driftOf(marksOf(presence, gatherings)) > 0);
+      if (driftingKids.length > 0) reports.push(await this.buildReport(caller, history, driftingKids));
+    }
+    return reports;
   }
 
   async ofKid(caller: InMinistry, kidId: string): Promise<StreakReport[]> {
-    const reports = await this.eachType(caller, { period: "12-months" }, kidId);
+    const reports = [];
+    for (const history of await this.loadActiveHistories(caller, { period: "12-months" })) {
+      const kids = await this.records.listPresences(caller, history.timeline.events, [kidId]);
+      reports.push(await this.buildReport(caller, history, kids));
+    }
     return reports.filter(({ items }) => items[0]?.lastSeen);
   }
 
   /** Each kid's marks up to today: enough for `attendedOfLast(marks, count)`, and for `driftOf(marks)`. */
   async recentMarks(caller: InMinistry, eventTypeId: string, count = 0): Promise<Map<string, Marks>> {
-    const timeline = await this.timeline(
-      caller,
-      await this.type(caller, eventTypeId),
-      { period: "4-weeks" },
-      count,
-    );
+    const type = await this.type(caller, eventTypeId);
+    const { timeline } = await this.loadHistory(caller, type, { period: "4-weeks" }, count);
     const gatherings = gatheringsOf(timeline);
-    const kids = await this.records.kids(caller, timeline.events);
+    const kids = await this.records.listPresences(caller, timeline.events);
     return new Map(kids.map(({ personId, presence }) => [personId, marksOf(presence, gatherings)]));
   }
 
-  private async eachType(
-    caller: InMinistry,
-    range: RangeChoice,
-    onlyKidId?: string,
-  ): Promise<StreakReport[]> {
-    const reports = [];
+  private async loadActiveHistories(caller: InMinistry, range: RangeChoice): Promise<EventHistory[]> {
+    const histories = [];
     for (const type of await this.types(caller, not(eventTypes.archived)))
-      reports.push(await this.count(caller, await this.timeline(caller, type, range), onlyKidId));
-    return reports;
+      histories.push(await this.loadHistory(caller, type, range));
+    return histories;
   }
 
-  private async timeline(
+  private async loadHistory(
     caller: InMinistry,
     { id: eventTypeId, streaksBy: by }: EventType,
     choice: RangeChoice,
     lookBack = 0,
-  ): Promise<ReportTimeline> {
+  ): Promise<EventHistory> {
     const { timezone } = caller.ministry;
     const asOf = now();
     const [range, today] = [chosenRange(choice, asOf, caller.ministry), dateIn(timezone, asOf)];
-    const all = await this.records.events(caller, { eventTypeId, before: boundsIn(timezone, range).end });
+    const all = await this.records.listEvents(caller, eventTypeId, boundsIn(timezone, range).end);
     // A day still to come counts for nobody, unless a kid is somehow checked in to it already.
     const events = all.filter(({ date, empty }) => date <= today || !empty);
-    const whole = { ...range, eventTypeId, by, asOf, events };
-    return { ...whole, events: trimTimeline(whole, Math.max(lookBack, driftLookBack)) };
+    const untrimmed = { ...range, eventTypeId, by, asOf, events };
+    const reportEvents = trimTimeline(untrimmed, Math.max(lookBack, driftLookBack));
+    return {
+      timeline: { ...untrimmed, events: reportEvents },
+      priorEvents: events.slice(0, events.length - reportEvents.length),
+    };
   }
 
-  private async count(
+  private async buildReport(
     caller: InMinistry,
-    timeline: ReportTimeline,
-    onlyKidId?: string,
+    history: EventHistory,
+    kids: KidPresence[],
   ): Promise<StreakReport> {
-    const { eventTypeId, events } = timeline;
-    const streakOf = streakCounter(timeline);
-    const kids = await this.records.kids(caller, events, onlyKidId);
-    const items = kids.map((kid) => Object.assign(streakOf(kid.presence), kid));
+    const priorByKid = await this.loadPriorStreaks(caller, history, kids);
+    const countStreak = streakCounter(history.timeline);
+    const items = kids.map(({ personId, presence }) => {
+      const prior = priorByKid.get(personId);
+      return { personId, presence, prior, ...countStreak(presence, prior) };
+    });
+    return { ...history.timeline, items };
+  }
 
-    const before = events[0]?.startsAt;
-    const unseen = before ? items.filter(({ lastSeen }) => !lastSeen) : [];
-    const seenEarlier = await this.records.lastSeen(
-      caller,
-      { eventTypeId, before },
-      unseen.map(({ personId }) => personId),
-    );
-    for (const kid of unseen) kid.lastSeen = seenEarlier.get(kid.personId) ?? null;
-    return { ...timeline, items };
+  /** Reads the attendance at `priorEvents` only for the few kids whose figures can depend on it. */
+  private async loadPriorStreaks(
+    caller: InMinistry,
+    { timeline, priorEvents }: EventHistory,
+    kids: KidPresence[],
+  ): Promise<Map<string, PriorStreak>> {
+    const gatherings = gatheringsOf(timeline);
+    const kidIds = kids
+      .filter(({ presence }) => needsPriorStreak(marksOf(presence, gatherings)))
+      .map(({ personId }) => personId);
+    const [firstEvent] = priorEvents;
+    if (!firstEvent || kidIds.length === 0) return new Map();
+
+    const countStreak = streakCounter({ ...timeline, events: priorEvents, from: firstEvent.date });
+    const presences = await this.records.listPresences(caller, priorEvents, kidIds);
+    return new Map(presences.map(({ personId, presence }) => [personId, countStreak(presence)]));
   }
 
   private async type(caller: InMinistry, id: string): Promise<EventType> {

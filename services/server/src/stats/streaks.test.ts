@@ -56,6 +56,20 @@ test("last seen reaches back any distance before the range", async () => {
   expect(await streakOf("Eli", { period: "4-weeks" })).toMatchObject({ lastSeen: null, outOf: 4 });
 });
 
+test("the overall streak is the same in every range that ends today", async () => {
+  const { streakOf } = await withHistory({ Mia: `10${"1".repeat(17)}` });
+  expect(await streakOf("Mia", { period: "4-weeks" })).toMatchObject({ current: 4, overall: 17 });
+  expect(await streakOf("Mia", { period: "12-months" })).toMatchObject({ current: 17, overall: 17 });
+});
+
+test("Home reports no drifting from an event type with no gathering in the last 12 weeks", async () => {
+  const { admin, kids, streakOf, addService, checkIn } = await withHistory({ Mia: "" });
+  for (const day of [1, 2, 3]) await checkIn(await addService(`2020-07-0${day}`, "09:00"), [kids.Mia]);
+  for (const day of [4, 5, 6]) await addService(`2020-07-0${day}`, "09:00");
+  expect(await streakOf("Mia", { from: "2020-07-01", to: "2020-07-31" })).toMatchObject({ driftingFor: 3 });
+  expect(await admin.listDrifting()).toEqual({ items: [] });
+});
+
 test("the list, the kid's own report and Home's agree, and follow the type's way of counting", async () => {
   const { admin, type, kids, events, streakOf, addService, checkIn } = await withHistory({
     Mia: "111100",

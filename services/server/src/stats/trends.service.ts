@@ -1,5 +1,5 @@
 import type { Input, MinistryEvent, TrendReport } from "@lambkin/contract";
-import { chosenWeeks, fallsIn, periodBefore, tallyWeeks, weekOf, type Crowd } from "@lambkin/domain";
+import { chosenWeeks, periodBefore, tallyWeeks, weekOf, type Crowd } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { groupBy, uniq } from "es-toolkit";
@@ -21,9 +21,9 @@ export class TrendsService {
     const asOf = now();
     const range = chosenWeeks(choice, asOf, caller.ministry);
     const before = periodBefore(range);
-    const events = (await this.events.list(caller, { from: before.from, to: range.to }))
-      .filter((event) => !event.cancelled && event.eventTypeId === (eventTypeId ?? event.eventTypeId))
-      .filter(({ date }) => fallsIn(range, date) || fallsIn(before, date));
+    const events = (await this.events.list(caller, { from: before.from, to: range.to })).filter(
+      (event) => !event.cancelled && event.eventTypeId === (eventTypeId ?? event.eventTypeId),
+    );
     const facts = { events, crowds: await this.crowds(caller, events), asOf };
     return {
       ...range,

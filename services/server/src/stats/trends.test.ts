@@ -1,5 +1,5 @@
 import { instantIn, weeklyAverage } from "@lambkin/domain";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { newMinistry } from "../../test/ministry";
 import { useSite } from "../../test/site";
 
@@ -54,17 +54,17 @@ test("a week with no event or a cancelled one is a gap, and one that nobody came
   expect(weeklyAverage(weeks, loft)).toBe(1);
 });
 
-test("the period before is as many weeks again, cut on the same weekday", async () => {
+test("a range is widened to whole weeks, and the period before is as many again", async () => {
   const { admin, sunday, club, loft, mia, eli, hold } = await setUp();
   await hold(sunday, "2025-03-09 09:00", { [loft]: [mia] });
   await hold(club, "2025-03-12 18:30", { [loft]: [eli] });
-  await hold(sunday, "2025-03-23 09:00", { [loft]: [mia, eli] });
+  await hold(sunday, "2025-03-23 09:00", { [loft]: [mia] });
 
-  const { weeks, before } = await admin.getTrends({ from: "2025-03-16", to: "2025-03-24" });
-  expect(before).toMatchObject({ from: "2025-03-02", to: "2025-03-10" });
+  const { weeks, before } = await admin.getTrends({ from: "2025-03-18", to: "2025-03-24" });
+  expect(before).toMatchObject({ from: "2025-03-02", to: "2025-03-15" });
   expect([before.weeks, weeks].map((period) => period.map(({ kids }) => kids.all))).toEqual([
-    [undefined, 1],
     [undefined, 2],
+    [undefined, 1],
   ]);
 });
 
@@ -78,4 +78,19 @@ test("a week in progress shows its kids so far, and stays out of the average", a
     kids: { all: 1 },
   });
   expect(weeklyAverage(weeks, "all")).toBeUndefined();
+});
+
+test("on Monday, a week with a Wednesday event is unfinished for all kids and finished for Sunday", async () => {
+  vi.setSystemTime("2025-03-03T18:00:00Z");
+  onTestFinished(() => vi.useRealTimers());
+  const { admin, sunday, club, loft, hall, mia, hold } = await setUp();
+  await hold(sunday, "2025-03-02 09:00", { [loft]: [mia] });
+  await hold(club, "2025-03-05 18:30", { [hall]: [] });
+
+  const { weeks } = await admin.getTrends({ period: "4-weeks" });
+  expect(weeks.at(-1)).toEqual({
+    week: "2025-03-02",
+    unfinished: ["all", club, hall],
+    kids: { all: 1, [sunday]: 1, [loft]: 1 },
+  });
 });

@@ -1,5 +1,6 @@
-import { useRemembered } from "@lambkin/api";
+import { useRemembered, useSetup } from "@lambkin/api";
 import type { RangeChoice, StreakCounting } from "@lambkin/domain";
+import { useMemo } from "react";
 import { everyKid, type KidFilter, type StreakOrder } from "./streaks/listing";
 
 interface StatsChoices {
@@ -25,5 +26,15 @@ const usual: StatsChoices = {
 
 export function useStatsChoices(): [StatsChoices, (changes: Partial<StatsChoices>) => void] {
   const [saved, save] = useRemembered<Partial<StatsChoices>>("stats");
-  return [{ ...usual, ...saved }, (changes) => void save({ ...saved, ...changes })];
+  const { tags } = useSetup();
+  const savedFilter = saved?.filter ?? everyKid;
+  // A tag that was deleted after it was chosen would match no kid, and has no chip to turn it off.
+  const filter = useMemo(
+    () => ({
+      ...savedFilter,
+      tagIds: savedFilter.tagIds.filter((tagId) => tags.some(({ id }) => id === tagId)),
+    }),
+    [savedFilter, tags],
+  );
+  return [{ ...usual, ...saved, filter }, (changes) => void save({ ...saved, ...changes })];
 }

@@ -1,11 +1,10 @@
-import { dateIn, fallsIn, plannedEvents, rescheduled } from "@lambkin/domain";
+import { dateIn, fallsIn, isInSeriesPart, plannedEvents, rescheduled } from "@lambkin/domain";
 import { omitBy, sortBy } from "es-toolkit";
 import { rowOf, type Handlers } from "../handlers";
 
 export const eventsIn = (db) => sortBy([...db.events.values()], ["startsAt", "id"]);
 
-const following = (db, { seriesId, from }) =>
-  eventsIn(db).filter((event) => event.seriesId === seriesId && event.date >= from);
+const following = (db, part) => eventsIn(db).filter((event) => isInSeriesPart(part, event));
 
 function save({ db, ministry }, was, changes = {}) {
   const given = omitBy(changes, (value) => value === undefined);

@@ -3,7 +3,7 @@ import { formatGrade, grades } from "@lambkin/domain";
 import { Button, Chip, ChoiceField, ChoicesField, optionsOf, Sheet, type Option } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { useStatsChoices } from "../use-stats-choices";
-import { everyKid, type KidFilter, type StreakOrder } from "./listing";
+import { countFilterTerms, everyKid, type KidFilter, type StreakOrder } from "./listing";
 
 const orders: Option<StreakOrder>[] = [
   { value: "current", label: "Current streak" },
@@ -55,7 +55,7 @@ function FilterSheet({ filtering, onClose }: { filtering: boolean; onClose: () =
 export function FilterChip(): ReactElement {
   const [{ filter }] = useStatsChoices();
   const [open, setOpen] = useState(false);
-  const count = filter.grades.length + filter.tagIds.length;
+  const count = countFilterTerms(filter);
   return (
     <>
       <Chip

@@ -1,7 +1,7 @@
 import { streaksByKid, useSetup } from "@lambkin/api";
 import type { Person, StreakReport } from "@lambkin/contract";
-import { formatRange, fullName, marksOf, milestoneOf, type Streak } from "@lambkin/domain";
-import { Button, Callout, Figures, List, Sheet, Text } from "@lambkin/ui";
+import { formatRange, fullName, marksOf } from "@lambkin/domain";
+import { Button, List, Sheet, Text } from "@lambkin/ui";
 import { zip } from "es-toolkit";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useClock } from "../../../components/use-clock";
@@ -9,38 +9,7 @@ import { useNavigator } from "../../../navigation/screens";
 import { dotsOf } from "./dots";
 import { GatheringRow } from "./gathering-row";
 import { gatheringsInRange } from "./listing";
-import { useStreakWords } from "./streak-figures";
-
-function Summary({ kid, streak }: { kid: Person; streak: Streak }): ReactElement {
-  const words = useStreakWords(streak);
-  const milestone = milestoneOf(streak.current);
-  return (
-    <>
-      <Figures
-        figures={[
-          { label: "Current", value: streak.current },
-          { label: "Longest", value: streak.longest },
-          { label: "Attended", value: `${streak.attended}/${streak.outOf}` },
-        ]}
-      />
-      {milestone !== undefined && (
-        <Callout
-          tone="meadow"
-          icon="ribbon"
-          lead="Milestone:"
-          text={`${kid.first} has reached ${milestone} in a row.`}
-        />
-      )}
-      {streak.driftingFor > 0 && (
-        <Callout
-          tone="honey"
-          lead="Drifting:"
-          text={`${kid.first} was a regular, and has missed ${streak.driftingFor} in a row since ${words.lastSeen}.`}
-        />
-      )}
-    </>
-  );
-}
+import { StreakSummary } from "./streak-summary";
 
 export interface KidStreakSheetProps {
   kid: Person;
@@ -87,7 +56,7 @@ export function KidStreakSheet({ kid, report, linked, onClose }: KidStreakSheetP
         joined
         before={
           <>
-            <Summary kid={kid} streak={streak} />
+            <StreakSummary kid={kid} streak={streak} today={today} />
             <Text
               variant="caps"
               className="-mb-1 pt-1"

@@ -21,7 +21,8 @@ const seenAt = ({ lastSeen }: KidStreak): number =>
   lastSeen ? Date.parse(lastSeen) : Number.MAX_SAFE_INTEGER;
 
 const comparers: Record<StreakOrder, (a: KidStreak, b: KidStreak) => number> = {
-  current: (a, b) => b.current - a.current || b.longest - a.longest || b.attended - a.attended,
+  current: (a, b) =>
+    b.current - a.current || b.overall - a.overall || b.longest - a.longest || b.attended - a.attended,
   longest: (a, b) => b.longest - a.longest || b.current - a.current,
   attended: (a, b) => b.attended - a.attended || b.current - a.current,
   away: (a, b) => seenAt(a) - seenAt(b),
@@ -37,6 +38,10 @@ export function rankKids(kids: readonly Person[], report: StreakReport, order: S
       return streak ? { kid, streak } : [];
     })
     .sort((a, b) => comparers[order](a.streak, b.streak));
+}
+
+export function countFilterTerms({ grades, tagIds }: KidFilter): number {
+  return grades.length + tagIds.length;
 }
 
 export function passesFilter({ grades, tagIds }: KidFilter, kid: Person): boolean {

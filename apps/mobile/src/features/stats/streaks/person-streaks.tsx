@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { Dots, dotsOf } from "./dots";
 import { KidStreakSheet } from "./kid-streak-sheet";
 import { gatheringsInRange } from "./listing";
-import { CurrentStreak, Milestone, useStreakWords } from "./streak-figures";
+import { CurrentStreak, describeStreak, Milestone } from "./streak-figures";
 
 interface TypeStreakProps {
   report: StreakReport;
@@ -42,7 +42,7 @@ function YearAtAGlance({ report, streak }: TypeStreakProps): ReactElement {
 
 function TypeStreak({ kid, report, streak }: TypeStreakProps & { kid: Person }): ReactElement {
   const name = useSetup().nameOf(report.eventTypeId);
-  const words = useStreakWords(streak);
+  const words = describeStreak(streak, report.to);
   const [open, setOpen] = useState(false);
   return (
     <>

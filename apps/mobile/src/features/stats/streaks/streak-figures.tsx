@@ -1,5 +1,4 @@
-import { useMinistry } from "@lambkin/api";
-import { dateIn, formatDate, milestoneOf, shiftDate, type Streak } from "@lambkin/domain";
+import { formatDate, milestoneOf, shiftDate, type LocalDate, type Streak } from "@lambkin/domain";
 import { Badge, Icon, Text } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -18,14 +17,16 @@ export function CurrentStreak({ streak: { current, driftingFor } }: { streak: St
   );
 }
 
-export function Milestone({ streak }: { streak: Streak }): ReactNode {
-  const milestone = milestoneOf(streak.current);
+/** A ribbon for the milestone reached. A streak that began before the range shows its whole length there. */
+export function Milestone({ streak: { current, overall } }: { streak: Streak }): ReactNode {
+  const milestone = milestoneOf(overall);
+  const label = overall > current ? `${overall} in all` : milestone;
   return (
-    milestone !== undefined && (
+    label !== undefined && (
       <View className="flex-row items-center gap-0.5 rounded-full bg-meadow-wash px-1.5 py-0.5">
-        <Icon name="ribbon" color="meadow" size={12} />
+        {milestone !== undefined && <Icon name="ribbon" color="meadow" size={12} />}
         <Text variant="tiny" color="meadow">
-          {milestone}
+          {label}
         </Text>
       </View>
     )
@@ -43,25 +44,29 @@ export interface StreakWords {
   spoken: string;
 }
 
-export function useStreakWords({ current, longest, driftingFor, ...streak }: Streak): StreakWords {
-  const recentFrom = shiftDate(dateIn(useMinistry().timezone, new Date()), { months: -10 });
+export function describeStreak(
+  { current, longest, overall, driftingFor, ...streak }: Streak,
+  today: LocalDate,
+): StreakWords {
+  const recentFrom = shiftDate(today, { months: -10 });
   const day =
     streak.lastSeen && formatDate(streak.lastSeen, streak.lastSeen > recentFrom ? "short" : "withYear");
   const attended = `${streak.attended} of ${streak.outOf}`;
   const seen = day ? `Last seen ${day}` : "Not seen yet";
-  const milestone = milestoneOf(current);
+  const milestone = milestoneOf(overall);
   const sentences = [
     `Current streak ${current}`,
     `Longest ${longest}`,
     `Attended ${attended}`,
     seen,
+    overall > current && `${overall} in a row in all`,
     milestone && `Reached ${milestone} in a row`,
     driftingFor && `Drifting: missed ${driftingFor}`,
   ];
   return {
     attended,
     lastSeen: day ?? "Never",
-    record: `${attended} · ${seen}`,
+    record: `${attended} · ${day ? `Seen ${day}` : seen}`,
     spoken: sentences.filter(Boolean).join(". "),
   };
 }

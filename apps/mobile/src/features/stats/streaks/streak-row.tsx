@@ -1,11 +1,19 @@
-import { formatGrade, fullName, marksOf, type Gathering } from "@lambkin/domain";
-import { Text, Touchable, useIsWide } from "@lambkin/ui";
+import {
+  formatGrade,
+  fullName,
+  hasPickupAlert,
+  marksOf,
+  type Gathering,
+  type LocalDate,
+} from "@lambkin/domain";
+import { Badge, Text, Touchable, useIsWide } from "@lambkin/ui";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+import { careLooks } from "../../../components/care-badges";
 import { PersonAvatar } from "../../../components/person-avatar";
 import { Dots, dotsOf, type Dot } from "./dots";
 import type { ListedKid } from "./listing";
-import { CurrentStreak, Milestone, useStreakWords, type StreakWords } from "./streak-figures";
+import { CurrentStreak, describeStreak, Milestone, type StreakWords } from "./streak-figures";
 
 interface RowBodyProps extends ListedKid {
   dots: Dot[];
@@ -13,6 +21,8 @@ interface RowBodyProps extends ListedKid {
 }
 
 const mostDots = { phone: 12, wide: 53 };
+
+const pickupAlertBadge = <Badge {...careLooks.barred} label="Pickup alert" className="self-start" />;
 
 function PhoneBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
   return (
@@ -29,12 +39,11 @@ function PhoneBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
         </View>
         <Text variant="small" className="min-w-[72px] text-right">{`Longest ${streak.longest}`}</Text>
       </View>
-      <View className="flex-row items-center gap-1">
-        <Text variant="small" className="flex-1">
-          {words.record}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Text variant="small">{words.record}</Text>
         <Milestone streak={streak} />
       </View>
+      {hasPickupAlert(kid) && pickupAlertBadge}
     </View>
   );
 }
@@ -51,9 +60,10 @@ function WideBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
     <>
       <View className="w-1/5">
         <Text variant="strong">{fullName(kid)}</Text>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           {kid.grade !== null && <Text variant="small">{formatGrade(kid.grade)}</Text>}
           <Milestone streak={streak} />
+          {hasPickupAlert(kid) && pickupAlertBadge}
         </View>
       </View>
       <View className="flex-1">
@@ -108,6 +118,7 @@ export function StreakColumns(): ReactElement {
 
 export interface StreakRowProps extends ListedKid {
   gatherings: readonly Gathering[];
+  today: LocalDate;
   onOpen: (kidId: string) => void;
 }
 
@@ -115,13 +126,14 @@ export const StreakRow = memo(function StreakRow({
   kid,
   streak,
   gatherings,
+  today,
   onOpen,
 }: StreakRowProps): ReactElement {
-  const words = useStreakWords(streak);
+  const words = describeStreak(streak, today);
   const Body = useIsWide() ? WideBody : PhoneBody;
   return (
     <Touchable
-      aria-label={`${fullName(kid)}. ${words.spoken}`}
+      aria-label={`${fullName(kid)}. ${words.spoken}${hasPickupAlert(kid) ? ". Pickup alert" : ""}`}
       onPress={() => onOpen(kid.id)}
       className="flex-row items-center gap-3 rounded-field py-2.5"
     >

@@ -3,7 +3,15 @@ import { formatGrade, formatTime, gatheringMarks, marksOf } from "@lambkin/domai
 import type { CsvReport } from "../../../components/use-share-csv";
 import { gatheringsInRange, type ListedKid } from "./listing";
 
-const figures = ["Current streak", "Longest streak", "Attended", "Out of", "Last seen", "Drifting"];
+const figures = [
+  "Current streak",
+  "Longest streak",
+  "Attended",
+  "Out of",
+  "Last seen",
+  "Drifting",
+  "Streak in all",
+];
 
 /** The list as it stands on screen, then a column for each gathering: 1, 0, or blank while it isn't over. */
 export function streaksCsv(
@@ -22,6 +30,7 @@ export function streaksCsv(
       ...[kid.first, kid.last, kid.grade === null ? null : formatGrade(kid.grade)],
       ...[streak.current, streak.longest, streak.attended, streak.outOf, streak.lastSeen],
       streak.driftingFor > 0 ? "Yes" : "No",
+      streak.overall,
       ...[...marksOf(streak.presence, gatherings)].map((mark) =>
         mark === gatheringMarks.notOver ? null : mark,
       ),

@@ -1,6 +1,6 @@
-import { allOf, useDirectoryQuery, useStreaksQuery } from "@lambkin/api";
+import { allOf, useDirectoryQuery, useEventsQuery, useStreaksQuery } from "@lambkin/api";
 import type { EventType } from "@lambkin/contract";
-import { counted, formatRange, type StreakKind } from "@lambkin/domain";
+import { counted, formatRange, monthOf, shiftDate, type StreakKind } from "@lambkin/domain";
 import { Button, ChipRow, EmptyState, ListPage, SelectChip, useIsWide } from "@lambkin/ui";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useClock } from "../../../components/use-clock";
@@ -13,7 +13,7 @@ import { CountingLine } from "./counting-line";
 import { EmptyGatheringNote } from "./empty-gathering-note";
 import { FilterChip } from "./filter-chip";
 import { KidStreakSheet } from "./kid-streak-sheet";
-import { everyKid, gatheringsInRange } from "./listing";
+import { countFilterTerms, everyKid, gatheringsInRange } from "./listing";
 import { StreakColumns, StreakRow } from "./streak-row";
 import { StreakTiles } from "./streak-tiles";
 import { streaksCsv } from "./streaks-csv";
@@ -36,13 +36,15 @@ export function StreaksTab({ tabs, eventType, onEventType, kind, onKind }: Strea
   const [{ range, order, countings, filter }, choose] = useStatsChoices();
   const [openKidId, setOpenKidId] = useState<string>();
   const search = useKidSearch();
+  // A correction needs its event's rooms, so the recent events are cached for use offline.
+  useEventsQuery({ from: monthOf(shiftDate(today, { months: -3 })).from, to: monthOf(today).to });
 
   const streaks = useStreaksQuery({ ...range, eventTypeId: eventType.id, by: countings[eventType.id] });
   const query = allOf({ report: streaks, directory: useDirectoryQuery() });
   const report = query.data?.report;
   const gatherings = report ? gatheringsInRange(report) : [];
   const { filtered, listed } = useListedKids(report, { order, filter, kind, search: search.text });
-  const narrowed = listed.length < (report?.items.length ?? 0) || kind !== undefined;
+  const narrowed = kind !== undefined || search.text !== "" || countFilterTerms(filter) > 0;
   const openKid = query.data?.directory.personById.get(openKidId ?? "");
 
   function showEveryone(): void {
@@ -100,7 +102,9 @@ export function StreaksTab({ tabs, eventType, onEventType, kind, onKind }: Strea
         query={query}
         items={listed}
         keyOf={({ kid }) => kid.id}
-        renderItem={(item) => <StreakRow {...item} gatherings={gatherings} onOpen={setOpenKidId} />}
+        renderItem={(item) => (
+          <StreakRow {...item} gatherings={gatherings} today={today} onOpen={setOpenKidId} />
+        )}
         empty={gatherings.length === 0 ? <NoEventsInRange /> : noKids}
       />
       {report && openKid && (

@@ -34,7 +34,7 @@ export function TextListedKids({ as, listed, kind, eventType }: TextListedKidsPr
       label: `${eventType.name} · ${kind ? kindLooks[kind].label : "Streaks"}`,
       kidIds: listed.map(({ kid }) => kid.id),
       fields: {
-        streak: Object.fromEntries(listed.map(({ kid, streak }) => [kid.id, String(streak.current)])),
+        streak: Object.fromEntries(listed.map(({ kid, streak }) => [kid.id, String(streak.overall)])),
       },
     });
 
