@@ -101,7 +101,6 @@ test("acceptance 08: a tick in a managed group shows on another staff device", a
   await field(page, "Item").fill("Waiver");
   await button(page, "Save").click();
   await other.reload();
-  await tab(other, "Checklist").click();
   await expect(box(other, "Mia Alvarez: Waiver")).toBeChecked();
   await expect(other.getByRole("radio", { name: "Waiver: 1 of 2" })).toBeVisible();
 });
@@ -123,7 +122,6 @@ test("ticks made offline arrive later, and the parents of who is left can be tex
   await box(page, "Mia").click();
   await expect(shown(page, "Saved when back online")).toBeVisible();
   await page.reload();
-  await tab(page, "Checklist").click();
   await expect(box(page, "Mia")).toContainText("Sam Lee");
   await box(page, "Only who's left").click();
   await expect(box(page, "Mia")).toHaveCount(0);
