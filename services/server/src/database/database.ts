@@ -40,6 +40,8 @@ export class Database implements OnApplicationShutdown {
       connectionTimeoutMillis: 10_000,
       // Queries that a transaction starts together share one round trip, and still run in order.
       pipeline: true,
+      // JIT compilation of a report's query costs more time than it saves.
+      options: "-c jit=off",
     });
     // Without listeners, a connection that is cut would end the process. The pool replaces it by itself.
     this.pool.on("connect", (client) =>
