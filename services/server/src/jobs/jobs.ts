@@ -8,11 +8,16 @@ import { Log } from "../log";
 /** The worker's own messages quote errors whole, and those can name a recipient. */
 export const quietLogger = new Logger(() => noop);
 
+/** Every job's network calls time out well within this, so an older lock belongs to a dead process. */
+const lockTimeoutSeconds = 180;
+const unlockIntervalMs = 60_000;
+
 /** Work that waits in PostgreSQL, and is retried with growing pauses until it succeeds. */
 @Injectable()
 export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly tasks: TaskList = {};
   private runner?: Runner;
+  private unlockTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly db: Database,
@@ -49,9 +54,19 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
     this.runner.events.on("job:error", ({ job, error }) =>
       this.log.fault(`job ${job.task_identifier} failed`, error),
     );
+    this.unlockTimer = setInterval(() => {
+      this.unlockStaleJobs().catch((error: unknown) => this.log.fault("job unlock failed", error));
+    }, unlockIntervalMs).unref();
+  }
+
+  /** Releases the jobs of a killed process, which graphile-worker would keep locked for four hours. */
+  async unlockStaleJobs(): Promise<void> {
+    await this.db.orm.execute(sql`select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - make_interval(secs => ${lockTimeoutSeconds})))`);
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    clearInterval(this.unlockTimer);
     await this.runner?.stop();
   }
 }
