@@ -1,4 +1,5 @@
 export * from "./basics/icon";
+export * from "./basics/keyboard";
 export * from "./basics/mark";
 export { tones, useIsWide, usePalette, type Tone } from "./basics/palette";
 export * from "./basics/spinner";
@@ -33,7 +34,7 @@ export * from "./layout/page";
 export * from "./layout/page-frame";
 export * from "./layout/section";
 export * from "./layout/split-view";
-export { confirm } from "./overlays/confirm";
+export { cancelConfirm, confirm } from "./overlays/confirm";
 export * from "./overlays/menu";
 export * from "./overlays/overlay";
 export * from "./overlays/pick-sheet";

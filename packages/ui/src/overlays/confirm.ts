@@ -17,9 +17,14 @@ interface Questions {
 
 export const useQuestions = create<Questions>(() => ({ hosts: [] }));
 
+/** Closes the open dialog, if any. Its `confirm` call resolves to false. */
+export function cancelConfirm(): void {
+  useQuestions.getState().asked?.answer(false);
+}
+
 /** Our own dialog, since `Alert.alert` does nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestions.getState().asked?.answer(false);
+  cancelConfirm();
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useQuestions.setState({ asked: undefined });

@@ -1,4 +1,4 @@
-export { FormFooter } from "./form-footer";
+export { confirmDiscard, FormFooter } from "./form-footer";
 export * from "./form-page";
 export * from "./form-sheet";
 export * from "./use-route-form";
