@@ -46,7 +46,7 @@ function lettersBox(letters: string, y: number): string {
 
 function allergyBand(allergies: string, y: number, height: number): string {
   const width = right - margin;
-  const words = fitted(`ALLERGY: ${allergies}`, { x: margin + 9, y, width: width - 18, height, largest: 17 });
+  const words = fitted(`ALLERGY: ${allergies}`, { x: margin + 9, y, width: width - 18, height, largest: 16 });
   return (
     `<rect x="${margin}" y="${words.top - 5}" width="${width}" height="${words.height + 10}"/>` +
     `<g fill="white">${words.svg}</g>`
