@@ -8,7 +8,6 @@ import {
   printedTags,
   sundayMorning,
   tablet,
-  welcome,
 } from "../support/kiosk";
 
 const checkInCalls = "**/kiosk/events/*/check-ins";

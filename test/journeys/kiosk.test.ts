@@ -7,6 +7,7 @@ import {
   enterPin,
   kidCard,
   lock,
+  pin,
   printedTags,
   sundayMorning,
   tablet,
@@ -135,6 +136,7 @@ test("the PIN lets a leader admit to a full room, reprint and leave, and wrong t
   await kiosk.keyboard.type("0142");
   await expect(kidCard(kiosk, "Eli")).toContainText("Room full, see a leader");
   await asLeader(kiosk, "Admit to a full room");
+  await expect(shown(kiosk, "Full rooms allowed")).toBeVisible();
   await confirmKids(kiosk, ["Eli"]);
   await button(kiosk, "Done").click();
   await expect.poll(attendance).toMatchObject([{ overCapacity: false }, { overCapacity: true }]);
@@ -156,7 +158,7 @@ test("the PIN lets a leader admit to a full room, reprint and leave, and wrong t
   await expect(shown(kiosk, "Wait 15 seconds")).toBeVisible();
 
   await kiosk.clock.setFixedTime(Date.now() + 20_000);
-  await enterPin(kiosk);
+  await kiosk.keyboard.type(`${pin}\n`);
   await kiosk.getByRole("button", { name: "Leave kiosk mode" }).click();
   await expect(field(kiosk, "Email")).toHaveValue(ministry.adminEmail);
   await expect.poll(async () => (await ministry.admin.listKiosks()).items).toEqual([]);

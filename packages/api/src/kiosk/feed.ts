@@ -1,5 +1,5 @@
 import type { KioskPlan, KioskTurnout } from "@lambkin/contract";
-import { dateIn, guestOnRoster, type RosterFamily } from "@lambkin/domain";
+import { dateIn, getCheckInIdPrefix, guestOnRoster, type RosterFamily } from "@lambkin/domain";
 import { isEqual, unionBy } from "es-toolkit";
 import { useEffect } from "react";
 import { allOf, defineRead, partOf, useRead, useStanding, withAdded, type Read } from "../core";
@@ -25,7 +25,12 @@ const turnoutRead = defineRead("getKioskTurnout", {
     kioskCheckIn: ({ present, spentCodes }, { id, eventId, kids, claimCode = null }) => ({
       present: unionBy(
         present,
-        kids.map(({ personId, roomId }) => ({ eventId, personId, roomId, checkInId: id })),
+        kids.map(({ personId, roomId }) => ({
+          eventId,
+          personId,
+          roomId,
+          checkInIdPrefix: getCheckInIdPrefix(id),
+        })),
         (row) => row.eventId + row.personId,
       ),
       spentCodes: unionBy(spentCodes, [{ eventId, claimCode }], (row) => row.eventId + row.claimCode),

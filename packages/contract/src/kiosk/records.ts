@@ -39,7 +39,7 @@ export type KioskPlan = z.infer<typeof kioskPlan>;
 
 /** What changes with every check-in. */
 export const kioskTurnout = z.object({
-  present: z.array(z.object({ eventId: text, personId: text, roomId: text, checkInId: maybeText })),
+  present: z.array(z.object({ eventId: text, personId: text, roomId: text, checkInIdPrefix: maybeText })),
   /** Of this kiosk's own codes only. */
   spentCodes: z.array(z.object({ eventId: text, claimCode: maybeText })),
 });

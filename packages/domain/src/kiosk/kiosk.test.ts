@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { dateIn, instantIn } from "../time";
 import {
+  buildSurnameIndex,
   findByPhone,
   findBySurname,
   guestOnRoster,
@@ -77,6 +78,11 @@ test("twins can't both take the last place unless a leader says so, and a kid wh
   expect(place({ overrideCapacity: true })[1]).toEqual(["picked", "a"]);
 });
 
+test("an event with no rooms sends the family to a leader instead of an empty room picker", () => {
+  const seating = { date: sunday, rooms: [], present: [], pickedIds: ["mia"], chosenRoomIds: {} };
+  expect(placeKids([kid("mia")], seating)).toMatchObject([{ state: "not_found" }]);
+});
+
 describe("the open events", () => {
   const event = (id, date, from, to, fields = {}) => ({
     ...{ id, date, eventTypeId: "sunday", cancelled: false },
@@ -131,8 +137,19 @@ describe("search", () => {
     ["cruz", ["cruz"]],
     ["delac", ["cruz"]],
     ["ez", []],
-  ])("for %j finds %j", (typed, expected) => {
-    expect(findBySurname(families, typed)?.map(({ id }) => id)).toEqual(expected);
+  ])("for %j finds %j", (query, expected) => {
+    expect(findBySurname(buildSurnameIndex(families), query)?.map(({ id }) => id)).toEqual(expected);
+  });
+
+  test("ranks an exact surname above the longer ones that start with it", () => {
+    const surnames = ["Little", "Lin", "Chen-Li"];
+    const index = buildSurnameIndex(surnames.map((surname) => ({ id: surname, surnames: [surname] })));
+    expect(findBySurname(index, "Li").map(({ id }) => id)).toEqual(["Chen-Li", "Lin", "Little"]);
+  });
+
+  test("lists a family once when two of its surnames match", () => {
+    const index = buildSurnameIndex([{ id: "blended", surnames: ["Lin", "Little"] }]);
+    expect(findBySurname(index, "li")).toHaveLength(1);
   });
 
   test("by phone needs all four digits, and finds only that parent's kids", () => {

@@ -7,7 +7,7 @@ type NamedRoom = RoomLimits & { id: string; name: string };
 
 /** How one kid stands on the kiosk's screen. A kid who is already in has no room to show. */
 export type Placement = { kid: RosterKid } & (
-  | { state: "already_checked_in" | "needs_room"; room?: undefined }
+  | { state: "already_checked_in" | "needs_room" | "not_found"; room?: undefined }
   | { state: "room_full" | "ready" | "picked"; room: NamedRoom }
 );
 
@@ -31,6 +31,8 @@ export function placeKids(kids: readonly RosterKid[], seating: Seating): Placeme
 
   return kids.map((kid): Placement => {
     if (present.some(({ personId }) => personId === kid.id)) return { kid, state: "already_checked_in" };
+    // Archiving a room removes it from upcoming events, which can leave an event with none.
+    if (rooms.length === 0) return { kid, state: "not_found" };
     const chosen = rooms.find(({ id }) => id === chosenRoomIds[kid.id]);
     const room = chosen ?? suggestRoom(kid, rooms, date, kidsIn) ?? onlyRoom;
     if (!room) return { kid, state: "needs_room" };

@@ -4,7 +4,6 @@ import type { KidToPlace } from "./room-choice";
 import { tagFactsOf, type TagFacts } from "./tags";
 
 export const phoneEndLength = 4;
-const fewestLetters = 2;
 
 /** All that a kiosk may hold about a kid: what search, room choice and tags need. */
 export interface RosterKid extends TagFacts, KidToPlace {
@@ -64,16 +63,6 @@ export function narrowedTo(
 
 export function findByPhone(families: readonly RosterFamily[], digits: string): RosterFamily[] {
   return narrowedTo(families, (kid) => kid.phoneEnds.includes(digits));
-}
-
-/** From the start of any word, so "cruz" and "delacruz" both find De la Cruz. Nothing until two letters. */
-export function findBySurname(families: readonly RosterFamily[], typed: string): RosterFamily[] | undefined {
-  const wordsOf = (name: string): string[] => fold(name).split(/[\s.-]+/);
-  const wanted = wordsOf(typed).join("");
-  if (wanted.length < fewestLetters) return undefined;
-  const matches = (surname: string): boolean =>
-    wordsOf(surname).some((_word, at, words) => words.slice(at).join("").startsWith(wanted));
-  return families.filter((family) => family.surnames.some(matches));
 }
 
 /** With no filter every kid is offered, and otherwise those with at least one of its tags. */

@@ -38,6 +38,26 @@ test("a kiosk is told of its own spent codes and of no others, and one that has 
   expect((await kiosk.getKioskTurnout()).spentCodes).toEqual([{ eventId: event.id, claimCode: codes[0] }]);
 });
 
+test("turnout omits full check-in ids, which a kiosk could replay to read other families' codes", async () => {
+  const { ministry, event, kiosk, mia } = await sunday();
+  const checkIn = await ministry.checkIn(event, [mia]);
+  expect((await kiosk.getKioskTurnout()).present).toEqual([
+    {
+      eventId: event.id,
+      personId: mia.id,
+      roomId: event.roomIds[0],
+      checkInIdPrefix: checkIn.id.slice(0, 13),
+    },
+  ]);
+});
+
+test("a printed check-in for a kid who was since merged goes to the kept record", async () => {
+  const { ministry, event, kiosk, codes, mia, eli, attendance } = await sunday();
+  await ministry.admin.mergePeople({ id: mia.id, otherId: eli.id });
+  await kiosk.kioskCheckIn(kioskCheckIn(event, [eli], { claimCode: codes[0], printed: true }));
+  expect(await attendance()).toMatchObject([{ personId: mia.id, claimCodes: [codes[0]] }]);
+});
+
 test("drill: a refusal that the kiosk never heard gives way to the printed tags", async () => {
   const { event, kiosk, codes, mia, eli, attendance } = await sunday({ capacity: 1 });
   const at = subMinutes(new Date(), 5).toISOString();

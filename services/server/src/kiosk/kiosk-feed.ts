@@ -1,5 +1,5 @@
 import type { KioskPlan, KioskTurnout, Output } from "@lambkin/contract";
-import { dateIn, kioskCalendar, rosterFamilyOf } from "@lambkin/domain";
+import { dateIn, getCheckInIdPrefix, kioskCalendar, rosterFamilyOf } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { subDays, subSeconds } from "date-fns";
 import { eq, gt, inArray, isNotNull, isNull, lt, or, sql, type SQLWrapper } from "drizzle-orm";
@@ -57,19 +57,17 @@ export class KioskFeed {
       .select({ id: events.id })
       .from(events)
       .where(ownRows(caller, events, gt(events.startsAt, subDays(now(), 2).toISOString())));
+    const presentRows = await orm
+      .select({ eventId, personId: sql<string>`${personId}`, roomId, checkInId })
+      .from(attendance)
+      .where(
+        ownRows(caller, attendance, inArray(eventId, current), eq(status, "checked_in"), isNotNull(personId)),
+      );
     return {
-      present: await orm
-        .select({ eventId, personId: sql<string>`${personId}`, roomId, checkInId })
-        .from(attendance)
-        .where(
-          ownRows(
-            caller,
-            attendance,
-            inArray(eventId, current),
-            eq(status, "checked_in"),
-            isNotNull(personId),
-          ),
-        ),
+      present: presentRows.map(({ checkInId: id, ...row }) => ({
+        ...row,
+        checkInIdPrefix: id && getCheckInIdPrefix(id),
+      })),
       spentCodes: await orm
         .select({ eventId: checkIns.eventId, claimCode: checkIns.claimCode })
         .from(checkIns)

@@ -11,7 +11,8 @@ export interface Receipt {
 }
 
 export type Step =
-  | { name: "phone" | "surname" | "guest" }
+  | { name: "phone" | "surname" }
+  | { name: "guest"; draft?: Guest }
   | { name: "families"; families: RosterFamily[] }
   | { name: "kids"; family: RosterFamily; guest?: Guest }
   | { name: "done"; receipt: Receipt };
@@ -38,7 +39,14 @@ export function startOver(): void {
   useVisit.setState(({ number }) => ({ ...fresh, number: number + 1 }));
 }
 
-export const idleSeconds = { searching: 30, choosing: 60, typing: 120, done: 10, showingCode: 60 } as const;
+export const idleSeconds = {
+  searching: 30,
+  choosing: 60,
+  typing: 120,
+  printing: 120,
+  done: 10,
+  showingCode: 60,
+} as const;
 
 /** Starts over once `activity` has stayed the same for so long. It waits while a leader has the menu open. */
 export function useStartOverAfter(seconds: number | false, activity?: unknown): void {

@@ -38,7 +38,7 @@ export function CurrentStep({ feed, open, next }: CurrentStepProps): ReactElemen
     case "families":
       return <FamiliesStep families={step.families} />;
     case "guest":
-      return <GuestStep />;
+      return <GuestStep draft={step.draft} />;
     case "kids": {
       const { family, guest } = step;
       const event = open.length === 1 ? open[0] : open.find(({ id }) => id === eventId);

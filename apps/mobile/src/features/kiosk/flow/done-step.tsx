@@ -8,7 +8,8 @@ import { KioskButton } from "../parts/kiosk-button";
 import { Pill, setbacks } from "../parts/pill";
 import { StepPage } from "../parts/step-page";
 import { useKioskScale } from "../parts/use-kiosk-scale";
-import { idleSeconds, startOver, useStartOverAfter, type Receipt } from "../visit";
+import { idleSeconds, useStartOverAfter, type Receipt } from "../visit";
+import { DoneButton } from "./done-button";
 
 function Countdown({ seconds }: { seconds: number }): ReactElement {
   const { now } = useClock(1_000);
@@ -80,14 +81,15 @@ export function DoneStep({ receipt: { claimCode, kids, printing } }: { receipt: 
   useEffect(() => void printing?.then(setOutcome), [printing]);
 
   const showsCode = asked || outcome === "failed" || outcome === "no_printer";
-  const stillPrinting = printing && !outcome && !asked;
+  const stillPrinting = printing !== undefined && !outcome && !asked;
+  useStartOverAfter(stillPrinting && idleSeconds.printing);
   const seconds = showsCode ? idleSeconds.showingCode : idleSeconds.done;
   const needsLeader = kids.some((kid) => kid.outcome === "room_full" || kid.outcome === "not_found");
 
   return (
     <StepPage
       title={needsLeader ? "Nearly there" : "You're all set!"}
-      action={<KioskButton label="Done" onPress={startOver} />}
+      action={<DoneButton isPrinting={stillPrinting} isCodeVisible={showsCode} />}
       otherAction={
         claimCode !== null &&
         !showsCode && (

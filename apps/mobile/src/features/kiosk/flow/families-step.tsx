@@ -17,7 +17,7 @@ export const noKidOffered = "This check-in is for certain groups only. Please se
 export function FamilyCards({ families }: { families: RosterFamily[] }): ReactElement {
   return (
     <Grid cellWidth={420}>
-      {alphabetical(families, (family) => family.surnames.join()).map((family) => (
+      {families.map((family) => (
         <ChoiceCard
           key={family.id}
           title={joinWithAnd(family.surnames)}
@@ -33,7 +33,7 @@ export function FamiliesStep({ families }: { families: RosterFamily[] }): ReactE
   useStartOverAfter(idleSeconds.searching);
   return (
     <StepPage title="Which family is yours?">
-      <FamilyCards families={families} />
+      <FamilyCards families={alphabetical(families, (family) => family.surnames.join())} />
     </StepPage>
   );
 }

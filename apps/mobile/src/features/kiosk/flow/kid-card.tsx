@@ -4,7 +4,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { kioskTarget } from "../parts/kiosk-button";
-import { Pill, setbacks } from "../parts/pill";
+import { getSetbackBadge, Pill } from "../parts/pill";
 import { useKioskScale } from "../parts/use-kiosk-scale";
 
 export interface KidCardProps {
@@ -21,12 +21,12 @@ export function KidCard({
   onChangeRoom,
 }: KidCardProps): ReactElement {
   const { roomy, text } = useKioskScale();
-  const setback = state === "already_checked_in" || state === "room_full" ? setbacks[state] : undefined;
+  const setback = getSetbackBadge(state);
   const picked = state === "picked";
   const top = clsx("grow items-center rounded-sheet", roomy ? "gap-2 px-4 pt-7" : "flex-row gap-3 px-4 pt-4");
   const foot = clsx(
-    "justify-center rounded-sheet px-4",
-    roomy ? "mb-2 items-center" : "-mt-2 items-start pl-[84px]",
+    "justify-center rounded-sheet",
+    roomy ? "mb-2 items-center px-1" : "-mt-2 items-start pl-[84px] pr-4",
   );
   const centred = roomy ? "text-center" : "";
 

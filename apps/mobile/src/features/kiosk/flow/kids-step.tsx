@@ -6,9 +6,10 @@ import { union } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { ChoiceSheet } from "../parts/choice-sheet";
 import { KioskButton } from "../parts/kiosk-button";
+import { getSetbackBadge } from "../parts/pill";
 import { StepPage } from "../parts/step-page";
 import { useKioskScale } from "../parts/use-kiosk-scale";
-import { idleSeconds, startOver, useStartOverAfter, useVisit } from "../visit";
+import { goTo, idleSeconds, startOver, useStartOverAfter, useVisit } from "../visit";
 import { noKidOffered } from "./families-step";
 import { KidCard } from "./kid-card";
 import { useConfirm } from "./use-confirm";
@@ -27,7 +28,7 @@ export interface KidsStepProps {
 }
 
 export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElement {
-  const { roomy, text } = useKioskScale();
+  const { roomy, landscape, text } = useKioskScale();
   const { pairing } = usePrinterPairing();
   const overrideCapacity = useVisit((visit) => visit.overrideCapacity);
   const confirm = useConfirm(feed, event, guest);
@@ -39,7 +40,7 @@ export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElem
   const [rooming, setRooming] = useState<Placement>();
   // The cards hold still while the server is asked, or the family's own check-in would show as "already".
   const [sending, setSending] = useState<Placement[]>();
-  useStartOverAfter(!sending && idleSeconds.choosing, choices);
+  useStartOverAfter(!sending && (guest ? idleSeconds.typing : idleSeconds.choosing), choices);
 
   const rooms = feed.rooms.filter((room) => event.roomIds.includes(room.id));
   const present = feed.present.filter((row) => row.eventId === event.id);
@@ -60,19 +61,28 @@ export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElem
     });
   }
 
+  /** Kids checked in to `roomId`, plus the siblings of `kidId` who are selected for it. */
+  function countOtherKids(roomId: string, kidId: string): number {
+    const siblings = picked.filter(({ kid, room }) => room.id === roomId && kid.id !== kidId);
+    return present.filter((row) => row.roomId === roomId).length + siblings.length;
+  }
+
   async function send(): Promise<void> {
     setSending(placements);
     await confirm(picked).finally(() => setSending(undefined));
   }
 
-  const anyToCheckIn = placements.some(
-    ({ state }) => state !== "already_checked_in" && state !== "room_full",
-  );
+  const anyToCheckIn = placements.some(({ state }) => !getSetbackBadge(state));
   return (
     <StepPage
       title="Who's here today?"
       otherAction={
-        <KioskButton variant="outline" label="Start over" disabled={!!sending} onPress={startOver} />
+        <KioskButton
+          variant="outline"
+          label={guest ? "Back" : "Start over"}
+          disabled={!!sending}
+          onPress={guest ? () => goTo({ name: "guest", draft: guest }) : startOver}
+        />
       }
       action={
         anyToCheckIn && (
@@ -85,7 +95,7 @@ export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElem
         )
       }
     >
-      <Grid cellWidth={roomy ? 235 : 300} mostColumns={kids.length === 4 ? 4 : 3}>
+      <Grid cellWidth={roomy && landscape ? 235 : 300} mostColumns={kids.length === 4 ? 4 : 3}>
         {placements.map((placement) => (
           <KidCard
             key={placement.kid.id}
@@ -100,7 +110,7 @@ export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElem
         <ChoiceSheet
           title={`Where is ${rooming.kid.first} going?`}
           choices={rooms.map((room) => {
-            const full = !hasSpace(room, present.filter((row) => row.roomId === room.id).length);
+            const full = !hasSpace(room, countOtherKids(room.id, rooming.kid.id));
             return {
               label: full ? `${room.name} (full)` : room.name,
               chosen: room.id === rooming.room?.id,

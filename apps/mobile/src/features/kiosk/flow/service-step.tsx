@@ -23,6 +23,7 @@ export function ServiceStep({ events, onChoose }: ServiceStepProps): ReactElemen
             key={id}
             icon="time-outline"
             title={formatTime(startsAt, timezone)}
+            titleVariant="bigFigure"
             detail={typeName}
             onPress={() => onChoose(id)}
           />

@@ -1,4 +1,5 @@
-import { findBySurname } from "@lambkin/domain";
+import { derived } from "@lambkin/api";
+import { buildSurnameIndex, findBySurname } from "@lambkin/domain";
 import { Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { KioskButton } from "../parts/kiosk-button";
@@ -8,22 +9,20 @@ import { useKioskScale } from "../parts/use-kiosk-scale";
 import { goTo, idleSeconds, useStartOverAfter } from "../visit";
 import { FamilyCards, noKidOffered, type SearchStepProps } from "./families-step";
 
-const mostShown = 20;
+const pageSize = 10;
+const getSurnameIndex = derived(buildSurnameIndex);
 
 export function SurnameStep({ families, offered }: SearchStepProps): ReactElement {
   const { text } = useKioskScale();
-  const [typed, setTyped] = useState("");
-  useStartOverAfter(idleSeconds.searching, typed);
-  const found = findBySurname(families, typed);
+  const [search, setSearch] = useState({ query: "", limit: pageSize });
+  useStartOverAfter(idleSeconds.searching, search);
+  const found = findBySurname(getSurnameIndex(families), search.query);
   const matches = offered(found ?? []);
 
-  function advice(): string | undefined {
+  function getHint(): string | undefined {
     if (!found) return "Type at least two letters.";
     if (found.length === 0) return "We can't find that name. Check the spelling, or tell us that you're new.";
-    if (matches.length === 0) return noKidOffered;
-    return matches.length > mostShown
-      ? "Not here? Keep typing, or start over with your phone number."
-      : undefined;
+    return matches.length === 0 ? noKidOffered : undefined;
   }
 
   return (
@@ -37,13 +36,19 @@ export function SurnameStep({ families, offered }: SearchStepProps): ReactElemen
         autoFocus
         label="Last name"
         kind="name"
-
-        value={typed}
-        onChange={setTyped}
+        value={search.query}
+        onChange={(query) => setSearch({ query, limit: pageSize })}
       />
-      <FamilyCards families={matches.slice(0, mostShown)} />
+      <FamilyCards families={matches.slice(0, search.limit)} />
+      {matches.length > search.limit && (
+        <KioskButton
+          variant="quiet"
+          label="Show more families"
+          onPress={() => setSearch({ ...search, limit: search.limit + pageSize })}
+        />
+      )}
       <Text aria-live="polite" variant={text.body} color="soft">
-        {advice()}
+        {getHint()}
       </Text>
     </StepPage>
   );

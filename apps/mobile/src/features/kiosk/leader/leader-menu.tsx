@@ -16,6 +16,7 @@ export function LeaderMenu({ onOpen }: { onOpen: (page: LeaderPage) => void }): 
   const { entries, retry } = useOutbox();
   const emptyOutbox = useEmptyOutbox();
   const unlock = useUnlockKioskMutation();
+  const isVisitDone = useVisit((visit) => visit.step.name === "done");
   return (
     <>
       {entries.map(
@@ -39,12 +40,14 @@ export function LeaderMenu({ onOpen }: { onOpen: (page: LeaderPage) => void }): 
           ),
       )}
       <Rows>
-        <Row
-          title="Admit to a full room"
-          detail="For this family only. It is recorded."
-          leading={<Avatar icon="enter-outline" tone="honey" />}
-          onPress={() => useVisit.setState({ overrideCapacity: true, leaderIn: false })}
-        />
+        {!isVisitDone && (
+          <Row
+            title="Admit to a full room"
+            detail="For this family only. It is recorded."
+            leading={<Avatar icon="enter-outline" tone="honey" />}
+            onPress={() => useVisit.setState({ overrideCapacity: true, leaderIn: false })}
+          />
+        )}
         {Object.entries(leaderPages).map(([page, { title, detail, icon }]) => (
           <Row
             key={page}

@@ -1,6 +1,6 @@
 import { useSwitchKioskEventMutation, type KioskFeed } from "@lambkin/api";
 import type { KioskEvent } from "@lambkin/contract";
-import { Button, Sheet } from "@lambkin/ui";
+import { Button, cancelConfirm, Sheet } from "@lambkin/ui";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { EventChoice } from "../setup/event-choice";
 import { PrinterCard } from "../setup/printer-card";
@@ -27,6 +27,9 @@ export function LeaderSheet({ feed, open, onClose }: LeaderSheetProps): ReactEle
     const timer = setTimeout(() => timeOut(), idleSeconds.choosing * 1000);
     return () => clearTimeout(timer);
   }, [page]);
+
+  // An unanswered "Discard" dialog would otherwise outlive the menu, and let anyone unlock the kiosk.
+  useEffect(() => cancelConfirm, []);
 
   return (
     <Sheet

@@ -1,12 +1,13 @@
 import { useKioskPin } from "@lambkin/api";
 import { counted, pinLengths } from "@lambkin/domain";
-import { Text } from "@lambkin/ui";
+import { Text, useAction } from "@lambkin/ui";
 import { clsx } from "clsx";
 import { range } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Keypad } from "../parts/keypad";
 import { KioskButton } from "../parts/kiosk-button";
+import { useTypedKeys } from "../parts/use-typed-keys";
 
 export function PinPad({ onOpened }: { onOpened: () => void }): ReactElement {
   const { check } = useKioskPin();
@@ -18,6 +19,14 @@ export function PinPad({ onOpened }: { onOpened: () => void }): ReactElement {
     const wait = `Too many tries. Wait ${counted(waitSeconds, "second")}.`;
     setEntry({ pin: "", complaint: waitSeconds > 0 ? wait : "That isn't the PIN." });
   }
+
+  const canSubmit = pin.length >= pinLengths.shortest;
+  const submit = useAction(tryPin);
+  useTypedKeys((key) => {
+    if (key !== "Enter" || !canSubmit) return false;
+    submit.run();
+    return true;
+  });
 
   return (
     <>
@@ -52,9 +61,10 @@ export function PinPad({ onOpened }: { onOpened: () => void }): ReactElement {
       />
       <KioskButton
         label="Open the menu"
-        disabled={pin.length < pinLengths.shortest}
+        disabled={!canSubmit}
+        busy={submit.busy}
         className="mt-2"
-        onPress={tryPin}
+        onPress={submit.run}
       />
     </>
   );

@@ -1,5 +1,12 @@
 import { useKioskReprintMutation, useStubs, type KioskFeed, type Stub } from "@lambkin/api";
-import { formatTime, fullName, joinWithAnd, type CheckInToPrint, type RosterKid } from "@lambkin/domain";
+import {
+  formatTime,
+  fullName,
+  getCheckInIdPrefix,
+  joinWithAnd,
+  type CheckInToPrint,
+  type RosterKid,
+} from "@lambkin/domain";
 import { Avatar, EmptyState, IconButton, Row, Rows, SearchField } from "@lambkin/ui";
 import { groupBy, keyBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
@@ -19,10 +26,10 @@ function reprintables(stubs: Stub[], { families, rooms, events, present }: Kiosk
     families.flatMap((family) => family.kids),
     (kid) => kid.id,
   );
-  const rowsOf = groupBy(present, (row) => row.checkInId ?? "");
+  const rowsByIdPrefix = groupBy(present, (row) => row.checkInIdPrefix ?? "");
   return stubs.flatMap((stub) => {
     const event = events.find(({ id }) => id === stub.eventId);
-    const kids = (rowsOf[stub.id] ?? []).flatMap(({ personId, roomId }) => {
+    const kids = (rowsByIdPrefix[getCheckInIdPrefix(stub.id)] ?? []).flatMap(({ personId, roomId }) => {
       const kid = kidById[personId];
       return kid ? { ...kid, room: rooms.find(({ id }) => id === roomId)?.name ?? "" } : [];
     });

@@ -1,4 +1,4 @@
-import { useConnection, useMinistry, useWaitingCheckIns } from "@lambkin/api";
+import { useConnection, useMinistry, usePrinterPairing, useWaitingCheckIns } from "@lambkin/api";
 import type { KioskEvent } from "@lambkin/contract";
 import { formatTime, joinWithAnd } from "@lambkin/domain";
 import { columnOf, IconButton, Text } from "@lambkin/ui";
@@ -6,16 +6,22 @@ import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useVisit } from "../visit";
 import { Pill } from "./pill";
 import { useKioskScale } from "./use-kiosk-scale";
 
-function SyncBadges(): ReactNode {
+function StatusBadges(): ReactNode {
   const { online } = useConnection();
   const waiting = useWaitingCheckIns();
-  if (online && waiting === 0) return null;
+  const { pairing } = usePrinterPairing();
+  const overrideCapacity = useVisit((visit) => visit.overrideCapacity);
+  if (online && waiting === 0 && !overrideCapacity) return null;
+
+  const offlineLabel = pairing ? "Offline · tags still print" : "Offline · check-in still works";
   return (
     <View role="status" className="flex-row flex-wrap gap-2">
-      {!online && <Pill tone="honey" icon="cloud-offline" label="Offline · tags still print" />}
+      {overrideCapacity && <Pill tone="meadow" icon="enter-outline" label="Full rooms allowed" />}
+      {!online && <Pill tone="honey" icon="cloud-offline" label={offlineLabel} />}
       {waiting > 0 && <Pill tone="honey" label={`${waiting} waiting`} />}
     </View>
   );
@@ -44,12 +50,12 @@ export function KioskFrame({ events, onLeader, children }: KioskFrameProps): Rea
               </Text>
               {events[0] && <Text color="soft" numberOfLines={2}>{`${events[0].typeName} · ${times}`}</Text>}
             </View>
-            {roomy && <SyncBadges />}
+            {roomy && <StatusBadges />}
             {onLeader && (
               <IconButton size="kiosk" icon="lock-closed-outline" label="Leaders" onPress={onLeader} />
             )}
           </View>
-          {!roomy && <SyncBadges />}
+          {!roomy && <StatusBadges />}
         </View>
       </View>
       {children}

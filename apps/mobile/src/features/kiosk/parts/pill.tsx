@@ -1,4 +1,4 @@
-import type { CheckInOutcome } from "@lambkin/domain";
+import type { CheckInOutcome, Placement } from "@lambkin/domain";
 import { Badge, type BadgeProps } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { useKioskScale } from "./use-kiosk-scale";
@@ -13,3 +13,9 @@ export const setbacks: Record<Exclude<CheckInOutcome, "admitted">, BadgeProps> =
   room_full: { label: "Room full, see a leader", tone: "honey" },
   not_found: { label: "Please see a leader", tone: "honey" },
 };
+
+/** Undefined for a `state` in which the kid can be checked in. */
+export function getSetbackBadge(state: Placement["state"]): BadgeProps | undefined {
+  const badgeByState: Partial<Record<Placement["state"], BadgeProps>> = setbacks;
+  return badgeByState[state];
+}

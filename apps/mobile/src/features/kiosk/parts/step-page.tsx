@@ -1,4 +1,4 @@
-import { Page, Text } from "@lambkin/ui";
+import { Page, Text, useIsKeyboardVisible } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { startOver } from "../visit";
@@ -21,7 +21,9 @@ export function StepPage({
   children,
 }: StepPageProps): ReactElement {
   const { roomy, landscape, text } = useKioskScale();
-  const inRow = roomy || landscape;
+  // The keyboard takes half of a tablet's height, so the title and stacked buttons give way to fields and results.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const inRow = roomy || landscape || isKeyboardVisible;
   return (
     <Page
       footer={
@@ -31,9 +33,11 @@ export function StepPage({
         </View>
       }
     >
-      <Text role="heading" variant={text.heading} className={roomy ? "pb-3 pt-2" : "pt-1"}>
-        {title}
-      </Text>
+      {!isKeyboardVisible && (
+        <Text role="heading" variant={text.heading} className={roomy ? "pb-3 pt-2" : "pt-1"}>
+          {title}
+        </Text>
+      )}
       {children}
     </Page>
   );

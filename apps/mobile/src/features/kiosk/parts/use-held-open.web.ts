@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 
 function onVisibilityChange(listener: () => void): () => void {
   document.addEventListener("visibilitychange", listener);
@@ -10,4 +10,9 @@ function onVisibilityChange(listener: () => void): () => void {
 export function useHeldOpen(): void {
   const visibility = useSyncExternalStore(onVisibilityChange, () => document.visibilityState);
   useKeepAwake(`kiosk-${visibility}`, { suppressDeactivateWarnings: true });
+
+  // A browser may evict non-persistent storage, and unsent check-ins with it. The API needs a secure context.
+  useEffect(() => {
+    if (isSecureContext) void navigator.storage.persist();
+  }, []);
 }

@@ -1,7 +1,7 @@
 import type { TextVariant } from "@lambkin/ui";
 import { useWindowDimensions } from "react-native";
 
-type TextRole = "title" | "heading" | "name" | "body" | "strong" | "figure";
+type TextRole = "title" | "heading" | "name" | "body" | "strong";
 
 const onTablet: Record<TextRole, TextVariant> = {
   title: "kioskTitle",
@@ -9,7 +9,6 @@ const onTablet: Record<TextRole, TextVariant> = {
   name: "kioskHeading",
   body: "kioskBody",
   strong: "kioskStrong",
-  figure: "kioskFigure",
 };
 
 const onPhone: Record<TextRole, TextVariant> = {
@@ -18,7 +17,6 @@ const onPhone: Record<TextRole, TextVariant> = {
   name: "heading",
   body: "body",
   strong: "strong",
-  figure: "bigFigure",
 };
 
 export interface KioskScale {

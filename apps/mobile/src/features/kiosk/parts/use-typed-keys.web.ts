@@ -4,9 +4,12 @@ import { useEffect } from "react";
 export function useTypedKeys(onKey: (key: string) => boolean): void {
   useEffect(() => {
     const listener = (event: KeyboardEvent): void => {
-      if (!event.ctrlKey && !event.metaKey && onKey(event.key)) event.preventDefault();
+      if (event.ctrlKey || event.metaKey || !onKey(event.key)) return;
+      event.preventDefault();
+      // Keeps a handled Enter from also pressing the focused button.
+      event.stopPropagation();
     };
-    document.addEventListener("keydown", listener);
-    return () => document.removeEventListener("keydown", listener);
+    document.addEventListener("keydown", listener, { capture: true });
+    return () => document.removeEventListener("keydown", listener, { capture: true });
   }, [onKey]);
 }
