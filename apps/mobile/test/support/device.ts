@@ -14,6 +14,17 @@ export function memoryStorage(values = new Map()) {
   };
 }
 
+/** Starts unpaired. `print.mock.calls` holds each job's tags and pairing. */
+function createMockPrinter() {
+  let pairing = null;
+  return {
+    pairing: async () => pairing,
+    setPairing: async (newPairing) => void (pairing = newPairing),
+    choose: async () => ({ name: "Brother QL" }),
+    print: jest.fn(async () => {}),
+  };
+}
+
 /** A device that only keeps what it is given. Pass the same one to `launch` twice to restart the app. */
 export function testDevice(overrides = {}) {
   return {
@@ -36,6 +47,7 @@ export function testDevice(overrides = {}) {
       onReceive: jest.fn(() => () => {}),
       unregister: jest.fn(async () => {}),
     },
+    printer: createMockPrinter(),
     secrets: memoryStorage(),
     storage: memoryStorage(),
     texting: {

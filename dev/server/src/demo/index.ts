@@ -6,6 +6,7 @@ import type { Demo } from "./demo";
 import { addFamilies, addRecordChanges } from "./families";
 import { addGroups } from "./groups";
 import { addHistory } from "./history";
+import { addKiosks } from "./kiosks";
 import { addMoments } from "./moments";
 import { ensureOpenEvent } from "./open-event";
 import { addPhotos } from "./photos";
@@ -20,6 +21,7 @@ const steps: ((demo: Demo) => Promise<void>)[] = [
   addFamilies,
   addPhotos,
   addHistory,
+  addKiosks,
   addGroups,
   addMoments,
   addTexts,
