@@ -1,11 +1,14 @@
 import { useOutbox } from "@lambkin/api";
 import { counted } from "@lambkin/domain";
 import { confirm } from "@lambkin/ui";
+import { useConfirmTextDiscard } from "./use-confirm-text-discard";
 
-/** Resolves to true if the outbox is empty or the user agrees to lose its entries. It discards nothing. */
+/** Resolves to true if no outbox entry or text is unsent, or the user agrees to lose them. It discards nothing. */
 export function useConfirmOutboxDiscard(): () => Promise<boolean> {
   const { entries } = useOutbox();
+  const confirmTextDiscard = useConfirmTextDiscard();
   return async () => {
+    if (!(await confirmTextDiscard())) return false;
     if (entries.length === 0) return true;
     const labels = entries.slice(0, 5).map((entry) => `• ${entry.label}`);
     return confirm({
