@@ -1,29 +1,27 @@
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { devices } from "@playwright/test";
 import { button, expect, field, heading, shown, test } from "../support/fixtures";
-import { answerComposer, composerOf, pretendToBe, startButton, writeText } from "../support/texting";
-
-const family = (last, parentName, line, ...kidNames) => [
-  parent(parentName, { last, phone: line && `615 555 01${line}` }),
-  ...kidNames.map((first) => kid(first, { last, grade: 3 })),
-];
-
-async function addThreeFamilies(ministry) {
-  await ministry.addFamily(family("Adler", "Ada", "11", "Ben"));
-  await ministry.addFamily(family("Bennett", "Claire", "12", "Dot"));
-  await ministry.addFamily(family("Nguyen", "Linh", "13", "Zoë"));
-}
-
-const logOf = async ({ admin }) =>
-  (await admin.listTexts()).items.map((it) => `${it.body}: ${it.outcome}`).reverse();
+import {
+  addThreeFamilies,
+  answerComposer,
+  buildFamily,
+  composerOf,
+  getTextLog,
+  pretendToBe,
+  startButton,
+  writeText,
+} from "../support/texting";
 
 test("acceptance 10: each composer has that parent's kid's name, and a parent with no phone is skipped", async ({
   open,
   ministry,
 }) => {
-  await ministry.addFamily([...family("Alvarez", "Rosa", "42", "Mia", "Eli"), kid("Tomás", { grade: 1 })]);
-  await ministry.addFamily(family("Bennett", "Claire", "43", "Owen"));
-  await ministry.addFamily(family("Dubois", "Marc", null, "Zoë"));
+  await ministry.addFamily([
+    ...buildFamily("Alvarez", "Rosa", "42", "Mia", "Eli"),
+    kid("Tomás", { grade: 1 }),
+  ]);
+  await ministry.addFamily(buildFamily("Bennett", "Claire", "43", "Owen"));
+  await ministry.addFamily(buildFamily("Dubois", "Marc", null, "Zoë"));
   const rules = [{ kind: "grade", from: 3, to: 3 }];
   await ministry.add("addGroup", { name: "Grade 3 parents", kind: "smart", audience: "parents", rules });
 
@@ -39,7 +37,9 @@ test("acceptance 10: each composer has that parent's kid's name, and a parent wi
   await expect(shown(page, "2 of 2 texted")).toBeVisible();
   await button(page, "Done").click();
   await expect(page.getByRole("button", { name: /^Grade 3 parents/ })).toContainText("Sent · 2");
-  await expect.poll(() => logOf(ministry)).toEqual(["We missed Mia and Eli!: sent", "We missed Owen!: sent"]);
+  await expect
+    .poll(() => getTextLog(ministry))
+    .toEqual(["We missed Mia and Eli!: sent", "We missed Owen!: sent"]);
 });
 
 test("an offline run outlasts a reload, asks about the text in doubt, and logs each once", async ({
@@ -67,11 +67,11 @@ test("an offline run outlasts a reload, asks about the text in doubt, and logs e
   await button(page, "Next").click();
   expect(await answerComposer(page)).toEqual(["To: +16155550113", "Get well, Linh"]);
   await expect(shown(page, "2 sent · 1 opened in Messages")).toBeVisible();
-  expect(await logOf(ministry)).toEqual([]);
+  expect(await getTextLog(ministry)).toEqual([]);
 
   await page.unrouteAll();
   await expect
-    .poll(() => logOf(ministry))
+    .poll(() => getTextLog(ministry))
     .toEqual(["Hi Ada: cancelled", "Hi Ada: sent", "Hi Claire: opened", "Get well, Linh: sent"]);
 });
 
@@ -80,11 +80,11 @@ test("a field goes in at the cursor, a mistyped one stops the send, and the draf
   ministry,
 }) => {
   await ministry.addFamily([
-    ...family("Alvarez", "Rosa", "42", "Mia"),
+    ...buildFamily("Alvarez", "Rosa", "42", "Mia"),
     parent("Daniel", { phone: "6155550177" }),
   ]);
-  await ministry.addFamily(family("Bennett", "Claire", "43", "Owen"));
-  await ministry.addFamily(family("Dubois", "Marc", null, "Zoë"));
+  await ministry.addFamily(buildFamily("Bennett", "Claire", "43", "Owen"));
+  await ministry.addFamily(buildFamily("Dubois", "Marc", null, "Zoë"));
   const page = await open(ministry.adminEmail, "/messages");
   await writeText(page, /Every family.*3 kids/, "Hi , how is {kid_frist}?");
   await expect(page.getByRole("alert")).toContainText("Did you mean {kid_first}?");
@@ -116,7 +116,7 @@ test("a group text warns, goes in batches, and on Android is never called sent",
   ministry,
 }) => {
   for (let line = 10; line < 21; line++)
-    await ministry.addFamily(family(`Family ${line}`, "Pat", line, `Kid ${line}`));
+    await ministry.addFamily(buildFamily(`Family ${line}`, "Pat", line, `Kid ${line}`));
   const page = await open(ministry.adminEmail, "/messages");
   await pretendToBe(page, "Android");
   await writeText(page, /Every family.*11 kids/, "No club tonight, {parent_first}");
@@ -134,7 +134,7 @@ test("a group text warns, goes in batches, and on Android is never called sent",
     "16 17 18 19 20",
   ]);
   await expect(shown(page, "2 opened in Messages")).toBeVisible();
-  await expect.poll(() => logOf(ministry)).toEqual(Array(11).fill("No club tonight: opened"));
+  await expect.poll(() => getTextLog(ministry)).toEqual(Array(11).fill("No club tonight: opened"));
 });
 
 test("a laptop says that it can't send texts, and copies each one", async ({ open, ministry }) => {
@@ -155,7 +155,7 @@ test("a phone's browser opens an sms: link that keeps emoji, ampersands and line
   open,
   ministry,
 }) => {
-  await ministry.addFamily(family("Nguyen", "Linh", "13", "Zoë"));
+  await ministry.addFamily(buildFamily("Nguyen", "Linh", "13", "Zoë"));
   const page = await open(ministry.adminEmail, "/messages", { userAgent: devices["Pixel 7"].userAgent });
   await writeText(page, /Every family.*1 kid/, "{kid_first} & co\n🎉");
 
@@ -164,14 +164,14 @@ test("a phone's browser opens an sms: link that keeps emoji, ampersands and line
   await browser.send("Page.enable");
   await button(page, "Text Linh").click();
   await expect.poll(() => links).toEqual(["sms:+16155550113?body=Zo%C3%AB%20%26%20co%0A%F0%9F%8E%89"]);
-  await expect.poll(() => logOf(ministry)).toEqual(["Zoë & co\n🎉: opened"]);
+  await expect.poll(() => getTextLog(ministry)).toEqual(["Zoë & co\n🎉: opened"]);
 });
 
 test("a reworded template reaches a colleague, whose text then shows on the kid", async ({
   open,
   ministry,
 }) => {
-  const [, mia] = (await ministry.addFamily(family("Alvarez", "Rosa", "42", "Mia"))).people;
+  const [, mia] = (await ministry.addFamily(buildFamily("Alvarez", "Rosa", "42", "Mia"))).people;
   const hannah = await open(ministry.adminEmail, "/messages/templates");
   await hannah.getByRole("button", { name: "Welcome" }).click();
   await field(hannah, "Text").fill("Welcome, {kid_first}! From {my_first}");

@@ -1,3 +1,4 @@
+import { kid, parent } from "@lambkin/server/test/ministry";
 import { button, field } from "../support/fixtures";
 import { logins, shoot } from "../support/shoot";
 import { answerComposer, composerOf, pretendToBe, startButton, writeText } from "../support/texting";
@@ -47,3 +48,42 @@ shoot("text-in-doubt", after(sendingTwo, beingKilled));
 shoot("text-summary", after(sendingTwo, tapping("Skip"), tapping("Stop")));
 shoot("text-templates", after(tapping("Templates")));
 shoot("text-template", after(tapping("Templates"), tapping("Choir reminder")));
+shoot("text-reword", after(sendingTwo, tapping("Change")));
+
+async function draftWithLongNames({ open, ministry }) {
+  const last = "Featherstonehaugh-Montgomery";
+  const child = kid("Maximiliana Guadalupe", { last });
+  await ministry.addFamily([
+    parent("Wilhelmina Alexandria", { last, phone: "615 555 0142" }),
+    parent("Bartholomew", { last, phone: "615 555 0143" }),
+    parent("Christopher-Emmanuel", { last }),
+    child,
+  ]);
+  const page = await open(ministry.adminEmail, `/families/people/${child.id}`);
+  await button(page, "Text parent").click();
+  await field(page, "Text").fill(body);
+  return page;
+}
+
+async function finishWithLongNames(fixtures) {
+  const page = await draftWithLongNames(fixtures);
+  await startButton(page).click();
+  await answerComposer(page);
+  await button(page, "Next").click();
+  await answerComposer(page, "Cancel");
+  return page;
+}
+
+shoot("text-old-draft", async (fixtures) => {
+  const page = await draftWithLongNames(fixtures);
+  await page.clock.setSystemTime(Date.now() + 3 * 24 * 60 * 60 * 1000);
+  await field(page, "Text").fill("Hi {parent_first}!");
+  return page;
+});
+shoot("text-finished", finishWithLongNames);
+shoot("texts-on-person", async (fixtures) => {
+  const page = await finishWithLongNames(fixtures);
+  await button(page, "Done").click();
+  await page.getByRole("group", { name: "Texts" }).getByText("Sent").scrollIntoViewIfNeeded();
+  return page;
+});

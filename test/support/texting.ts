@@ -1,4 +1,23 @@
+import { kid, parent } from "@lambkin/server/test/ministry";
 import { button, expect, field } from "./fixtures";
+
+/** One parent and their kids in grade 3. `phoneSuffix` is two digits, or null for no phone. */
+export const buildFamily = (last, parentName, phoneSuffix, ...kidNames) => [
+  parent(parentName, { last, phone: phoneSuffix && `615 555 01${phoneSuffix}` }),
+  ...kidNames.map((first) => kid(first, { last, grade: 3 })),
+];
+
+export async function addThreeFamilies(ministry) {
+  await ministry.addFamily(buildFamily("Adler", "Ada", "11", "Ben"));
+  await ministry.addFamily(buildFamily("Bennett", "Claire", "12", "Dot"));
+  await ministry.addFamily(buildFamily("Nguyen", "Linh", "13", "Zoë"));
+}
+
+/** The server's log as "body: outcome", oldest first. */
+export async function getTextLog({ admin }) {
+  const { items } = await admin.listTexts();
+  return items.map(({ body, outcome }) => `${body}: ${outcome}`).reverse();
+}
 
 export const composerOf = (page) => page.getByRole("dialog", { name: "Pretend Messages" });
 export const startButton = (page) => page.getByRole("button", { name: /one by one$/ });
