@@ -7,6 +7,7 @@ import { tones, useIsWide, type Tone } from "../basics/palette";
 import { Text } from "../basics/text";
 import { IconButton } from "../controls/icon-button";
 import { GoBackContext } from "./page-frame";
+import { PhotoScrim } from "./photo-scrim";
 
 export interface HeroProps {
   title: string;
@@ -47,7 +48,7 @@ export function Hero({
         className={clsx(
           "overflow-hidden",
           wide ? "rounded-sheet" : "rounded-b-sheet",
-          `bg-${tones[tone].wash}`,
+          photo ? "bg-shade" : `bg-${tones[tone].wash}`,
         )}
       >
         {photo && (
@@ -61,18 +62,14 @@ export function Hero({
           />
         )}
         <View
-          className={clsx("flex-row gap-2 px-5", photo ? "pb-28 wide:pb-40" : "pb-3")}
+          className={clsx("flex-row gap-2 px-5", photo ? "pb-20 wide:pb-32" : "pb-3")}
           style={{ paddingTop: wide ? 20 : top + 20 }}
         >
           {goBack && <IconButton icon="chevron-back" label="Back" fill="card" onPress={goBack} />}
           <View className="min-h-11 flex-1 flex-row items-center justify-end gap-2">{actions}</View>
         </View>
-        <View
-          className={clsx(
-            "flex-row items-center gap-4 px-5 pb-5 pt-3",
-            photo ? "bg-shade" : `bg-${tones[tone].wash}`,
-          )}
-        >
+        <View className={clsx("flex-row items-center gap-4 px-5 pb-5", photo ? "pt-12" : "pt-3")}>
+          {photo && <PhotoScrim />}
           {leading}
           <View className="flex-1">
             <Text
