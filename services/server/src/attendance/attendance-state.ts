@@ -6,7 +6,7 @@ import { prepareLockQuery, prepareStateQuery } from "./attendance-state-queries"
 
 type StateRow = Awaited<ReturnType<ReturnType<typeof prepareStateQuery>["execute"]>>[number];
 
-export type Stay = NonNullable<StateRow["stay"]> & { personId: string; claimCodes: string[] };
+export type Stay = NonNullable<StateRow["stay"]> & { personId: string };
 
 interface StateRequest {
   eventId: string;
@@ -59,11 +59,10 @@ export class AttendanceStateLoader {
     const state: AttendanceState = { at, kids: new Map(), rooms: new Map() };
     if (!rows[0]) return state;
 
-    for (const { requestedId, kid, stay, claimCodes, room, kidsIn } of rows) {
-      if (room) state.rooms.set(room.id, { capacity: room.capacity, kidsIn });
-      if (!kid) continue;
-      const kidStay = stay ? { ...stay, personId: kid.id, claimCodes } : undefined;
-      state.kids.set(requestedId, { id: kid.id, familyId: kid.family_id, stay: kidStay });
+    for (const { requestedId, kid, stay, room } of rows) {
+      if (room) state.rooms.set(room.id, room);
+      if (kid)
+        state.kids.set(requestedId, { ...kid, stay: stay ? { ...stay, personId: kid.id } : undefined });
     }
     const { event, storedCheckIn } = rows[0];
     const past = stageOf(event, at, caller.ministry.timezone) === "past";
