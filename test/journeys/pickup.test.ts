@@ -89,7 +89,10 @@ test("a tag that the room has not heard of needs a named adult, and its late che
 
   await printed([mia], { claimCode: "4827", at: minutesAgo(45) });
   expect(await rows()).toMatchObject([{ status: "checked_out", claimCodes: ["4827"] }]);
-  expect(await notes()).toMatchObject([{ kind: "named_adult", adultName: "Elena Ruiz" }]);
+  expect(await notes()).toMatchObject([
+    { kind: "mismatch", personId: null },
+    { kind: "named_adult", adultName: "Elena Ruiz" },
+  ]);
 });
 
 test("a code for a kid in another room is not shown as a match", async ({ open }) => {

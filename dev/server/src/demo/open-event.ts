@@ -32,6 +32,13 @@ async function addEventForNow({ admin, setup }: Demo): Promise<string> {
   return id;
 }
 
+/** Gives the event a checked-out kid and a line on its record. */
+async function checkOutOneKid({ admin }: Demo, eventId: string): Promise<void> {
+  const { items } = await admin.listAttendance({ eventId });
+  const [kid] = items.flatMap(({ personId, roomId }) => (personId ? { personId, roomId } : []));
+  if (kid) await admin.checkOut({ id: uuid(), eventId, kids: [kid], adult: { name: "Ruth Ellison" } });
+}
+
 export async function ensureOpenEvent(demo: Demo): Promise<void> {
   const { admin, db, ministry, today } = demo;
   const now = new Date().toISOString();
@@ -69,4 +76,5 @@ export async function ensureOpenEvent(demo: Demo): Promise<void> {
         .set({ via: "kiosk", arrivedAt: null })
         .where(eq(attendance.checkInId, id));
   }
+  await checkOutOneKid(demo, eventId);
 }

@@ -50,6 +50,20 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
     setLast({ names: step.names, claimCode: claim?.claimCode });
   }
 
+  if (overlay === "unlisted") {
+    return (
+      <UnlistedPickupSheet
+        eventId={roster.event.id}
+        roomId={room?.id}
+        onSaved={(names) => {
+          setLast({ names, claimCode: mismatch?.claimCode });
+          clearMismatch();
+        }}
+        onClose={() => setOverlay(undefined)}
+      />
+    );
+  }
+
   const footer = claim ? (
     <>
       <Stop message={step.refusal} />
@@ -100,17 +114,6 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
               <Button variant="quiet" label="The kid isn't listed" onPress={() => setOverlay("unlisted")} />
             )
           }
-          onClose={() => setOverlay(undefined)}
-        />
-      )}
-      {overlay === "unlisted" && (
-        <UnlistedPickupSheet
-          eventId={roster.event.id}
-          roomId={room?.id}
-          onSaved={(names) => {
-            setLast({ names, claimCode: mismatch?.claimCode });
-            clearMismatch();
-          }}
           onClose={() => setOverlay(undefined)}
         />
       )}

@@ -31,7 +31,7 @@ export function UnlistedPickupSheet({
         A new family isn't listed until their kiosk is back online. Match the three letters on both tags. If
         the kid shows up in this room's list later, check them out again.
       </Text>
-      <TextField autoFocus kind="name" label="Kid's full name" {...form.field("kidName")} />
+      <TextField kind="name" label="Kid's full name" {...form.field("kidName")} />
       <TextField kind="name" label="Adult's full name" {...form.field("adultName")} />
     </FormSheet>
   );
