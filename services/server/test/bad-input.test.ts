@@ -15,6 +15,9 @@ const site = useSite();
 const seed = process.env.SEED === "random" ? randomInt(2 ** 31) : Number(process.env.SEED ?? 2027);
 const numRuns = Number(process.env.TRIES ?? 30);
 
+// Each importPeople request starts a worker thread, which compiles its TypeScript under test.
+const routeTimeoutMs = numRuns * 6_000;
+
 const secret = "Wilhelmina";
 const nested = JSON.parse(`${'{"a":['.repeat(300)}${"]}".repeat(300)}`);
 const badValues = [
@@ -84,4 +87,5 @@ test.each(Object.keys(samples).filter((route) => samples[route].input))(
       new RegExp(`${secret}|Alvarez|example\\.org|${caller.token}`),
     );
   },
+  routeTimeoutMs,
 );

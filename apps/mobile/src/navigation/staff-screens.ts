@@ -19,7 +19,7 @@ import { screensWhere } from "./own-screens";
 import type { ScreenTable } from "./screens";
 
 // Tabs and the rail list their sections in this order.
-const staffScreens: ScreenTable = {
+export const staffScreens: ScreenTable = {
   ...homeScreens,
   ...familyScreens,
   ...personScreens,

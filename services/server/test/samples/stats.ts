@@ -1,7 +1,7 @@
 import { staff } from "../roles";
 
 const ofType = async (ministry) => ({
-  eventTypeId: (await ministry.admin.getSetup()).eventTypes[0].id,
+  eventTypeId: (await ministry.addEvent()).eventTypeId,
   period: "12-weeks",
 });
 
