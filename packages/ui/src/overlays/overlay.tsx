@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Modal, Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
@@ -10,11 +10,22 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
 /** A dimmed layer over the whole app, clear of the keyboard, that holds focus while it is mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  const [isCovered, setCovered] = useState(false);
+  const setParentCovered = useContext(SetCoveredContext);
+  useEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
   return (
     <Modal
       aria-label={label}
+      // iOS and Android hide a covered modal from screen readers themselves.
+      aria-hidden={Platform.OS === "web" && isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -30,7 +41,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
               onStartShouldSetResponder={() => true}
               onResponderRelease={onClose}
             />
-            {children}
+            <SetCoveredContext value={setCovered}>{children}</SetCoveredContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
