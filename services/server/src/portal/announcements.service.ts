@@ -5,7 +5,7 @@ import { desc, eq, getTableColumns, isNotNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { now } from "../database/columns";
 import { Database } from "../database/database";
-import { ownRow, ownRows } from "../database/scope";
+import { anyId, ownRow, ownRows } from "../database/scope";
 import { people } from "../families/families.tables";
 import { FamilyRecords } from "../families/family-records";
 import { GroupMembership } from "../groups/group-membership";
@@ -102,13 +102,17 @@ export class AnnouncementsService {
 
   /** Refreshes the open portals of those that it is for, and of nobody else. Gives the ids of those parents. */
   private async tellRecipients(caller: MemberCaller, id: string): Promise<string[]> {
-    const onPortal = await this.db.orm
-      .select({ parentId: people.id, memberId: people.portalMemberId })
+    const { orm } = this.db;
+    // Two queries, because the planner has no statistics for new recipient rows and can pick a quadratic join.
+    const recipientRows = await orm
+      .select({ parentId: recipients.parentId })
       .from(recipients)
-      .innerJoin(people, eq(people.id, recipients.parentId))
-      .where(
-        ownRows(caller, recipients, eq(recipients.announcementId, id), isNotNull(people.portalMemberId)),
-      );
+      .where(ownRows(caller, recipients, eq(recipients.announcementId, id)));
+    const parentIds = recipientRows.map(({ parentId }) => parentId);
+    const onPortal = await orm
+      .select({ parentId: people.id, memberId: people.portalMemberId })
+      .from(people)
+      .where(ownRows(caller, people, anyId(people.id, parentIds), isNotNull(people.portalMemberId)));
     const memberIds = onPortal.flatMap((parent) => parent.memberId ?? []);
     await this.changes.announce(caller, { topics: ["announcements"] }, memberIds);
     return onPortal.map((parent) => parent.parentId);

@@ -1,7 +1,7 @@
 import type { Input, Output } from "@lambkin/contract";
 import { fullName } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, isNotNull, notExists, sql } from "drizzle-orm";
+import { eq, inArray, isNotNull, notExists, sql } from "drizzle-orm";
 import { chunk, uniqBy } from "es-toolkit";
 import { Addresses } from "../addresses";
 import type { MemberCaller } from "../auth/caller";
@@ -98,23 +98,37 @@ export class InvitesService {
         setWhere: eq(members.role, "parent"),
       });
 
-    const ids = parents.map((parent) => parent.id);
-    const linked = await orm
-      .update(people)
-      .set({ portalMemberId: members.id })
+    // Joined here and not in SQL: the planner has no statistics for the new members, and picks a quadratic join.
+    const accounts = await orm
+      .select({ id: members.id, email: members.email })
       .from(members)
       .where(
         ownRows(
           caller,
-          people,
-          anyId(people.id, ids),
-          ownRows(caller, members, eq(members.email, people.email)),
+          members,
+          inArray(
+            members.email,
+            parents.map(({ email }) => email),
+          ),
         ),
-      )
-      .returning({ memberId: members.id });
+      );
+    const memberIdByEmail = JSON.stringify(Object.fromEntries(accounts.map(({ email, id }) => [email, id])));
+    await orm
+      .update(people)
+      .set({ portalMemberId: sql`(${memberIdByEmail}::jsonb ->> ${people.email})::uuid` })
+      .where(
+        ownRows(
+          caller,
+          people,
+          anyId(
+            people.id,
+            parents.map(({ id }) => id),
+          ),
+        ),
+      );
     await this.sessions.accessChanged(
       caller,
-      linked.map((link) => link.memberId),
+      accounts.map(({ id }) => id),
     );
   }
 }
