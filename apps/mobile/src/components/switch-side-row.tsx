@@ -6,7 +6,7 @@ const otherSides = {
   staff: {
     to: "parent",
     title: "Switch to the parent portal",
-    detail: "Your own family's news and messages",
+    detail: "Your family's news and messages",
     icon: "home-outline",
   },
   parent: {

@@ -101,7 +101,7 @@ export class MembersService {
       subject: `Join ${ministry.name} on Lambkin`,
       heading: `Welcome to ${ministry.name}`,
       paragraphs: [
-        `${member.name} has added you to the team on Lambkin, where ${ministry.name} keeps its check-in and attendance.`,
+        `${member.name} has added you to the team on Lambkin, the app for check-in and attendance.`,
         `Sign in with ${to}. There's no password: we'll email you a code.`,
       ],
       link: { label: "Open Lambkin", url: this.addresses.publicUrl },

@@ -15,7 +15,10 @@ export function noticeLetter(to: string, item: PortalItem, ministryName: string,
     to,
     subject: `New ${item.kind} from ${ministryName}`,
     heading: `You have a new ${item.kind}`,
-    paragraphs: [`${ministryName} has written to you in the parent portal. Sign in with ${to} to read it.`],
+    paragraphs: [
+      `${ministryName} has written to you in the parent portal.`,
+      `To read it, sign in with ${to}.`,
+    ],
     link: { label: `Read the ${item.kind}`, url: publicUrl + portalPathOf(item) },
     footnote:
       "We email you only when we can't notify your phone. You can turn this off in the portal, under Account.",

@@ -23,6 +23,7 @@ export interface BubbleProps {
 export function Bubble({ message, ours, waiting }: BubbleProps): ReactElement {
   const { body, fromParent, senderName, sentAt, readAt } = message;
   const { timezone } = useMinistry();
+  const showsSender = !fromParent && senderName !== null;
   const { label, ...icon } = marks[waiting ? "waiting" : readAt ? "read" : "sent"];
   return (
     <View role="listitem" className={clsx("gap-1", ours ? "items-end pl-10" : "items-start pr-10")}>
@@ -35,9 +36,15 @@ export function Bubble({ message, ours, waiting }: BubbleProps): ReactElement {
         <LinkedText text={body} color={ours ? "on-clay" : undefined} />
       </View>
       <View className="max-w-full flex-row items-center gap-1 px-1">
-        <Text variant="small" numberOfLines={1} className="shrink pr-1">
-          {[!fromParent && senderName, formatTime(sentAt, timezone)].filter(Boolean).join(" · ")}
-        </Text>
+        {showsSender && (
+          <Text variant="small" numberOfLines={1} className="shrink">
+            {senderName}
+          </Text>
+        )}
+        <Text
+          variant="small"
+          className="shrink-0 pr-1"
+        >{`${showsSender ? "· " : ""}${formatTime(sentAt, timezone)}`}</Text>
         {ours && (
           <>
             <Icon {...icon} size={15} />
