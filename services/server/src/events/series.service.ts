@@ -1,9 +1,10 @@
 import type { EventLoss, Input, MinistryEvent, Output } from "@lambkin/contract";
 import { instantIn, plannedEvents, rescheduled } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { count, eq, gte, sql } from "drizzle-orm";
+import { count, eq, gte, not, sql } from "drizzle-orm";
 import { attendance } from "../attendance/attendance.tables";
 import type { MemberCaller } from "../auth/caller";
+import { bulkInsert } from "../database/bulk-insert";
 import { now } from "../database/columns";
 import { Database } from "../database/database";
 import { anyId, ownRows } from "../database/scope";
@@ -11,7 +12,7 @@ import { found } from "../http/refusal";
 import { EventsService } from "./events.service";
 import { eventRooms, events } from "./events.tables";
 
-const idsOf = (list: readonly MinistryEvent[]): string[] => list.map(({ id }) => id);
+const idsOf = (list: readonly { id: string }[]): string[] => list.map(({ id }) => id);
 
 /** Many events at once: several services, weekly repeats, and "this and the following". */
 @Injectable()
@@ -21,36 +22,33 @@ export class SeriesService {
     private readonly events: EventsService,
   ) {}
 
-  async plan({ ministry }: MemberCaller, plan: Input<"planEvents">): Promise<void> {
+  async plan(caller: MemberCaller, plan: Input<"planEvents">): Promise<void> {
     const { eventTypeId, roomIds } = plan;
-    const planned = plannedEvents(plan, ministry.timezone);
+    const planned = plannedEvents(plan, caller.ministry.timezone);
     await this.db.insertAll(
       events,
-      planned.map((event) => ({ ...event, eventTypeId, ministryId: ministry.id })),
+      planned.map((event) => ({ ...event, eventTypeId, ministryId: caller.ministry.id })),
     );
-    await this.db.insertAll(
-      eventRooms,
-      planned.flatMap(({ id }) =>
-        roomIds.map((roomId) => ({ eventId: id, roomId, ministryId: ministry.id })),
-      ),
-    );
+    await this.addRooms(caller, idsOf(planned), roomIds);
   }
 
   async update(caller: MemberCaller, change: Input<"updateSeries">): Promise<void> {
     const { eventTypeId, roomIds, cancelled } = change;
     const following = await this.following(caller, change);
     found(following, "series");
-    for (const event of following) {
-      const { startsAt, endsAt } = rescheduled(event, change, caller.ministry.timezone);
-      await this.events.update(caller, {
-        eventId: event.id,
-        eventTypeId,
-        roomIds,
-        cancelled,
-        startsAt,
-        endsAt,
-      });
-    }
+    const schedule = following.map((event) => ({
+      id: event.id,
+      ...rescheduled(event, change, caller.ministry.timezone),
+    }));
+    await this.db.orm
+      .update(events)
+      .set({ eventTypeId, cancelled, startsAt: sql`schedule."startsAt"`, endsAt: sql`schedule."endsAt"` })
+      .from(
+        sql`json_to_recordset(${JSON.stringify(schedule)})
+          as schedule (id uuid, "startsAt" timestamptz, "endsAt" timestamptz)`,
+      )
+      .where(ownRows(caller, events, sql`${events.id} = schedule.id`));
+    if (roomIds) await this.setRooms(caller, idsOf(following), roomIds);
   }
 
   async remove(caller: MemberCaller, part: Input<"deleteSeries">): Promise<void> {
@@ -62,6 +60,21 @@ export class SeriesService {
     const { seriesId, date: from } = event;
     const following = seriesId ? await this.following(caller, { seriesId, from }) : [event];
     return { one: await this.lossOf(caller, [event]), following: await this.lossOf(caller, following) };
+  }
+
+  private async setRooms(caller: MemberCaller, eventIds: string[], roomIds: string[]): Promise<void> {
+    const otherRooms = not(anyId(eventRooms.roomId, roomIds));
+    await this.db.orm
+      .delete(eventRooms)
+      .where(ownRows(caller, eventRooms, anyId(eventRooms.eventId, eventIds), otherRooms));
+    await this.addRooms(caller, eventIds, roomIds);
+  }
+
+  private async addRooms({ ministry }: MemberCaller, eventIds: string[], roomIds: string[]): Promise<void> {
+    const rows = eventIds.flatMap((eventId) =>
+      roomIds.map((roomId) => ({ eventId, roomId, ministryId: ministry.id })),
+    );
+    await this.db.orm.execute(sql`${bulkInsert(eventRooms, rows)} on conflict do nothing`);
   }
 
   private async lossOf(caller: MemberCaller, going: MinistryEvent[]): Promise<EventLoss> {

@@ -7,7 +7,6 @@ import { attendance } from "../attendance/attendance.tables";
 import type { MemberCaller } from "../auth/caller";
 import { now } from "../database/columns";
 import { Database } from "../database/database";
-import { ownRows } from "../database/scope";
 import { EventsService } from "../events/events.service";
 
 @Injectable()
@@ -24,7 +23,7 @@ export class TrendsService {
     const events = (await this.events.list(caller, { from: before.from, to: range.to })).filter(
       (event) => !event.cancelled && event.eventTypeId === (eventTypeId ?? event.eventTypeId),
     );
-    const facts = { events, crowds: await this.crowds(caller, events), asOf };
+    const facts = { events, crowds: await this.countCrowds(events), asOf };
     return {
       ...range,
       weeks: tallyWeeks(range, facts),
@@ -33,34 +32,36 @@ export class TrendsService {
   }
 
   /**
-   * Sorts each week's kids by the events and rooms that they were in. That is one pass over small groups,
-   * where counting different kids for the week, each type and each room would be three sorts of everything.
+   * Groups each week's kids by a mask with one bit for each event type and room. That is one pass, where a
+   * distinct count for the week, each type and each room would be three sorts. `events` must be the caller's own.
    */
-  private async crowds(caller: MemberCaller, events: MinistryEvent[]): Promise<Crowd[]> {
-    const weeks = Object.entries(groupBy(events, ({ date }) => weekOf(date))).map(([week, held]) => ({
+  private async countCrowds(events: MinistryEvent[]): Promise<Crowd[]> {
+    const roomIds = uniq(events.flatMap((event) => event.roomIds));
+    const lines = [...uniq(events.map((event) => event.eventTypeId)), ...roomIds];
+    const buildMask = (line: string): string => lines.map((other) => (other === line ? "1" : "0")).join("");
+    const weeks = Object.entries(groupBy(events, ({ date }) => weekOf(date))).map(([week, weekEvents]) => ({
       week,
-      ids: held.map(({ id }) => id),
+      event_ids: weekEvents.map(({ id }) => id),
+      type_masks: weekEvents.map(({ eventTypeId }) => buildMask(eventTypeId)),
     }));
-    const kidsThatWeek = sql`${attendance.eventId} = any(weeks.ids) and ${attendance.personId} is not null`;
-    const { rows } = await this.db.orm.execute<{
-      week: string;
-      events: string[];
-      rooms: string[];
-      kids: number;
-    }>(sql`
-      select week, crowd.*
-      from json_to_recordset(${JSON.stringify(weeks)}) as weeks (week text, ids uuid[]), lateral (
-        select events, rooms, count(*)::int as kids from (
-          select array_agg(${attendance.eventId}) as events, array_agg(${attendance.roomId}) as rooms
-          from ${attendance} where ${ownRows(caller, attendance, kidsThatWeek)}
-          group by ${attendance.personId}
-        ) as kid group by events, rooms
-      ) as crowd`);
 
-    const typeOf = new Map(events.map(({ id, eventTypeId }) => [id, eventTypeId]));
-    return rows.map((row) => ({
-      ...row,
-      lines: uniq([...row.events.flatMap((id) => typeOf.get(id) ?? []), ...row.rooms]),
+    const typeMask = sql`type_masks[array_position(event_ids, ${attendance.eventId})]`;
+    const roomIndex = sql`array_position(${sql.param(roomIds)}::uuid[], ${attendance.roomId})`;
+    const roomMask = sql`(${sql.param(roomIds.map(buildMask))}::varbit[])[${roomIndex}]`;
+    const { rows } = await this.db.orm.execute<{ week: string; mask: string; kids: number }>(sql`
+      select week, crowd.*
+      from json_to_recordset(${JSON.stringify(weeks)}) as weeks (week text, event_ids uuid[], type_masks varbit[]),
+      lateral (
+        select mask, count(*)::int as kids from (
+          select bit_or(${typeMask} | ${roomMask})::text as mask from ${attendance}
+          where ${attendance.eventId} = any(event_ids) and ${attendance.personId} is not null
+          group by ${attendance.personId}
+        ) as kid group by mask
+      ) as crowd`);
+    return rows.map(({ week, mask, kids }) => ({
+      week,
+      kids,
+      lines: lines.filter((_line, index) => mask[index] === "1"),
     }));
   }
 }
