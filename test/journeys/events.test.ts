@@ -90,3 +90,19 @@ test("an event made offline shows on the calendar, opens, and arrives once", asy
     .poll(async () => (await ministry.admin.listEvents(march)).items)
     .toMatchObject([{ date: "2027-03-10", startsAt: "2027-03-11T01:00:00.000Z" }]);
 });
+
+test("a weekly plan warns where a later week is already on the calendar", async ({ open, ministry }) => {
+  await ministry.addEvent({ startsAt: "2027-04-04T14:00:00Z" });
+  const page = await open(ministry.adminEmail, "/events/new?date=2027-03-07");
+  await page.getByRole("switch", { name: "Repeat weekly" }).click();
+  await expect(shown(page, "Sunday · 9:00 AM is already on the calendar for Apr 4.")).toBeVisible();
+});
+
+test("cancelling an event says how much attendance will stop counting", async ({ open, ministry }) => {
+  await ministry.checkIn(await ministry.addEvent({ startsAt: "2025-03-02T15:00:00Z" }), [
+    await ministry.addKid(),
+  ]);
+  const page = await open(ministry.adminEmail, "/events?date=2025-03-02");
+  await change(page, "Sunday · 9:00 AM", "Cancel event");
+  await expect(shown(page, "1 kid check-in will stop counting toward streaks.")).toBeVisible();
+});

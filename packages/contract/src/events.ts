@@ -40,7 +40,7 @@ export const wallEvent = eventFields
   .pick({ eventTypeId: true, roomIds: true })
   .extend({ date: localDate, time: localTime, minutes });
 
-const eventPlan = wallEvent
+export const eventPlan = wallEvent
   .omit({ time: true })
   .extend({ id, times: z.array(localTime).min(1).max(mostServicesInPlan), repeatUntil: localDate.optional() })
   .superRefine(({ date, times, repeatUntil = date }, context) => {

@@ -1,6 +1,7 @@
-import { useUpdateEventMutation, useUpdateSeriesMutation } from "@lambkin/api";
-import { formatDate } from "@lambkin/domain";
-import { Button, Sheet, Text } from "@lambkin/ui";
+import { useEventLossQuery, useUpdateEventMutation, useUpdateSeriesMutation } from "@lambkin/api";
+import type { EventLoss } from "@lambkin/contract";
+import { counted, formatDate } from "@lambkin/domain";
+import { Button, Callout, Sheet, Text } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { useEventName } from "../use-event-name";
 import { useReach, type EventSheetProps } from "./use-reach";
@@ -17,6 +18,13 @@ const restoring = {
   effect: "A restored event takes check-ins again, and counts in streaks and trends.",
 };
 
+function describeAttendance({ kids, kidsInRooms }: EventLoss): string {
+  const uncounted = `${counted(kids, "kid check-in")} will stop counting toward streaks.`;
+  return kidsInRooms > 0
+    ? `${counted(kidsInRooms, "kid is", "kids are")} checked in now. ${uncounted}`
+    : uncounted;
+}
+
 /** Cancels an event, or restores one that is cancelled. */
 export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElement {
   // Settled on opening, since the event itself flips as soon as the change is queued.
@@ -25,6 +33,7 @@ export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElem
   const { following, reachField } = useReach(event);
   const updateEvent = useUpdateEventMutation(event);
   const updateSeries = useUpdateSeriesMutation(event);
+  const loss = useEventLossQuery(event.id).data?.[following ? "following" : "one"];
 
   async function save(): Promise<void> {
     await (following
@@ -41,6 +50,9 @@ export function CancelEventSheet({ event, onClose }: EventSheetProps): ReactElem
     >
       <Text color="soft">{effect}</Text>
       {reachField}
+      {cancelled && loss && loss.kids > 0 && (
+        <Callout tone="honey" icon="warning" text={describeAttendance(loss)} />
+      )}
     </Sheet>
   );
 }

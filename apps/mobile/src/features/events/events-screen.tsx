@@ -24,7 +24,9 @@ export function EventsScreen({ route, navigation }: ScreenProps<"Events">): Reac
   return (
     <Page
       title="Events"
-      above={held ? `${counted(held.length, "event")} in ${formatDate(day, "monthName")}` : "Calendar"}
+      above={
+        held?.length ? `${counted(held.length, "event")} in ${formatDate(day, "monthName")}` : "Calendar"
+      }
       actions={
         <>
           <Chip label="Today" onPress={() => choose()} />

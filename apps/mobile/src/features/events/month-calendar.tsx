@@ -14,6 +14,7 @@ import { groupBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { DayCell } from "./day-cell";
+import { EventTypeLegend } from "./event-type-legend";
 import { useTypeTone } from "./use-type-tone";
 
 export interface MonthCalendarProps {
@@ -70,6 +71,7 @@ export function MonthCalendar({ day, today, events, onChoose }: MonthCalendarPro
           ))}
         </View>
       ))}
+      <EventTypeLegend events={events} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useMinistry, usePlanEventsMutation, useSetup } from "@lambkin/api";
-import { localDate, mostServicesInPlan, type Draft, type MinistryEvent } from "@lambkin/contract";
+import { eventPlan, localDate, mostServicesInPlan, type Draft, type MinistryEvent } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
 import { wallTimesOf, weekdayOf, type LocalDate } from "@lambkin/domain";
 import { DateTimeField } from "@lambkin/ui";
@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { EventTypeField, LengthField, RoomsField } from "../../components/event-forms/event-fields";
 import { FormPage, useRouteForm } from "../../components/forms";
 import { useOpenTab } from "../../navigation/screens";
-import { ClashNote } from "./clash-note";
+import { PlanWarnings } from "./plan-warnings";
 import { RepeatFields } from "./repeat-fields";
 import { ServiceTimeFields } from "./service-time-fields";
 
@@ -50,6 +50,7 @@ export function NewEventForm({
     eventTypes.find(({ id }) => onThisWeekday.some((event) => event.eventTypeId === id)) ?? eventTypes[0];
   const form = useRouteForm("planEvents", { id: newId(), date, ...usualPlan(likelyType?.id ?? "") });
   const { eventTypeId, times } = form.values;
+  const { data: plan } = eventPlan.safeParse(form.values);
   const day = localDate.catch(date).parse(form.values.date);
 
   function chooseType(id: string): void {
@@ -70,14 +71,14 @@ export function NewEventForm({
     >
       <EventTypeField {...form.field("eventTypeId")} onChange={chooseType} />
       <DateTimeField mode="date" label="Date" {...form.field("date")} />
+      <RepeatFields form={form} from={day} />
+      {plan && !form.busy && <PlanWarnings plan={plan} />}
       <ServiceTimeFields form={form} />
-      {!form.busy && <ClashNote eventTypeId={eventTypeId} date={day} times={times} />}
       <LengthField
         start={{ date: day, time: times.length === 1 ? times[0] : undefined }}
         {...form.field("minutes")}
       />
       <RoomsField {...form.field("roomIds")} />
-      <RepeatFields form={form} from={day} />
     </FormPage>
   );
 }
