@@ -102,6 +102,18 @@ test("it is two taps from a drifting kid on Home to telling their parent that th
   await expect(shown(page, /Hi Claire.*We've missed Owen/)).toBeVisible();
 });
 
+test("a text to a parent gives the whole streak, even where the range cuts it", async ({
+  open,
+  ministry,
+}) => {
+  const { kids } = await addHistory(ministry, { Mia: "1".repeat(15) });
+  await ministry.admin.addPerson(parent("Rosa", { familyId: kids.Mia.familyId, phone: "615 555 0142" }));
+  const page = await open(ministry.adminEmail, "/stats?show=perfect");
+  await expect(kidRow(page, "Mia")).toHaveAccessibleName(/Current streak 12\..* 15 in a row in all/);
+  await button(page, "Text the parents of 1 kid").click();
+  await expect(shown(page, /Hi Rosa.*15 in a row for Mia/)).toBeVisible();
+});
+
 test("the list is filtered, sorted and searched, and its choices outlast a restart", async ({
   open,
   ministry,

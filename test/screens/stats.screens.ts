@@ -33,6 +33,20 @@ shoot("streaks-filter", after("/stats", "Filter"));
 shoot("streaks-kid", after("/stats?show=drifting", /Current streak/, /^Change/));
 shoot("streaks-milestone", after("/stats", /Current streak/));
 
+shoot("streaks-year", async (given) => {
+  const page = await after("/stats")(given);
+  await choose(page, "Range", "12 months");
+  await choose(page, "Count streaks", "By service");
+  return page;
+});
+
+shoot("streaks-offline", async (given) => {
+  const page = await after("/stats", /^Range/)(given);
+  await page.route("**/api/**", (request) => request.abort());
+  await page.getByRole("radio", { name: /^4 weeks/ }).click();
+  return page;
+});
+
 shoot("streaks-snow-day", async ({ open, ministry }) => {
   const longName = { last: "Featherstonehaugh-Okonkwo" };
   await addHistory(

@@ -45,6 +45,16 @@ test("a wrongly missed Sunday is corrected offline, and the streak and its expor
   });
 });
 
+test("a check-in can't be removed from Streaks while the kid may be awaiting pickup", async () => {
+  const { server, admin } = await fourSundays();
+  jest.setSystemTime(new Date("2027-01-10T16:05:00Z"));
+  await launch(server, { as: admin, path: "stats" });
+  await tap(/^Mia Alvarez/);
+  await tap("Change Sun, Jan 10");
+  expect(await screen.findByRole("button", { name: "Open the 9:00 AM event" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Wasn't there/ })).toBeNull();
+});
+
 test("touching the trend chart gives that week's figure", async () => {
   const { server, admin } = await fourSundays();
   await launch(server, { as: admin, path: "stats?tab=trends" });

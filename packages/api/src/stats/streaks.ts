@@ -48,7 +48,7 @@ export const streaksByKid = derived(
     new Map(items.map((kid) => [kid.personId, kid])),
 );
 
-export interface MainStreaks {
+interface MainStreaks {
   /** The ministry's first event type. */
   eventType: EventType | undefined;
   /** Over the last 12 months. There is none until it has loaded, nor for an archived kid. */

@@ -1,7 +1,7 @@
 import { useCheckInMutation, useEventQuery, useSetup, useUndoCheckInMutation } from "@lambkin/api";
 import type { CountedEvent, MinistryEvent, Person } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
-import { formatTime, suggestRoom } from "@lambkin/domain";
+import { formatTime, isOver, stageOf, suggestRoom } from "@lambkin/domain";
 import { Button, Loaded, optionsOf, SelectField } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -56,14 +56,15 @@ export interface CorrectionProps {
   onDone: () => void;
 }
 
-/** Turns one service round for one kid. While it isn't over a child may be in a room, so that is left to the event. */
+/** Adds or removes one kid's check-in. While the kid may be in a room or awaiting pickup, it links to the event instead. */
 export function Correction({ kid, event, came, onOpenEvent, onDone }: CorrectionProps): ReactElement {
   const { now, timezone } = useClock();
   const undoCheckIn = useUndoCheckInMutation();
   const query = useEventQuery(event.id);
   const time = formatTime(event.startsAt, timezone);
 
-  if (event.endsAt > now.toISOString())
+  const stage = stageOf(event, now.toISOString(), timezone);
+  if (!isOver(stage) || (came && stage !== "past"))
     return <Button variant="quiet" label={`Open the ${time} event`} onPress={() => onOpenEvent(event.id)} />;
   if (came) {
     const undo = (): Promise<void> => undoCheckIn({ eventId: event.id, personId: kid.id }).then(onDone);

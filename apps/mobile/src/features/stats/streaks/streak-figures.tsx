@@ -20,7 +20,7 @@ export function CurrentStreak({ streak: { current, driftingFor } }: { streak: St
 /** A ribbon for the milestone reached. A streak that began before the range shows its whole length there. */
 export function Milestone({ streak: { current, overall } }: { streak: Streak }): ReactNode {
   const milestone = milestoneOf(overall);
-  const label = overall > current ? `${overall} in all` : milestone;
+  const label = overall > current ? `${overall} in all` : milestone && `${milestone}+`;
   return (
     label !== undefined && (
       <View className="flex-row items-center gap-0.5 rounded-full bg-meadow-wash px-1.5 py-0.5">
@@ -66,7 +66,8 @@ export function describeStreak(
   return {
     attended,
     lastSeen: day ?? "Never",
-    record: `${attended} · ${day ? `Seen ${day}` : seen}`,
+    // The shorter wording leaves room for the "in all" badge on a narrow phone.
+    record: `${attended} · ${overall > current ? `Seen ${day}` : seen}`,
     spoken: sentences.filter(Boolean).join(". "),
   };
 }

@@ -21,6 +21,8 @@ import { TextListedKids } from "./text-listed-kids";
 import { useKidSearch } from "./use-kid-search";
 import { useListedKids } from "./use-listed-kids";
 
+const nonBreakingSpace = "\u00A0";
+
 export interface StreaksTabProps {
   tabs: ReactNode;
   eventType: EventType;
@@ -87,7 +89,7 @@ export function StreaksTab({ tabs, eventType, onEventType, kind, onKind }: Strea
         title="Stats"
         above={
           report
-            ? `${formatRange(report, today)} · ${counted(gatherings.length, "gathering")}`
+            ? `${formatRange(report, today)} · ${counted(gatherings.length, "gathering").replace(" ", nonBreakingSpace)}`
             : eventType.name
         }
         actions={

@@ -19,7 +19,7 @@ export interface TrendLine {
   change: number | undefined;
 }
 
-export interface TrendLines {
+interface TrendLines {
   total: TrendLine;
   types: TrendLine[];
   rooms: TrendLine[];
