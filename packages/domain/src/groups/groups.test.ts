@@ -1,5 +1,8 @@
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
-import { groupReport, meetsProfileRule, peopleInGroup, reportColumns } from ".";
+import { createProfilePredicate, groupReport, peopleInGroup, reportColumns } from ".";
+import { ageInYears } from "../people";
+import { shiftDate } from "../time";
 
 const today = "2026-12-10";
 const blank = {
@@ -30,9 +33,22 @@ test.each([
   [{ kind: "birthday", month: "this" }, { birthdate: "2019-12-31" }, [{ birthdate: "2020-01-01" }]],
   [{ kind: "birthday", month: "next" }, { birthdate: "2020-01-01" }, [{ birthdate: "2019-12-31" }]],
 ])("%j takes %j and not its near misses", (rule, match, misses) => {
-  const meets = (fields) => meetsProfileRule(kid("Mia", fields), rule, today);
-  expect([match, ...misses].filter(meets)).toEqual([match]);
+  const isMatch = (fields) => createProfilePredicate(rule, today)(kid("Mia", fields));
+  expect([match, ...misses].filter(isMatch)).toEqual([match]);
 });
+
+test.each(["2027-02-27", "2027-02-28", "2027-03-01", "2028-02-28", "2028-02-29", "2027-12-31"])(
+  "on %s an age rule agrees with the displayed age for every birthdate",
+  (date) => {
+    const kids = range(5 * 366).map((days) => ({ birthdate: shiftDate(date, { days: -days }) }));
+    for (const age of range(5)) {
+      const expected = kids.filter(({ birthdate }) => ageInYears(birthdate, date) === age);
+      expect(kids.filter(createProfilePredicate({ kind: "age", from: age, to: age }, date))).toEqual(
+        expected,
+      );
+    }
+  },
+);
 
 const people = [
   parent("Rosa", { phone: "+16155550142" }),

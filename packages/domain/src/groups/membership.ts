@@ -1,6 +1,6 @@
 import { mayKnowOf, type PersonKind, type PickupKind } from "../people";
 import type { LocalDate } from "../time";
-import { isAttendanceRule, meetsProfileRule, type GroupRule, type KidProfile } from "./rules";
+import { createProfilePredicate, isAttendanceRule, type GroupRule, type KidProfile } from "./rules";
 
 export const groupKinds = ["smart", "managed"] as const;
 export type GroupKind = (typeof groupKinds)[number];
@@ -52,11 +52,11 @@ function chooserOf(group: GroupDefinition, today: LocalDate): (person: GroupCand
     return (person) => picked.has(person.id);
   }
   const matches = new Set(group.attendanceMatches);
-  return (person) =>
-    person.kind === "kid" &&
-    group.rules.every((rule) =>
-      isAttendanceRule(rule) ? matches.has(person.id) : meetsProfileRule(person, rule, today),
-    );
+  const isAttendanceMatch = ({ id }: GroupCandidate): boolean => matches.has(id);
+  const predicates = group.rules.map((rule) =>
+    isAttendanceRule(rule) ? isAttendanceMatch : createProfilePredicate(rule, today),
+  );
+  return (person) => person.kind === "kid" && predicates.every((predicate) => predicate(person));
 }
 
 /** Who is in a group today. Devices and the server both work it out with this, and neither stores it. */

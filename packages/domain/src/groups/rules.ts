@@ -1,5 +1,6 @@
+import { memoize } from "es-toolkit";
 import { ageInYears, fold, type CareField, type Gender } from "../people";
-import type { LocalDate } from "../time";
+import { shiftDate, type LocalDate } from "../time";
 
 export const attendanceBounds = ["least", "most"] as const;
 export const mostGatheringsInRule = 52;
@@ -56,24 +57,41 @@ function monthMeant(month: number | "this" | "next", today: LocalDate): number {
   return month === "next" ? (monthOf(today) % 12) + 1 : month;
 }
 
-/** A blank grade, age or school meets no rule about it. */
-export function meetsProfileRule(kid: KidProfile, rule: ProfileRule, today: LocalDate): boolean {
+/** The latest birthdate for which `ageInYears` is at least `age` on `today`. */
+function getLatestBirthdate(age: number, today: LocalDate): LocalDate {
+  const sameDay = shiftDate(today, { years: -age });
+  // A birthday on 29 February is reached on the 28th.
+  const nextDay = shiftDate(sameDay, { days: 1 });
+  return nextDay <= today && ageInYears(nextDay, today) >= age ? nextDay : sameDay;
+}
+
+/**
+ * Evaluates the rule's dates and text once, so that the predicate is cheap for each of 10,000 kids.
+ * A blank grade, age or school meets no rule about it.
+ */
+export function createProfilePredicate(rule: ProfileRule, today: LocalDate): (kid: KidProfile) => boolean {
   switch (rule.kind) {
     case "grade":
+      return ({ grade }) => grade !== null && rule.from <= grade && grade <= rule.to;
     case "age": {
-      const value = rule.kind === "grade" ? kid.grade : kid.birthdate && ageInYears(kid.birthdate, today);
-      return typeof value === "number" && rule.from <= value && value <= rule.to;
+      const exclusiveStart = getLatestBirthdate(rule.to + 1, today);
+      const inclusiveEnd = getLatestBirthdate(rule.from, today);
+      return ({ birthdate }) => birthdate !== null && exclusiveStart < birthdate && birthdate <= inclusiveEnd;
     }
     case "gender":
-      return kid.gender === rule.gender;
-    case "school":
-      return kid.school !== null && schoolKey(kid.school) === schoolKey(rule.school);
+      return ({ gender }) => gender === rule.gender;
+    case "school": {
+      const isSameSchool = memoize((school: string) => schoolKey(school) === schoolKey(rule.school));
+      return ({ school }) => school !== null && isSameSchool(school);
+    }
     case "tag":
-      return kid.tagIds.includes(rule.tagId);
+      return ({ tagIds }) => tagIds.includes(rule.tagId);
     case "allergies":
     case "specialNeeds":
-      return (kid[rule.kind] !== null) === rule.present;
-    case "birthday":
-      return kid.birthdate !== null && monthOf(kid.birthdate) === monthMeant(rule.month, today);
+      return (kid) => (kid[rule.kind] !== null) === rule.present;
+    case "birthday": {
+      const month = monthMeant(rule.month, today);
+      return ({ birthdate }) => birthdate !== null && monthOf(birthdate) === month;
+    }
   }
 }

@@ -1,6 +1,6 @@
-import { meetsAttendanceRule, type AttendanceRule, type Marks } from "@lambkin/domain";
+import { getLookBackCount, meetsAttendanceRule, type AttendanceRule, type Marks } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { groupBy, intersection } from "es-toolkit";
+import { groupBy, intersection, memoize } from "es-toolkit";
 import type { MemberCaller } from "../auth/caller";
 import { StreaksService } from "../stats/streaks.service";
 
@@ -15,14 +15,17 @@ export class AttendanceMatcher {
   async prepare(caller: MemberCaller, allRules: readonly AttendanceRule[]): Promise<KidsMeeting> {
     const marksByType = new Map<string, [kidId: string, Marks][]>();
     for (const [eventTypeId, rules] of Object.entries(groupBy(allRules, (rule) => rule.eventTypeId))) {
-      const lookBack = Math.max(...rules.map((rule) => (rule.kind === "attended" ? rule.last : 0)));
+      const lookBack = Math.max(...rules.map(getLookBackCount));
       marksByType.set(eventTypeId, [...(await this.streaks.recentMarks(caller, eventTypeId, lookBack))]);
     }
 
-    const kidsMeeting = (rule: AttendanceRule): string[] =>
-      (marksByType.get(rule.eventTypeId) ?? [])
-        .filter(([, marks]) => meetsAttendanceRule(marks, rule))
+    function findMatchingKidIds(rule: AttendanceRule): string[] {
+      // There are far fewer distinct values of `marks` than kids.
+      const isMatch = memoize((marks: Marks) => meetsAttendanceRule(marks, rule));
+      return (marksByType.get(rule.eventTypeId) ?? [])
+        .filter(([, marks]) => isMatch(marks))
         .map(([kidId]) => kidId);
-    return (rules) => rules.map(kidsMeeting).reduce((all, some) => intersection(all, some));
+    }
+    return (rules) => rules.map(findMatchingKidIds).reduce((common, kidIds) => intersection(common, kidIds));
   }
 }

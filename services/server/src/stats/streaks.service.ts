@@ -72,8 +72,8 @@ export class StreaksService {
     return reports.filter(({ items }) => items[0]?.lastSeen);
   }
 
-  /** Each kid's marks up to today: enough for `attendedOfLast(marks, count)`, and for `driftOf(marks)`. */
-  async recentMarks(caller: InMinistry, eventTypeId: string, count = 0): Promise<Map<string, Marks>> {
+  /** Each kid's marks up to today: at least the last `count` finished gatherings. */
+  async recentMarks(caller: InMinistry, eventTypeId: string, count: number): Promise<Map<string, Marks>> {
     const type = await this.type(caller, eventTypeId);
     const { timeline } = await this.loadHistory(caller, type, { period: "4-weeks" }, count);
     const gatherings = gatheringsOf(timeline);
@@ -92,7 +92,7 @@ export class StreaksService {
     caller: InMinistry,
     { id: eventTypeId, streaksBy: by }: EventType,
     choice: RangeChoice,
-    lookBack = 0,
+    lookBack = driftLookBack,
   ): Promise<EventHistory> {
     const { timezone } = caller.ministry;
     const asOf = now();
@@ -101,7 +101,7 @@ export class StreaksService {
     // A day still to come counts for nobody, unless a kid is somehow checked in to it already.
     const events = all.filter(({ date, empty }) => date <= today || !empty);
     const untrimmed = { ...range, eventTypeId, by, asOf, events };
-    const reportEvents = trimTimeline(untrimmed, Math.max(lookBack, driftLookBack));
+    const reportEvents = trimTimeline(untrimmed, lookBack);
     return {
       timeline: { ...untrimmed, events: reportEvents },
       priorEvents: events.slice(0, events.length - reportEvents.length),
