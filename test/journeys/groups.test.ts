@@ -135,6 +135,15 @@ test("ticks made offline arrive later, and the parents of who is left can be tex
   await expect(shown(page, "Rosa")).toHaveCount(0);
 });
 
+test("a new checklist item scrolls into view on a phone", async ({ open, ministry }) => {
+  const { groupId } = await addCamp(ministry, [await ministry.addKid()], "Form", "Fee", "T-shirt", "Bus");
+  const page = await open(ministry.adminEmail, `/groups/${groupId}?tab=checklist`);
+  await button(page, "Add an item").click();
+  await field(page, "Item").fill("Lunch");
+  await button(page, "Save").click();
+  await expect(page.getByRole("radio", { name: "Lunch", checked: true })).toBeInViewport();
+});
+
 test("the report, read back by another parser, equals the screen", async ({ open, ministry }) => {
   const kids = [
     kid("Zoë", { last: "Núñez", grade: 0, allergies: 'Nuts, "all"\nEpiPen' }),

@@ -8,7 +8,7 @@ import { textAudienceOf, useTextParents } from "../../components/use-text-parent
 import { useNavigator } from "../../navigation/screens";
 import { describeRules } from "./editor/sentences";
 import { useRuleChoices } from "./editor/use-rule-choices";
-import { getGroupAppearance } from "./group-appearance";
+import { groupLooks } from "./group-words";
 import { MembersPicker } from "./members-picker";
 import { NoMatchingMembers, useMemberSearch } from "./member-search";
 
@@ -36,10 +36,10 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
   const choices = useRuleChoices();
   const textParents = useTextParents();
   const mayEdit = useMay("updateGroup");
-  const { matchingMembers, searchField } = useMemberSearch(group.members);
+  const { matchingMembers, searchField, isSearching } = useMemberSearch(group.members);
   const [picking, setPicking] = useState(false);
   const { id: groupId, kind, audience, members } = group;
-  const { tone } = getGroupAppearance(group);
+  const { tone } = groupLooks[kind];
   const small = { variant: "quiet", size: "small", className: "grow" } as const;
 
   const before = (
@@ -96,6 +96,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
         empty={<Nobody group={group} />}
         footer={
           textParents &&
+          !isSearching &&
           members.length > 0 && (
             <Button
               icon="chatbubble"

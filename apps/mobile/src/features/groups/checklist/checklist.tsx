@@ -22,7 +22,7 @@ import { useClock } from "../../../components/use-clock";
 import { textAudienceOf, useTextParents } from "../../../components/use-text-parents";
 import { sizeOf } from "../group-words";
 import { NoMatchingMembers, useMemberSearch } from "../member-search";
-import { columnsAround, GridHead, GridRow } from "./grid";
+import { columnsAround, getColumnWidth, GridHead, GridRow } from "./grid";
 import { ItemTile } from "./item-tile";
 import { TickRow } from "./tick-row";
 
@@ -62,7 +62,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
   const { now } = useClock();
   const setTick = useSetTickMutation();
   const textParents = useTextParents();
-  const { matchingMembers, searchField } = useMemberSearch(group.members);
+  const { matchingMembers, searchField, isSearching } = useMemberSearch(group.members);
   const [width, setWidth] = useState(0);
   const [onlyLeft, setOnlyLeft] = useState(false);
   // A row that was just ticked stays on show, so that a slip of the thumb can be undone.
@@ -73,6 +73,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
   const stays = ({ id }: { id: string }): boolean =>
     !tickOf(item.id, id) || justTicked.includes(item.id + id);
   const columns = wide ? columnsAround(item, checklist, width) : checklist;
+  const columnWidth = getColumnWidth(columns.length, width);
 
   // Returns no promise: a control ignores presses while its handler is pending, which would block an undo.
   function toggleTick(itemId: string, personId: string): void {
@@ -92,6 +93,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
       title={title}
       done={members.filter((person) => tickOf(id, person.id)).length}
       of={members.length}
+      width={wide ? columnWidth : undefined}
       chosen={id === item.id}
       onPress={() => onChoose(id)}
     />
@@ -126,7 +128,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
             {wide ? (
               <GridHead {...{ checklist, columns, onChoose }}>{tiles}</GridHead>
             ) : (
-              <ChipRow>{tiles}</ChipRow>
+              <ChipRow isLastSelected={item === checklist.at(-1)}>{tiles}</ChipRow>
             )}
           </>
         }
@@ -135,7 +137,10 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
         keyOf={({ id }) => id}
         renderItem={(person) =>
           wide ? (
-            <GridRow {...{ person, columns, tickOf }} onToggle={(itemId) => toggleTick(itemId, person.id)} />
+            <GridRow
+              {...{ person, columns, columnWidth, tickOf }}
+              onToggle={(itemId) => toggleTick(itemId, person.id)}
+            />
           ) : (
             <TickRow
               {...{ person, now }}
@@ -147,6 +152,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
         empty={<ChecklistEmptyState memberCount={members.length} remainingCount={left.length} />}
         footer={
           textParents &&
+          !isSearching &&
           left.length > 0 && (
             <Button
               icon="chatbubble"

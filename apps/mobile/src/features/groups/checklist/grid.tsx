@@ -7,8 +7,9 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { PersonRow } from "../../../components/person-row";
 
-export const columnWidth = 104;
+export const columnWidthRange = { minWidth: 104, maxWidth: 208 };
 const roomForNames = 300;
+const preferredNameWidth = 400;
 const mostColumns = 7;
 
 /** As many items as fit side by side, the chosen one among them. Names never scroll out of sight. */
@@ -17,8 +18,13 @@ export function columnsAround(
   checklist: ChecklistItem[],
   width: number,
 ): ChecklistItem[] {
-  const fit = clamp(Math.floor((width - roomForNames) / columnWidth), 1, mostColumns);
+  const fit = clamp(Math.floor((width - roomForNames) / columnWidthRange.minWidth), 1, mostColumns);
   return chunk(checklist, fit).find((columns) => columns.includes(item)) ?? [];
+}
+
+export function getColumnWidth(columnCount: number, gridWidth: number): number {
+  const { minWidth, maxWidth } = columnWidthRange;
+  return clamp((gridWidth - preferredNameWidth) / columnCount, minWidth, maxWidth);
 }
 
 export interface GridHeadProps {
@@ -60,11 +66,12 @@ export function GridHead({ checklist, columns, onChoose, children }: GridHeadPro
 
 interface CellProps {
   label: string;
+  width: number;
   tick: ChecklistTick | undefined;
   onPress: () => unknown;
 }
 
-function Cell({ label, tick, onPress }: CellProps): ReactElement {
+function Cell({ label, width, tick, onPress }: CellProps): ReactElement {
   const { nameOf } = useSetup();
   const { timezone } = useMinistry();
   return (
@@ -73,7 +80,7 @@ function Cell({ label, tick, onPress }: CellProps): ReactElement {
       aria-label={label}
       aria-checked={tick !== undefined}
       onPress={onPress}
-      style={{ width: columnWidth }}
+      style={{ width }}
       className="min-h-12 items-center gap-0.5 rounded-field pt-0.5"
     >
       <Tick checked={tick !== undefined} />
@@ -89,15 +96,17 @@ function Cell({ label, tick, onPress }: CellProps): ReactElement {
 export interface GridRowProps {
   person: Person;
   columns: ChecklistItem[];
+  columnWidth: number;
   tickOf: TickFinder;
   onToggle: (itemId: string) => unknown;
 }
 
-export function GridRow({ person, columns, tickOf, onToggle }: GridRowProps): ReactElement {
+export function GridRow({ person, columns, columnWidth, tickOf, onToggle }: GridRowProps): ReactElement {
   const cells = columns.map(({ id, title }) => (
     <Cell
       key={id}
       label={`${fullName(person)}: ${title}`}
+      width={columnWidth}
       tick={tickOf(id, person.id)}
       onPress={() => onToggle(id)}
     />

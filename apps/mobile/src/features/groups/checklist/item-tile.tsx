@@ -1,25 +1,27 @@
-import { Meter, Text, Touchable, useIsWide } from "@lambkin/ui";
+import { Meter, Text, Touchable } from "@lambkin/ui";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { columnWidth } from "./grid";
+import { columnWidthRange } from "./grid";
 
 export interface ItemTileProps {
   title: string;
   done: number;
   of: number;
   chosen: boolean;
+  /** The grid column's width. Without it the tile is sized by `title`. */
+  width?: number;
   onPress: () => void;
 }
 
 /** An item and its progress. In the grid it is the head of its column. */
-export function ItemTile({ title, done, of, chosen, onPress }: ItemTileProps): ReactElement {
+export function ItemTile({ title, done, of, chosen, width, onPress }: ItemTileProps): ReactElement {
   return (
     <Touchable
       role="radio"
       aria-label={`${title}: ${done} of ${of}`}
       aria-checked={chosen}
       onPress={onPress}
-      style={useIsWide() ? { width: columnWidth } : { minWidth: columnWidth, maxWidth: 2 * columnWidth }}
+      style={width ? { width } : columnWidthRange}
       className={clsx(
         "gap-1 rounded-field border-2 bg-card p-2",
         chosen ? "border-clay" : "border-transparent",
