@@ -48,13 +48,14 @@ test("after a search, the list keeps its rows while an older page loads", async 
   await field(page, "Search moments").fill("absent");
   await button(page, "Show all moments").click();
 
-  const responseGate = Promise.withResolvers();
-  await page.route("**/moments?cursor=*", (route) => responseGate.promise.then(() => route.continue()));
+  let releaseResponse;
+  const responseReleased = new Promise((resolve) => (releaseResponse = resolve));
+  await page.route("**/moments?cursor=*", (route) => responseReleased.then(() => route.continue()));
   await shown(page, "Note 51").hover();
   await scrollUntilVisible(page, page.getByRole("progressbar"));
   await expect(shown(page, /^Note 2$/)).toBeInViewport();
 
-  responseGate.resolve();
+  releaseResponse();
   await scrollUntilVisible(page, shown(page, "Note 0"));
 });
 
