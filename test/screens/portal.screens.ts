@@ -1,6 +1,8 @@
-import { addPortalParent } from "@lambkin/server/test/portal";
+import { newMinistry } from "@lambkin/server/test/ministry";
+import { addPortalParent, announce, newMessage } from "@lambkin/server/test/portal";
 import { button, field } from "../support/fixtures";
 import { logins, shoot } from "../support/shoot";
+import { site } from "../support/site";
 
 const portalTab = "/messages?tab=portal";
 
@@ -55,3 +57,30 @@ shoot("parent-news-empty", async ({ open, ministry }) => open((await addPortalPa
 shoot("parent-conversation-empty", async ({ open, ministry }) =>
   open((await addPortalParent(ministry)).email, "/conversation"),
 );
+
+shoot(
+  "parent-profile",
+  after(logins.parent, "/account", (page) => openCard(page, "Rosa Alvarez")),
+);
+
+async function addLongContent() {
+  const ministry = await newMinistry(site, {
+    name: "St. Bartholomew's Children and Families Ministry",
+    adminName: "Anastasia Papadopoulos-Fitzgerald",
+  });
+  const parent = await addPortalParent(ministry, "Wilhelmina-Featherstonehaugh");
+  const body = `Sign up at https://example.org/${"registration".repeat(8)} by Friday.`;
+  await announce(ministry, {
+    title: "Vacation Bible School registration, transport and volunteering details",
+    body,
+  });
+  await ministry.add("messageParent", { parentId: parent.id, body });
+  await parent.client.messageStaff(newMessage("Thanks".repeat(20)));
+  return { ministry, parent };
+}
+
+shoot("parent-news-long", async ({ open }) => open((await addLongContent()).parent.email));
+shoot("portal-conversation-long", async ({ open }) => {
+  const { ministry, parent } = await addLongContent();
+  return open(ministry.adminEmail, `/messages/conversations/${parent.id}`);
+});

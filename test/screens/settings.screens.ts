@@ -10,6 +10,7 @@ const openAndClick =
   };
 
 shoot("settings", openAndClick("/settings"));
+shoot("settings-volunteer", ({ open }) => open(logins.volunteer, "/settings"));
 shoot("settings-profile", openAndClick("/settings", /^Hannah Reed/));
 shoot("settings-ministry", openAndClick("/settings/ministry"));
 shoot("settings-ministry-delete", openAndClick("/settings/ministry", "Delete this ministry"));
@@ -20,6 +21,7 @@ shoot("settings-room-order", openAndClick("/settings/rooms", "Change the order")
 shoot("settings-event-type", openAndClick("/settings/event-types", "Sunday"));
 shoot("settings-tags", openAndClick("/settings/tags"));
 shoot("settings-staff", openAndClick("/settings/staff"));
+shoot("settings-staff-invite", openAndClick("/settings/staff", /^Invite$/));
 shoot("settings-staff-member", openAndClick("/settings/staff", "Noel Park"));
 
 shoot("unsent-changes", async ({ open, ministry }) => {
