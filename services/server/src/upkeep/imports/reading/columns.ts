@@ -1,6 +1,7 @@
 import type { ColumnChoices, ImportColumn, ImportField } from "@lambkin/contract";
-import { groupBy, maxBy } from "es-toolkit";
+import { groupBy, maxBy, partition } from "es-toolkit";
 import type { SheetRow } from "./header-row";
+import { mentionsKid, parseKidNumber } from "./header-variants";
 import { isFollowUpHeader, meaningOf, squash, type Meaning, type ParentPart } from "./headings";
 import { splitColumnsByKid } from "./kid-columns";
 import { isBlank, readRole, readYesNo } from "./values";
@@ -40,12 +41,41 @@ function byValues({ header, samples, field }: ImportColumn): ImportField | null 
   const all = (test: (sample: string) => boolean): boolean => samples.length > 0 && samples.every(test);
   const hasDigit = (sample: string): boolean => /\d/.test(sample);
   if (/^(child|kid)$/.test(key) && all((it) => readYesNo(it) !== undefined)) return "role";
+  // "Student: Yes" and "Children: 2" are not names.
+  if (field === "fullName" && all((sample) => /^\d+$/.test(sample) || readYesNo(sample) !== undefined))
+    return null;
   if (/^(family|household)$/.test(key) && all(hasDigit)) return "householdId";
   if (/^(home|work)$/.test(key) && !all(hasDigit)) return null;
+  // With "Mother" in every row, "Relationship" describes the row's parent and not the row's person.
+  if (key === "relationship") {
+    const roles = samples.map((sample) => readRole(sample, header));
+    return roles.includes("kid") && roles.includes("parent") ? "role" : null;
+  }
   if (/^(role|kind|\w*type|adult)$/.test(key) && field === "role") {
     return samples.some((it) => readRole(it, header)) ? field : null;
   }
   return field;
+}
+
+const parentPartByNameField = new Map<ImportField | null, ParentPart>([
+  ["fullName", "Name"],
+  ["first", "First"],
+  ["last", "Last"],
+]);
+
+/** Beside "Child's name", a plain "Name" or "First name" belongs to the parent who filled in the form. */
+function matchRespondentNameColumns(columns: readonly ImportColumn[]): void {
+  if (columns.some(({ field }) => /^(role|parent1Name|parent1First)$/.test(field ?? ""))) return;
+  const [kidColumns, plainColumns] = partition(
+    columns.filter(({ field }) => parentPartByNameField.has(field)),
+    ({ header }) => mentionsKid(header),
+  );
+  const hasFirstNames = ({ field, samples }: ImportColumn): boolean => field !== "last" && samples.length > 0;
+  const firstKidColumns = kidColumns.filter(({ header }) => (parseKidNumber(header) ?? 1) === 1);
+  if (!firstKidColumns.some(hasFirstNames) || !plainColumns.some(hasFirstNames)) return;
+  for (const column of plainColumns) {
+    column.field = parentField(1, parentPartByNameField.get(column.field) ?? "Name");
+  }
 }
 
 /** Matches the columns whose meaning depends on the column before them. */
@@ -95,6 +125,7 @@ function guessColumns(headers: readonly string[], rows: readonly SheetRow[]): Im
     };
     return { ...column, field: byValues(column) };
   });
+  matchRespondentNameColumns(columns);
   matchFollowUpColumns(columns);
   giveContactsToParents(columns);
 

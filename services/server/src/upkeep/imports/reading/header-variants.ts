@@ -1,6 +1,6 @@
 import { fold } from "@lambkin/domain";
 
-const kidNoun = "(?:child|kid|student|camper|participant)s?";
+const kidNoun = "(?:child|kid|student|camper|clubber|participant)s?";
 const ordinals = "first second third fourth fifth sixth seventh eighth ninth".split(" ");
 
 /** The pattern at index 1 matches "Child 2", "Child name 2", "2nd child" and "Second child". */
@@ -9,6 +9,10 @@ const kidNumberPatterns = ordinals.map((ordinal, index) => {
   const ordinalBeforeNoun = `\\b(?:${ordinal}|${index + 1}(?:st|nd|rd|th))[ _]+${kidNoun}\\b`;
   return new RegExp(`${numberAfterNoun}|${ordinalBeforeNoun}`);
 });
+
+export function mentionsKid(header: string): boolean {
+  return new RegExp(kidNoun, "i").test(header);
+}
 
 /** The 1-based number in a header such as "Child 2 Grade", or undefined if it has none. */
 export function parseKidNumber(header: string): number | undefined {

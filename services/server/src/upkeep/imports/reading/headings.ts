@@ -11,25 +11,26 @@ export type Meaning =
 
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
-const own = "(?:(?:child|kid|student|participant|camper|person|individual)s?1?)?";
+const own = "(?:(?:child|kid|student|participant|camper|clubber|person|individual)s?1?)?";
 const phone =
-  "(?:primary|main|best|preferred|contact|home|work|day|family|other|alt|alternate)?(?:(?:cell|mobile)(?:phone)?|(?:tele)?phone|tel|ph)(?:numbers?|no|num)?|contact(?:number|no|info)";
+  "(?:primary|main|best|preferred|contact|home|work|day|family|other|alt|alternate|secondary)?(?:(?:cell|mobile)(?:phone)?|(?:tele)?phone|tel|ph)(?:numbers?|no|num)?|contact(?:number|no|info)";
 const email =
   "(?:primary|main|preferred|contact|home|work|workother|other|personal|family)?email(?:address)?";
 const first = "(?:first|fore|given|f)name|first|namefirst";
 const last = "(?:last|sur|l)name|last|namelast";
 const home = "(?:home|mailing|family|household|postal)?(?:address)?";
 const emergency = "(?:emergency|emerg|ice)(?:contact)?1?";
+const pickupSubject = "(?:who(?:else)?(?:is)?|persons?|people|adults?)?";
 const collect = "(?:to)?(?:pickups?|collect)(?:list|people|persons?|names?|your(?:child|children|kids?))?";
 
 /** Tried in order, against a heading with all but its letters and digits taken out. */
 const fieldPatterns = Object.entries({
   first: `${own}(?:${first})`,
-  last: `${own}(?:${last})`,
+  last: `${own}(?:family)?(?:${last})`,
   fullName: `${own}(?:full|display|firstandlast|firstlast)?names?|names?of(?:child|children|kid|student)|child|kids?|students?|childrens?(?:names?)?`,
   birthdate: `${own}(?:dob|dateofbirth|birthdate|birthday|bday|born)(?:mmddyy|ddmmyy|yyyymmdd)?y*`,
   gender: `${own}(?:gender|sex)|mf|boygirl|boyorgirl|malefemale`,
-  grade: `${own}(?:current|school|entering)?(?:grade|gr)(?:level|inschool|entering)?(?:(?:in|inthe|this|for)?(?:fall|year))?(?:\\d{4,8})?`,
+  grade: `${own}(?:current|school|entering|class)?(?:grade|gr)(?:level|inschool|entering|class)?(?:(?:in|inthe|this|for)?(?:fall|year))?(?:\\d{4,8})?`,
   school: `${own}school(?:name|attending)?`,
   tags: "tags?|labels?",
   householdId: "(?:household|family|fam)(?:id|number|no|key|code)",
@@ -48,8 +49,8 @@ const fieldPatterns = Object.entries({
   city: `${home}(?:city|town|suburb|citystatezip)`,
   state: `${home}(?:state|province|stateprovince)`,
   postcode: `${home}(?:zip|zipcode|postcode|postalcode|zippostalcode|postalzipcode)`,
-  mustNotCollect: `(?:who(?:is)?)?(?:mustnot|maynot|donot|cannot|not(?:allowed|authori[sz]ed)|unauthori[sz]ed)${collect}|donotreleaseto`,
-  mayCollect: `(?:who(?:else)?(?:is)?)?(?:mayalso|may|can|allowed|approved|authori[sz]ed)${collect}`,
+  mustNotCollect: `${pickupSubject}(?:mustnot|maynot|donot|cannot|not(?:allowed|authori[sz]ed)|unauthori[sz]ed)${collect}|donotreleaseto`,
+  mayCollect: `${pickupSubject}(?:mayalso|may|can|allowed|approved|authori[sz]ed)${collect}`,
 } satisfies Partial<Record<ImportField, string>>).map(
   ([field, it]) => [field as ImportField, whole(it)] as const,
 );

@@ -46,6 +46,23 @@ describe("registration forms", () => {
     });
   });
 
+  test.each([
+    "Name,Child's name,Allergies\nIda Quill,Nora,Eggs",
+    "First name,Last name,Child's first name,Child's last name,Allergies\nIda,Quill,Nora,Quill,Eggs",
+  ])("reads the plain name as the parent's in %j", async (contents) => {
+    expect((await parseFile(contents)).people).toMatchObject({
+      Ida: { kind: "parent", allergies: null },
+      Nora: { kind: "kid", last: "Quill", allergies: "Eggs" },
+    });
+  });
+
+  test.each(["Nobody", "No one.", "NA"])("raises no pickup alert for the answer %s", async (answer) => {
+    const { people } = await parseFile(
+      `Name,Who may NOT pick up your child?\nMia Chen,${answer}\nEli Park,Rick`,
+    );
+    expect(people).toMatchObject({ Mia: { pickups: [] }, Eli: { pickups: [{ kind: "barred" }] } });
+  });
+
   test("takes an allergy from the column that explains a yes", async () => {
     const { Juniper, Kwame } = (await parseFixture("jotform")).people;
     expect([Juniper.allergies, Kwame.allergies]).toEqual(["Cashews and walnuts", null]);
@@ -107,6 +124,14 @@ describe("lists typed by hand", () => {
     ["Name,Mom,Dad\nIvy Tran,Linh,deceased", "Linh,Ivy"],
   ])("parses the names in %j", async (contents, expected) => {
     expect((await parseFile(contents)).firstNames).toEqual([expected]);
+  });
+
+  test.each([
+    ["Name,Relationship\nBen Quill,Father\nNora Quill,Daughter", "parent"],
+    ["Name,Parent,Relationship\nBen Quill,Ida,Mother", "kid"],
+    ["Name,Student\nBen Quill,Yes", "kid"],
+  ])("in %j, lists Ben as a %s", async (contents, expected) => {
+    expect((await parseFile(contents)).people.Ben.kind).toBe(expected);
   });
 
   test("keeps the first row of a file that has no header", async () => {

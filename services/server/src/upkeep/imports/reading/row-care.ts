@@ -41,9 +41,13 @@ export function readCareNote(cells: RowCells, field: CareField): string | null {
   return notes.length > 0 ? cells.checked(uniq(notes).join("; "), "note", importFieldNames[field]) : null;
 }
 
+const nobodyPattern = /^(no ?one|nobody|na|nope|none|no (restrictions?|issues?|concerns?))[.!]?$/i;
+
 export function readPickups(cells: RowCells): ListedPerson["pickups"] {
   const said = (field: ImportField): { text: string; heading: string }[] =>
-    cells.all(field).filter(({ text }) => !isBlank(text) && readYesNo(text) !== false);
+    cells
+      .all(field)
+      .filter(({ text }) => !isBlank(text) && readYesNo(text) !== false && !nobodyPattern.test(text));
 
   // A file with person ids was written by a program, with one adult in each list item.
   const splitAdults = (item: string): string[] =>

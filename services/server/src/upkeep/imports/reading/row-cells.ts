@@ -31,7 +31,7 @@ export interface Layout extends FileFacts {
 /** Texts need a mobile, so a number for home or work comes last. */
 function preference({ header, field }: ImportColumn): number {
   if (!/phone|email/i.test(field ?? "") || /mobile|cell/i.test(header)) return 0;
-  return 1 + Number(/home/i.test(header)) + 2 * Number(/work|other|alt/i.test(header));
+  return 1 + Number(/home/i.test(header)) + 2 * Number(/work|other|alt|secondary/i.test(header));
 }
 
 export function layoutOf(columns: readonly ImportColumn[], facts: FileFacts): Layout {
