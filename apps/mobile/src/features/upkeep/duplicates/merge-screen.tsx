@@ -53,6 +53,7 @@ export function MergePage({ people, onDone }: MergePageProps): ReactElement {
 
   return (
     <Page
+      narrow
       title="Same person?"
       footer={
         <View className="flex-row gap-2">

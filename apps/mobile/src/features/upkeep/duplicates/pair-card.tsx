@@ -25,7 +25,9 @@ export function PairCard({ pair, ...card }: PairCardProps): ReactElement {
         </View>
       </View>
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="strong">{joinWithAnd(uniq([one, other].map(fullName)))}</Text>
+        <Text variant="strong" className="self-stretch">
+          {joinWithAnd(uniq([one, other].map(fullName)))}
+        </Text>
         <Text variant="small">
           {one.kind === "kid" ? "Kids" : "Parents"} with the same {joinWithAnd(pair.reasons)}
         </Text>

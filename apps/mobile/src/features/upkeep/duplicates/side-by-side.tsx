@@ -31,7 +31,7 @@ export function RecordChoice({
   return (
     <Section title="Record to keep">
       <View role="radiogroup" aria-label="Record to keep" className="flex-row gap-2">
-        {sides.map(({ person, familyName, relatives, isGuest }) => (
+        {sides.map(({ person, family, familyName, relatives, isGuest }) => (
           <Card
             key={person.id}
             role="radio"
@@ -44,12 +44,19 @@ export function RecordChoice({
               <PersonAvatar person={person} size="large" />
               <Tick checked={person.id === keptId} />
             </View>
-            <Text variant="strong">{familyName} family</Text>
-            <Text variant="small">
+            <Text variant="strong" className="self-stretch">
+              {familyName} family
+            </Text>
+            <Text variant="small" className="self-stretch">
               {relatives.length > 0
                 ? `With ${joinWithAnd(relatives.map(({ first }) => first))}`
                 : "With nobody else"}
             </Text>
+            {family?.address ? (
+              <Text variant="small" className="self-stretch">
+                {family.address}
+              </Text>
+            ) : null}
             {isGuest && <Badge tone="honey" label="Kiosk guest" />}
             {person.archived && <Badge label="Archived" />}
             {person.portal !== "off" && <Badge tone="meadow" label="On the portal" />}
@@ -118,7 +125,7 @@ function DetailRow({
         {shown}
       </Touchable>
     ) : (
-      <View key={person.id} className="flex-1">
+      <View key={person.id} className="flex-1 justify-center">
         {shown}
       </View>
     );
