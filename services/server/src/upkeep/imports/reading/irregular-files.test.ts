@@ -38,6 +38,15 @@ test.each([
   });
 });
 
+test("asks about an unknown name column", async () => {
+  expect((await readTestFile("Nombre;Curso\nMia Chen;3")).questions[0].message).toMatch(
+    /No column of first and last names/,
+  );
+  expect(
+    await peopleIn("Nombre;Curso\nMia Chen;3", { columns: { 0: "fullName", 1: "grade" } }),
+  ).toMatchObject([{ grade: 3 }]);
+});
+
 describe("registration forms", () => {
   test("matches headers that are worded as questions", async () => {
     expect((await parseFixture("google-form")).people).toMatchObject({
