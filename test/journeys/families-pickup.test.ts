@@ -18,7 +18,7 @@ test("a parent is barred from two kids, and the bar outlives the parent's record
   await button(page, "Add an adult").click();
   await page.getByRole("tab", { name: "Must not collect" }).click();
   await fillFields(page, { "Adult's full name": "Rick" });
-  await expect(shown(page, "Is this Rick Alvarez, the parent?")).toBeVisible();
+  await expect(shown(page, "This applies to Rick Alvarez, the parent.")).toBeVisible();
   await page.getByRole("radio", { name: "Rick Alvarez" }).click();
   await getChip(page, "Mateo").click();
   await clickButtons(page, "Save", "Open family");

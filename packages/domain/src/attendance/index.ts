@@ -1,4 +1,5 @@
 export * from "./admission";
+export * from "./barred-parent";
 export * from "./claim-codes";
 export * from "./quick-stats";
 export * from "./ratio";

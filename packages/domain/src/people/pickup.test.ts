@@ -1,7 +1,5 @@
 import { expect, test } from "vitest";
-import { findPickupEntry, findSimilarParent } from ".";
-
-const rick = { id: "rick", kind: "parent", first: "Rick", last: "Álvarez" };
+import { findPickupEntry } from ".";
 
 test("a pickup entry is found by name, without regard to case, accents or spacing", () => {
   const entry = { kind: "barred", name: "Rick Álvarez", parentId: null };
@@ -15,14 +13,4 @@ test("a pickup entry is found by parentId after the parent is renamed", () => {
   expect(findPickupEntry({ pickups: [entry] }, "barred", { name: "Rick Ruiz", parentId: "rick" })).toBe(
     entry,
   );
-});
-
-test.each([
-  ["Rick", rick],
-  ["Alvarez, Rick J.", rick],
-  ["Patrick Alvarez", undefined],
-  ["Rick Dawson", undefined],
-  ["", undefined],
-])("%j resembles the parent %j", (name, expected) => {
-  expect(findSimilarParent(name, [rick])).toBe(expected);
 });

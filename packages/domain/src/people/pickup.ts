@@ -1,4 +1,3 @@
-import { isSubset } from "es-toolkit";
 import { fullName, type Named, type PersonKind } from "./names";
 import { fold } from "./search";
 
@@ -40,20 +39,6 @@ export function findPickupEntry<Entry extends AdultIdentity & { kind: PickupKind
     (Boolean(adult.parentId) && entry.parentId === adult.parentId) ||
     normalizeName(entry.name) === normalizeName(adult.name);
   return kid.pickups.find((entry) => entry.kind === kind && isSameAdult(entry));
-}
-
-const splitName = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** A parent whom `name` may mean, such as Rick Alvarez for "Rick" or "Rick J. Alvarez". */
-export function findSimilarParent<Someone extends Named & { kind: PersonKind }>(
-  name: string,
-  family: readonly Someone[],
-): Someone | undefined {
-  return family.find(
-    (person) =>
-      person.kind === "parent" &&
-      (normalizeName(name) === fold(person.first) || isSubset(splitName(name), splitName(fullName(person)))),
-  );
 }
 
 /** The parent in a family whom a name on a pickup list stands for. */

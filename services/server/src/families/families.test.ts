@@ -84,14 +84,17 @@ describe("editing", () => {
 });
 
 describe("a bar", () => {
-  test("typed as a parent's name is that parent's, and ends their portal", async () => {
-    const rosa = await addPortalParent(ministry);
-    await bar(rosa.kid, { name: "rosa  álvarez" });
-    expect(await peopleOf(rosa.familyId)).toMatchObject([
-      { portal: "off" },
-      { pickups: [{ parentId: rosa.id }] },
-    ]);
-  });
+  test.each(["rosa  álvarez", "Rosa M. Alvarez (mom)"])(
+    "typed as %j ends that parent's portal",
+    async (name) => {
+      const rosa = await addPortalParent(ministry);
+      await bar(rosa.kid, { name });
+      expect(await peopleOf(rosa.familyId)).toMatchObject([
+        { portal: "off" },
+        { pickups: [{ parentId: rosa.id }] },
+      ]);
+    },
+  );
 
   test("outlives the parent's record by name, and holds again if they are added back", async () => {
     const {

@@ -1,5 +1,5 @@
 import type { Input } from "@lambkin/contract";
-import { parentNamed } from "@lambkin/domain";
+import { findBarredParent } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, isNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
@@ -61,7 +61,7 @@ export class PickupsService {
       .from(pickupAdults)
       .where(ownRows(scope, pickupAdults, anyId(kidId, ids), eq(kind, "barred"), isNull(parentId)));
     for (const bar of bars) {
-      const parent = parentNamed(bar.name, household);
+      const parent = findBarredParent(bar.name, household);
       if (!parent) continue;
       await orm
         .update(pickupAdults)

@@ -1,16 +1,20 @@
 import { useMay, useRemovePickupAdultMutation } from "@lambkin/api";
 import type { Family, Person, PickupAdult } from "@lambkin/contract";
-import { findPickupEntry, fullName, joinWithAnd, pickupKindNames } from "@lambkin/domain";
+import { joinWithAnd, pickupKindNames, pickupListsOf } from "@lambkin/domain";
 import { Avatar, Button, confirm, IconButton, Row, Rows, Section, Text } from "@lambkin/ui";
 import { sortBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { careLooks } from "../../components/care-badges";
 import { PickupSheet } from "./pickup-sheet";
 
-function Adult({ kid, adult }: { kid: Person; adult: PickupAdult }): ReactElement {
-  const { id, kind, name, note } = adult;
-  // Check-out refuses an adult who is on both lists.
-  const isOverridden = kind === "allowed" && findPickupEntry(kid, "barred", adult) !== undefined;
+interface AdultProps {
+  kid: Person;
+  adult: PickupAdult;
+  /** A permission that check-out ignores, because a bar matches the same adult. */
+  isOverridden: boolean;
+}
+
+function Adult({ kid, adult: { id, kind, name, note }, isOverridden }: AdultProps): ReactElement {
   const look = careLooks[isOverridden ? "barred" : kind];
   const removeAdult = useRemovePickupAdultMutation();
   async function remove(): Promise<void> {
@@ -29,7 +33,7 @@ function Adult({ kid, adult }: { kid: Person; adult: PickupAdult }): ReactElemen
       detail={
         <>
           <Text variant="smallStrong" color={look.tone}>
-            {isOverridden ? "Earlier permission, now on hold" : pickupKindNames[kind]}
+            {isOverridden ? "Permission on hold" : pickupKindNames[kind]}
           </Text>
           {note ? <Text variant="small">{note}</Text> : null}
         </>
@@ -45,9 +49,8 @@ function Adult({ kid, adult }: { kid: Person; adult: PickupAdult }): ReactElemen
 
 export function PickupSection({ kid, family }: { kid: Person; family: Family }): ReactElement {
   const [adding, setAdding] = useState(false);
-  const parents = family.people
-    .filter((person) => person.kind === "parent" && !person.archived)
-    .filter((parent) => !findPickupEntry(kid, "barred", { name: fullName(parent), parentId: parent.id }));
+  const allowedIds = pickupListsOf(kid, family.people).allowed.map((adult) => adult.id);
+  const parents = family.people.filter((person) => allowedIds.includes(person.id));
   return (
     <Section
       title="Pickup"
@@ -59,7 +62,12 @@ export function PickupSection({ kid, family }: { kid: Person; family: Family }):
     >
       <Rows>
         {sortBy(kid.pickups, [(adult) => Number(adult.kind === "allowed")]).map((adult) => (
-          <Adult key={adult.id} kid={kid} adult={adult} />
+          <Adult
+            key={adult.id}
+            kid={kid}
+            adult={adult}
+            isOverridden={adult.kind === "allowed" && !allowedIds.includes(adult.parentId ?? adult.id)}
+          />
         ))}
         <Row
           title={joinWithAnd(parents.map((parent) => parent.first)) || "No parent is listed for pickup"}

@@ -2,8 +2,8 @@ import { useAddPickupAdultMutation } from "@lambkin/api";
 import type { Family, Input, Person, PickupAdult } from "@lambkin/contract";
 import { newId } from "@lambkin/device";
 import {
+  findBarredParent,
   findPickupEntry,
-  findSimilarParent,
   fullName,
   parentNamed,
   pickupKindNames,
@@ -29,8 +29,8 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
   const siblings = family.people.filter((it) => it.kind === "kid" && it.id !== kid.id && !it.archived);
   const parentNames = family.people.filter((it) => it.kind === "parent").map(fullName);
   const barring = form.values.kind === "barred";
-  const parent = parentNamed(form.values.name, family.people);
-  const similarParent = barring && !parent ? findSimilarParent(form.values.name, family.people) : undefined;
+  const findParent = barring ? findBarredParent : parentNamed;
+  const parent = findParent(form.values.name, family.people);
   const identity = { name: form.values.name, parentId: parent?.id };
   const nameField = form.field("name");
 
@@ -64,11 +64,11 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
         />
       )}
       <TextField label="Adult's full name" kind="name" {...nameField} error={nameField.error ?? listError} />
-      {similarParent && (
+      {barring && parent && (
         <Callout
           tone="honey"
-          lead={`Is this ${fullName(similarParent)}, the parent?`}
-          text="If so, choose them above. Otherwise they can still collect, and still get texts."
+          lead={`This applies to ${fullName(parent)}, the parent.`}
+          text={`${parent.first} also comes off the portal, and gets no texts about ${kid.first}.`}
         />
       )}
       <TextField
@@ -88,9 +88,7 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
       {barring && (
         <Callout
           {...careLooks.barred}
-          text={`Leaders will see an alert, and check-out is refused even with the right code.${
-            parent ? ` ${parent.first} also comes off the portal, and gets no texts about ${kid.first}.` : ""
-          }`}
+          text="Leaders will see an alert, and check-out is refused even with the right code."
         />
       )}
     </FormSheet>

@@ -1,5 +1,5 @@
 import type { Family, Person } from "@lambkin/contract";
-import { familyName, findPickupEntry, fullName } from "@lambkin/domain";
+import { familyName, fullName, pickupListsOf } from "@lambkin/domain";
 import { Callout, Icon, IconButton, Row, Rows, Text, Touchable, useIsWide, type RowProps } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { careLooks, CareNotes } from "../../../components/care-badges";
@@ -30,9 +30,9 @@ function usePersonRow({ family, person }: CardProps, more: string | null): RowPr
 }
 
 export function KidCard(props: CardProps): ReactElement {
-  const { person: kid, controls } = props;
-  const allowed = kid.pickups
-    .filter((adult) => adult.kind === "allowed" && !findPickupEntry(kid, "barred", adult))
+  const { family, person: kid, controls } = props;
+  const allowed = pickupListsOf(kid, family.people)
+    .allowed.filter((adult) => !family.people.some((person) => person.id === adult.id))
     .map((adult) => adult.name);
   return (
     <Rows role="group" aria-label={fullName(kid)} className="grow">
@@ -76,7 +76,7 @@ export function ParentRow(props: CardProps): ReactElement {
           onPress={() => writeTo(email)}
         >
           <Icon name="mail-outline" color="clay" size={17} />
-          <Text variant="smallStrong" color="clay" className="flex-1">
+          <Text variant="smallStrong" color="clay" className="min-w-0 flex-1">
             {email}
           </Text>
         </Touchable>
