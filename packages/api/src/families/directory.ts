@@ -31,6 +31,8 @@ export interface Directory {
   parents: Person[];
 }
 
+const getSortName = derived((family: Family) => `${familyName(family.people)}  ${family.id}`);
+
 const directoryOf = derived(({ items }: DirectoryCopy): Directory => {
   const people = items.flatMap((family) => family.people);
   const current = alphabetical(
@@ -38,7 +40,7 @@ const directoryOf = derived(({ items }: DirectoryCopy): Directory => {
     fullName,
   );
   return {
-    families: alphabetical(items, (family) => `${familyName(family.people)}  ${family.id}`),
+    families: alphabetical(items, getSortName),
     familyById: new Map(items.map((family) => [family.id, family])),
     personById: new Map(people.map((person) => [person.id, person])),
     kids: current.filter((person) => person.kind === "kid"),

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buildNameIndex, describeMatch, getSearchRank, searchTerms } from ".";
+import { buildNameIndex, describeMatch, getSearchRank } from ".";
 
 test.each([
   ["Grace", "Lee", 0],
@@ -10,10 +10,10 @@ test.each([
   expect(getSearchRank(buildNameIndex([{ first, last }]), ["lee"])).toBe(expectedRank);
 });
 
-const blankFields = { last: "Alvarez", phone: null, email: null, school: null };
+const blankFields = { last: "Alvarez", phone: null, email: null, school: null, archived: false };
 const rosa = { ...blankFields, first: "Rosa", phone: "+16155550142", email: "rosa@example.org" };
 const sofia = { ...blankFields, first: "Sofia", school: "Oak Hill" };
-const eli = { ...blankFields, first: "Eli" };
+const eli = { ...blankFields, first: "Eli", archived: true };
 
 test.each([
   ["rosa alvarez", undefined],
@@ -22,6 +22,5 @@ test.each([
   ["alvarez oak", "Sofia: Oak Hill"],
   ["eli", "Also on record: Eli Alvarez"],
 ])("a search for %j is described as %j", (search, expected) => {
-  const family = { people: [rosa, sofia, eli], listedPeople: [rosa, sofia] };
-  expect(describeMatch(family, searchTerms(search), "US")).toBe(expected);
+  expect(describeMatch([rosa, sofia, eli], { search, archived: false, country: "US" })).toBe(expected);
 });

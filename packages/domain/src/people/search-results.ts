@@ -1,6 +1,6 @@
 import { fullName, type Named } from "./names";
 import { formatPhone } from "./phones";
-import { fold, type Searchable } from "./search";
+import { fold, searchTerms, type Searchable } from "./search";
 
 /** A family's folded names. Every word is preceded by a space or a hyphen. */
 export interface NameIndex {
@@ -23,14 +23,16 @@ export function getSearchRank({ surnames, fullNames }: NameIndex, terms: readonl
   return hasAllPrefixes(fullNames) ? 1 : 2;
 }
 
-/** The field that matched a term which is in none of the `listedPeople`'s names, such as "Sofia: Oak Hill". */
+/**
+ * The field that matched `search`, such as "Sofia: Oak Hill", or undefined if the row's own names match.
+ * A row names only the people whose `archived` flag equals `archived`.
+ */
 export function describeMatch(
-  { people, listedPeople }: { people: readonly Searchable[]; listedPeople: readonly Named[] },
-  terms: readonly string[],
-  country: string,
+  people: readonly (Searchable & { archived: boolean })[],
+  { search, archived, country }: { search: string; archived: boolean; country: string },
 ): string | undefined {
-  const { fullNames } = buildNameIndex(listedPeople);
-  const term = terms.find((candidate) => !fullNames.includes(candidate));
+  const { fullNames } = buildNameIndex(people.filter((person) => person.archived === archived));
+  const term = searchTerms(search).find((candidate) => !fullNames.includes(candidate));
   if (!term) return undefined;
   for (const person of people) {
     const { first, phone, email, school } = person;

@@ -1,7 +1,7 @@
 import { allOf, useArchivePersonMutation, useFamilyQuery, usePersonQuery } from "@lambkin/api";
 import type { Family, Person } from "@lambkin/contract";
 import { Loaded, Page } from "@lambkin/ui";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import type { ScreenProps } from "../../navigation/screens";
 import { AttendanceHistory } from "../attendance";
 import { ArchivedNotice, BarredNotice } from "../families";
@@ -23,7 +23,22 @@ interface RecordProps {
   family: Family;
 }
 
+function KidActivity({ kid }: { kid: Person }): ReactElement {
+  return (
+    <>
+      {!kid.archived && <PersonStreaks kid={kid} />}
+      <PersonMoments kid={kid} />
+      <AttendanceHistory kid={kid} />
+      <PersonTexts person={kid} />
+      <PersonConnections kid={kid} />
+      <PersonGroups person={kid} />
+    </>
+  );
+}
+
 function KidRecord({ person: kid, family }: RecordProps): ReactElement {
+  // The care notes render first, without waiting for the six activity sections.
+  const isActivityReady = useDeferredValue(true, false);
   return (
     <Columns>
       <Column>
@@ -36,14 +51,7 @@ function KidRecord({ person: kid, family }: RecordProps): ReactElement {
         <FamilySection person={kid} family={family} />
         <ProfileSection kid={kid} />
       </Column>
-      <Column>
-        {!kid.archived && <PersonStreaks kid={kid} />}
-        <PersonMoments kid={kid} />
-        <AttendanceHistory kid={kid} />
-        <PersonTexts person={kid} />
-        <PersonConnections kid={kid} />
-        <PersonGroups person={kid} />
-      </Column>
+      <Column>{isActivityReady && <KidActivity kid={kid} />}</Column>
     </Columns>
   );
 }

@@ -1,6 +1,6 @@
-import { derived, useDirectoryQuery, useMay, type Directory } from "@lambkin/api";
+import { derived, useDirectoryQuery, useMay, useMinistry, type Directory } from "@lambkin/api";
 import type { Family } from "@lambkin/contract";
-import { counted } from "@lambkin/domain";
+import { counted, describeMatch } from "@lambkin/domain";
 import { Button, IconButton, ListPage, SearchField, SplitView, useIsWide } from "@lambkin/ui";
 import { useCallback, useState, type ReactElement } from "react";
 import type { ScreenProps } from "../../../navigation/screens";
@@ -26,11 +26,13 @@ function useFamilyBeside(directory?: Directory, chosenId = "", first?: Family): 
 
 export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): ReactElement {
   const wide = useIsWide();
+  const { country } = useMinistry();
   const query = useDirectoryQuery();
   const families = query.data?.families ?? [];
   const [search, setSearch] = useState("");
   const [kidFilter, setKidFilter] = useState(anyKid);
   const filter = { ...kidFilter, show: route.params?.show };
+  const archived = filter.show === "archived";
 
   const any = families.length > 0;
   const matches = familiesMatching(families, search, filter);
@@ -81,8 +83,8 @@ export function FamiliesScreen({ route, navigation }: ScreenProps<"Families">): 
       renderItem={(family) => (
         <FamilyCard
           family={family}
-          archived={filter.show === "archived"}
-          search={search}
+          archived={archived}
+          match={describeMatch(family.people, { search, archived, country })}
           highlighted={wide && family === beside}
           onOpen={open}
         />

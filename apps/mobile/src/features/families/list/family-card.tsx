@@ -1,6 +1,6 @@
-import { useMinistry, usePhoto } from "@lambkin/api";
+import { usePhoto } from "@lambkin/api";
 import type { Family } from "@lambkin/contract";
-import { describeMatch, familyName, searchTerms } from "@lambkin/domain";
+import { familyName } from "@lambkin/domain";
 import { Avatar, Badge, Card, Text } from "@lambkin/ui";
 import { partition } from "es-toolkit";
 import { memo, type ReactElement } from "react";
@@ -11,7 +11,8 @@ export interface FamilyCardProps {
   family: Family;
   /** Names the archived people in place of the others. */
   archived: boolean;
-  search: string;
+  /** What a search matched, if it is not among the names. */
+  match: string | undefined;
   highlighted: boolean;
   onOpen: (familyId: string) => void;
 }
@@ -19,17 +20,15 @@ export interface FamilyCardProps {
 export const FamilyCard = memo(function FamilyCard({
   family,
   archived,
-  search,
+  match,
   highlighted,
   onOpen,
 }: FamilyCardProps): ReactElement {
-  const { country } = useMinistry();
   const name = familyName(family.people);
   const people = family.people.filter((person) => person.archived === archived);
   const names = partition(people, (person) => person.kind === "parent")
     .map((some) => some.map((person) => person.first).join(", "))
     .filter(Boolean);
-  const match = describeMatch({ people: family.people, listedPeople: people }, searchTerms(search), country);
   return (
     <Card highlighted={highlighted} className="flex-row items-center gap-3" onPress={() => onOpen(family.id)}>
       <Avatar size="large" name={name.split(" ")[0]} photo={usePhoto(family.photoKey, "thumbnail")} />
