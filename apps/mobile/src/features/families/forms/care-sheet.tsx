@@ -4,7 +4,6 @@ import { pick } from "es-toolkit";
 import type { ReactElement } from "react";
 import { FormSheet, useRouteForm } from "../../../components/forms";
 import { CareFields } from "./care-fields";
-import type { PersonForm } from "./person-draft";
 import { useCareEdits } from "./use-care-edits";
 
 /** The care notes alone, for when a parent mentions something at the door. */
@@ -14,7 +13,7 @@ export function CareSheet({ kid, onClose }: { kid: Person; onClose: () => void }
     "addPerson",
     pick(kid, ["id", "familyId", "kind", "first", "last", "allergies", "specialNeeds"]),
   );
-  const { edits, conflictIn } = useCareEdits(form as PersonForm, kid);
+  const { edits, conflictIn } = useCareEdits(form, kid);
   return (
     <FormSheet
       title={`Care notes for ${kid.first}`}
@@ -22,7 +21,7 @@ export function CareSheet({ kid, onClose }: { kid: Person; onClose: () => void }
       onSave={() => updatePerson({ ...edits, id: kid.id })}
       onClose={onClose}
     >
-      <CareFields form={form as PersonForm} conflictIn={conflictIn} />
+      <CareFields form={form} conflictIn={conflictIn} />
     </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { PortalInviteSwitch } from "../../../components/portal-invite-switch";
 import { PhotoField } from "../photos/photo-field";
 import { usePhotoDrafts } from "../photos/use-photo-drafts";
 import { KindSwitch } from "./kind-switch";
-import { blankPerson, type PersonForm } from "./person-draft";
+import { blankPerson } from "./person-draft";
 import { PersonFields } from "./person-fields";
 import { useCareEdits } from "./use-care-edits";
 import { useInviteDrafts } from "./use-invite-drafts";
@@ -37,7 +37,7 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
       ? { ...person, phone: person.phone && formatPhone(person.phone, country) }
       : { ...blankPerson("kid", family.people), familyId: family.id },
   );
-  const { edits, conflictIn } = useCareEdits(form as PersonForm, person);
+  const { edits, conflictIn } = useCareEdits(form, person);
   const newEmail = (form.values.email?.trim().toLowerCase() || null) !== person?.email;
   const owner = person ?? form.values;
   const isNewKid = !person && form.values.kind === "kid";
@@ -61,9 +61,9 @@ export function PersonSheet({ family, person, onClose }: PersonSheetProps): Reac
       onSave={save}
       onClose={onClose}
     >
-      {!person && <KindSwitch form={form as PersonForm} />}
+      {!person && <KindSwitch form={form} />}
       <PhotoField label="Photo" {...photos.field(owner)} />
-      <PersonFields form={form as PersonForm} conflictIn={conflictIn} />
+      <PersonFields form={form} conflictIn={conflictIn} />
       {isNewKid && siblingBars.switches}
       {person && !newEmail ? <PortalInviteSwitch person={person} /> : invites.switchFor(form.values)}
       {person && person.portal !== "off" && newEmail && (
