@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { once, sortBy } from "es-toolkit";
 import { ageInMonths } from "../people";
 import type { LocalDate } from "../time";
 
@@ -34,11 +34,12 @@ export function suggestRoom<Room extends RoomLimits>(
   date: LocalDate,
   kidsIn: (room: Room) => number = () => 0,
 ): Room | undefined {
-  const months = kid.birthdate === null ? null : ageInMonths(kid.birthdate, date);
+  // Lazy, because a roll calls this for every kid, and most match by grade first.
+  const getMonths = once(() => (kid.birthdate === null ? null : ageInMonths(kid.birthdate, date)));
   const tests: ((room: Room) => boolean)[] = [
     (room) => room.tagIds.some((tagId) => kid.tagIds.includes(tagId)),
     (room) => within(kid.grade, room.minGrade, room.maxGrade),
-    (room) => within(months, room.minAgeMonths, room.maxAgeMonths),
+    (room) => within(getMonths(), room.minAgeMonths, room.maxAgeMonths),
     (room) =>
       room.tagIds.length === 0 &&
       [room.minGrade, room.maxGrade, room.minAgeMonths, room.maxAgeMonths].every((end) => end === null),
