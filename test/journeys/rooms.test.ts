@@ -1,6 +1,6 @@
 import { kid } from "@lambkin/server/test/ministry";
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
-import { button, expect, field, heading, shown, test } from "../support/fixtures";
+import { button, expect, heading, shown, test } from "../support/fixtures";
 import { group, openRoom, radio, tick } from "../support/rooms";
 import { site } from "../support/site";
 

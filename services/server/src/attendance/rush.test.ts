@@ -29,11 +29,10 @@ async function lobby(capacity) {
     rows: async () => (await ministry.admin.listAttendance({ eventId })).items,
     atOnce: (buildInput, route = "checkIn") =>
       Promise.all(
-        range(50).map((index) =>
-          servers[index % 2]
-            [route]({ id: uuid(), eventId, ...buildInput(index) })
-            .catch((refusal) => refusal),
-        ),
+        range(50).map((index) => {
+          const sendRequest = servers[index % 2][route];
+          return sendRequest({ id: uuid(), eventId, ...buildInput(index) }).catch((refusal) => refusal);
+        }),
       ),
   };
 }
