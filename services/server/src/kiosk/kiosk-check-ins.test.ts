@@ -81,6 +81,16 @@ test("drill: a queue sent again after pairing anew doubles nothing", async () =>
   expect(await attendance()).toMatchObject([{ personId: mia.id, twoTags: false }]);
 });
 
+test("a code that was issued again before a printed tag synced no longer releases the other family's kid", async () => {
+  const { ministry, event, kiosk, mia, eli } = await sunday();
+  const { claimCode } = await ministry.checkIn(event, [eli]);
+  await kiosk.kioskCheckIn(kioskCheckIn(event, [mia], { claimCode, printed: true }));
+
+  const kids = [{ personId: eli.id, roomId: event.roomIds[0] }];
+  const { verdict } = await ministry.add("checkOut", { eventId: event.id, kids, claimCode });
+  expect(verdict).toBe("needs_adult");
+});
+
 test("a guest family is added once however often it is sent, with what was doubtful as a note", async () => {
   const { ministry, event, kiosk, codes, attendance } = await sunday();
   const ivy = { id: uuid(), first: "Ivy", last: "", age: 3, grade: null, hasAllergies: true, allergies: "" };

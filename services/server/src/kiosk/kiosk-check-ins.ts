@@ -1,9 +1,9 @@
 import type { CheckInAnswer, Input } from "@lambkin/contract";
 import { guestRecordOf, type Guest } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { eq, inArray, not } from "drizzle-orm";
 import { AttendanceRecord } from "../attendance/attendance-record";
-import { attendance } from "../attendance/attendance.tables";
+import { attendance, checkIns } from "../attendance/attendance.tables";
 import { CheckInsService } from "../attendance/check-ins.service";
 import type { KioskCaller } from "../auth/caller";
 import { Database } from "../database/database";
@@ -32,6 +32,8 @@ export class KioskCheckIns {
     );
     if (checkIn.printed && unplaced.length > 0)
       await this.strays.keep(caller, { ...checkIn, kids: unplaced });
+    if (checkIn.printed && checkIn.claimCode && checkIn.claimCode !== answer.claimCode)
+      await this.flagDuplicateCode(caller, checkIn.eventId, checkIn.claimCode);
     return answer;
   }
 
@@ -53,6 +55,36 @@ export class KioskCheckIns {
       caller,
       reprint,
       kids.map((kid) => ({ ...kid, kind: "reprint" })),
+    );
+  }
+
+  /**
+   * Revoking a kiosk frees its codes, so `claimCode` may have been issued again while its tag was unsent.
+   * Two families then hold it, and it must not release the other family's kids without a named adult.
+   */
+  private async flagDuplicateCode(caller: KioskCaller, eventId: string, claimCode: string): Promise<void> {
+    const { orm } = this.db;
+    const checkInWithCode = orm
+      .select({ id: checkIns.id })
+      .from(checkIns)
+      .where(ownRows(caller, checkIns, eq(checkIns.eventId, eventId), eq(checkIns.claimCode, claimCode)));
+    const flaggedKids = await orm
+      .update(attendance)
+      .set({ twoTags: true })
+      .where(
+        ownRows(
+          caller,
+          attendance,
+          inArray(attendance.checkInId, checkInWithCode),
+          eq(attendance.status, "checked_in"),
+          not(attendance.twoTags),
+        ),
+      )
+      .returning({ personId: attendance.personId });
+    await this.record.add(
+      caller,
+      { eventId },
+      flaggedKids.map((kid) => ({ ...kid, kind: "two_tags" })),
     );
   }
 
