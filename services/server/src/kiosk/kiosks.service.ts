@@ -1,7 +1,8 @@
+import { randomInt } from "node:crypto";
 import type { Input, Output, PairedKiosk } from "@lambkin/contract";
 import { allClaimCodes, limits } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { sql } from "drizzle-orm";
+import { difference, range } from "es-toolkit";
 import type { MemberCaller } from "../auth/caller";
 import { newToken } from "../auth/secrets";
 import { Database } from "../database/database";
@@ -48,10 +49,18 @@ export class KiosksService {
 
   private async reserveCodes(caller: Scope, kioskId: string): Promise<void> {
     const { orm } = this.db;
-    const owned = orm.select({ code: kioskCodes.code }).from(kioskCodes).where(ownRows(caller, kioskCodes));
-    await orm.insert(kioskCodes).select(sql`
-      select ${caller.ministry.id}::uuid, free, ${kioskId}::uuid
-      from unnest(${sql.param(allClaimCodes())}::char(4)[]) free
-      where free not in ${owned} order by gen_random_uuid() limit ${codesPerKiosk}`);
+    const reservedRows = await orm
+      .select({ code: kioskCodes.code })
+      .from(kioskCodes)
+      .where(ownRows(caller, kioskCodes));
+    const freeCodes = difference(
+      allClaimCodes(),
+      reservedRows.map(({ code }) => code),
+    );
+    const codes = range(codesPerKiosk).flatMap(() => freeCodes.splice(randomInt(freeCodes.length), 1));
+    await this.db.insertAll(
+      kioskCodes,
+      codes.map((code) => ({ ministryId: caller.ministry.id, kioskId, code })),
+    );
   }
 }
