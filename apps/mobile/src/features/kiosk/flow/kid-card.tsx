@@ -9,6 +9,8 @@ import { useKioskScale } from "../parts/use-kiosk-scale";
 
 export interface KidCardProps {
   placement: Placement;
+  /** Set on all siblings if one has a long name, which would break mid-word at the larger size. */
+  isNameCompact: boolean;
   onPress: () => void;
   /** Left out where the event has only one room. */
   onChangeRoom?: () => void;
@@ -17,6 +19,7 @@ export interface KidCardProps {
 /** A public screen, so it shows an initial and a first name, and never a photo or a care note. */
 export function KidCard({
   placement: { kid, room, state },
+  isNameCompact,
   onPress,
   onChangeRoom,
 }: KidCardProps): ReactElement {
@@ -34,7 +37,7 @@ export function KidCard({
     <>
       <Avatar name={kid.first} size={roomy ? "kiosk" : "large"} />
       <View className={roomy ? "w-full" : "flex-1"}>
-        <Text variant={roomy && kid.first.length > 11 ? "title" : text.name} className={centred}>
+        <Text variant={roomy && isNameCompact ? "title" : text.name} className={centred}>
           {kid.first}
         </Text>
         {room && (

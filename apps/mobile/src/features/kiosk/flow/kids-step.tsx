@@ -14,6 +14,8 @@ import { noKidOffered } from "./families-step";
 import { KidCard } from "./kid-card";
 import { useConfirm } from "./use-confirm";
 
+const maxLargeNameLength = 7;
+
 function confirmLabel([first, ...others]: Placement[], prints: boolean): string {
   if (!first) return "Tap each kid who's here";
   const who = others.length === 0 ? first.kid.first : counted(others.length + 1, "kid");
@@ -100,6 +102,7 @@ export function KidsStep({ feed, event, kids, guest }: KidsStepProps): ReactElem
           <KidCard
             key={placement.kid.id}
             placement={placement}
+            isNameCompact={kids.some((kid) => kid.first.length > maxLargeNameLength)}
             onPress={() => press(placement)}
             onChangeRoom={rooms.length > 1 ? () => setRooming(placement) : undefined}
           />

@@ -10,6 +10,9 @@ import { useKioskScale, type KioskScale } from "../parts/use-kiosk-scale";
 import { goTo, idleSeconds, useStartOverAfter, useVisit } from "../visit";
 import { noKidOffered, type SearchStepProps } from "./families-step";
 
+/** Below this height in portrait, the two-line title would push "We're new" off the screen. */
+const minHeightForLargeTitle = 740;
+
 function DigitBoxes({ digits }: { digits: string }): ReactElement {
   const { roomy } = useKioskScale();
   return (
@@ -78,13 +81,18 @@ export function PhoneStep({ families, offered }: SearchStepProps): ReactElement 
     </View>
   );
   const gap = roomy ? "gap-6" : "gap-3";
+  const isTitleCompact = !landscape && scale.height < minHeightForLargeTitle;
 
   return (
     <Page>
       <View className={clsx("grow items-center justify-center", gap, landscape && "flex-row")}>
         <View className={clsx(gap, landscape ? "flex-1 items-start" : "items-center")}>
-          <Text role="heading" variant={text.title} className={landscape ? "" : "text-center"}>
-            {"Welcome!\nLet's check in."}
+          <Text
+            role="heading"
+            variant={isTitleCompact ? "heading" : text.title}
+            className={landscape ? "" : "text-center"}
+          >
+            {isTitleCompact ? "Welcome! Let's check in." : "Welcome!\nLet's check in."}
           </Text>
           <Text
             aria-live="polite"
