@@ -151,7 +151,7 @@ export class ImportWriter {
   private async addPickups(caller: MemberCaller, entries: readonly Entry[]): Promise<void> {
     const adults = entries
       .filter(({ fields }) => fields.kind !== "parent")
-      .flatMap(({ id, family, fields }) =>
+      .flatMap(({ id, fields }) =>
         (fields.pickups ?? []).map((adult) => ({
           ...adult,
           ministryId: caller.ministry.id,

@@ -30,7 +30,7 @@ export function groupRows(rows: readonly RowHousehold[]): RowHousehold[][] {
   const parentContacts = new Set(
     rows.flatMap(({ people }) => people.filter(({ kind }) => kind === "parent").flatMap(contactsOf)),
   );
-  const entries = rows.map((row) => ({ row, cluster: { sourceId: row.sourceId } as Cluster }));
+  const entries = rows.map((row) => ({ row, cluster: { sourceId: row.sourceId } }));
   const byTie = new Map<string, Cluster>();
 
   function tie(cluster: Cluster, key: string): void {

@@ -1,7 +1,7 @@
 import type { ColumnChoices, DateOrder, ImportQuestion, ImportReport } from "@lambkin/contract";
 import { joinWithAnd, type LocalDate } from "@lambkin/domain";
 import { maxBy } from "es-toolkit";
-import { invalidField, Refusal } from "../../../http/refusal";
+import { invalidField } from "../../../http/refusal";
 import type { Household, Warn } from "../household";
 import { matchColumns } from "./columns";
 import { combineRows } from "./combine-rows";
