@@ -1,9 +1,9 @@
-import type { Person } from "@lambkin/contract";
+import type { Output, Person } from "@lambkin/contract";
 import { likelyPairs, type LikelyPair } from "@lambkin/domain";
-import { useMemo } from "react";
 import {
   allOf,
   defineRead,
+  derived,
   useDirectWrite,
   useQueuedWrite,
   useRead,
@@ -11,7 +11,7 @@ import {
   type QueuedWrite,
   type Read,
 } from "../core";
-import { useDirectoryQuery, usePersonNames } from "../families";
+import { useDirectoryQuery, usePersonNames, type Directory } from "../families";
 
 const distinctPairsRead = defineRead("listDistinctPairs", {
   pending: {
@@ -21,21 +21,17 @@ const distinctPairsRead = defineRead("listDistinctPairs", {
   },
 });
 
+/** Memoized per directory and distinct list, so that reopening the screen does not compare everyone again. */
+const getLikelyPairs = derived((directory: Directory) => {
+  const people = directory.families.flatMap((family) => family.people);
+  return derived((distinct: Output<"listDistinctPairs">) => likelyPairs(people, distinct.items));
+});
+
 /** Worked out on the device, from the directory. */
 export function useLikelyPairsQuery(): Read<LikelyPair<Person>[]> {
   const read = allOf({ directory: useDirectoryQuery(), distinct: useRead(distinctPairsRead, {}) });
   const { directory, distinct } = read.data ?? {};
-  const data = useMemo(
-    () =>
-      directory &&
-      distinct &&
-      likelyPairs(
-        directory.families.flatMap(({ people }) => people),
-        distinct.items,
-      ),
-    [directory, distinct],
-  );
-  return { ...read, data };
+  return { ...read, data: directory && distinct && getLikelyPairs(directory)(distinct) };
 }
 
 export function useMarkDistinctMutation(): QueuedWrite<"markDistinct"> {
