@@ -59,6 +59,16 @@ test("attendance rules count gatherings, whichever service a kid came to", async
   expect(await matching({ kind: "drifting", eventTypeId })).toEqual(["919000"]);
 });
 
+test("an attendance rule counts gatherings that are a year apart", async () => {
+  const ministry = await newMinistry(site);
+  const [{ id: eventTypeId }, mia] = [await ministry.addEventType(), await ministry.addKid()];
+  for (const startsAt of ["2023-07-02T15:00:00.000Z", "2024-07-07T15:00:00.000Z"])
+    await ministry.checkIn(await ministry.addEvent({ eventTypeId, startsAt }), [mia]);
+
+  const rules = JSON.stringify([{ kind: "attended", eventTypeId, bound: "least", times: 2, last: 2 }]);
+  expect(await ministry.admin.matchAttendance({ rules })).toEqual({ kidIds: [mia.id] });
+});
+
 test("a drifting kid leaves the group with their next check-in", async () => {
   const { ministry, eventTypeId, kids, addEvent, namesOf } = await withHistory("999000", "999999");
   const group = await addGroup(ministry, { rules: [{ kind: "drifting", eventTypeId }] });

@@ -1,7 +1,7 @@
 import type { CountedEvent } from "@lambkin/contract";
 import { dateIn, type Instant, type Presence } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, isNull, lt, not, sql } from "drizzle-orm";
+import { eq, gte, isNull, lt, not, sql } from "drizzle-orm";
 import { attendance } from "../attendance/attendance.tables";
 import type { MinistryCaller } from "../auth/caller";
 import { Database } from "../database/database";
@@ -24,12 +24,18 @@ export interface KidPresence extends Record<string, unknown> {
 export class PresenceRecords {
   constructor(private readonly db: Database) {}
 
-  /** The type's events that start before the instant `before` and aren't cancelled, oldest first. */
-  async listEvents(caller: InMinistry, eventTypeId: string, before: Instant): Promise<CountedEvent[]> {
+  /** The type's events that start before `before`, and at or after `since` if given, and aren't cancelled, oldest first. */
+  async listEvents(
+    caller: InMinistry,
+    eventTypeId: string,
+    before: Instant,
+    since?: Instant,
+  ): Promise<CountedEvent[]> {
     const conditions = [
       eq(events.eventTypeId, eventTypeId),
       not(events.cancelled),
       lt(events.startsAt, before),
+      since ? gte(events.startsAt, since) : undefined,
     ];
     const anyKid = sql`select 1 from ${attendance}
       where ${attendance.eventId} = ${events.id} and ${attendance.personId} is not null

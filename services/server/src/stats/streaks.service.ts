@@ -6,10 +6,13 @@ import {
   driftLookBack,
   driftOf,
   gatheringsOf,
+  instantIn,
   marksOf,
   needsPriorStreak,
+  shiftDate,
   streakCounter,
   trimTimeline,
+  type Instant,
   type Marks,
   type PriorStreak,
   type RangeChoice,
@@ -28,6 +31,9 @@ interface EventHistory {
   timeline: Omit<StreakReport, "items">;
   priorEvents: CountedEvent[];
 }
+
+/** Allows for cancelled weeks in a weekly event type. */
+const marginWeeks = 4;
 
 @Injectable()
 export class StreaksService {
@@ -75,10 +81,31 @@ export class StreaksService {
   /** Each kid's marks up to today: at least the last `count` finished gatherings. */
   async recentMarks(caller: InMinistry, eventTypeId: string, count: number): Promise<Map<string, Marks>> {
     const type = await this.type(caller, eventTypeId);
-    const { timeline } = await this.loadHistory(caller, type, { period: "4-weeks" }, count);
+    const timeline = await this.loadRecentTimeline(caller, type, count);
     const gatherings = gatheringsOf(timeline);
     const kids = await this.records.listPresences(caller, timeline.events);
     return new Map(kids.map(({ personId, presence }) => [personId, marksOf(presence, gatherings)]));
+  }
+
+  /** Reads `count` weeks and a margin, and the whole history only if they hold too few finished gatherings. */
+  private async loadRecentTimeline(
+    caller: InMinistry,
+    type: EventType,
+    count: number,
+  ): Promise<EventHistory["timeline"]> {
+    const { timezone } = caller.ministry;
+    const firstDate = shiftDate(dateIn(timezone, now()), { weeks: -(count + marginWeeks) });
+    const range = { period: "4-weeks" } as const;
+    const recent = await this.loadHistory(
+      caller,
+      type,
+      range,
+      count,
+      instantIn(timezone, firstDate, "00:00"),
+    );
+    const finishedCount = gatheringsOf(recent.timeline).filter(({ ended }) => ended).length;
+    const history = finishedCount >= count ? recent : await this.loadHistory(caller, type, range, count);
+    return history.timeline;
   }
 
   private async loadActiveHistories(caller: InMinistry, range: RangeChoice): Promise<EventHistory[]> {
@@ -93,11 +120,12 @@ export class StreaksService {
     { id: eventTypeId, streaksBy: by }: EventType,
     choice: RangeChoice,
     lookBack = driftLookBack,
+    since?: Instant,
   ): Promise<EventHistory> {
     const { timezone } = caller.ministry;
     const asOf = now();
     const [range, today] = [chosenRange(choice, asOf, caller.ministry), dateIn(timezone, asOf)];
-    const all = await this.records.listEvents(caller, eventTypeId, boundsIn(timezone, range).end);
+    const all = await this.records.listEvents(caller, eventTypeId, boundsIn(timezone, range).end, since);
     // A day still to come counts for nobody, unless a kid is somehow checked in to it already.
     const events = all.filter(({ date, empty }) => date <= today || !empty);
     const untrimmed = { ...range, eventTypeId, by, asOf, events };
