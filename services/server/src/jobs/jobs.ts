@@ -35,10 +35,12 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   ): (payloads: Payload | Payload[]) => Promise<void> {
     this.tasks[name] = (payload) => work(payload as Payload);
     return async (payloads) => {
-      await this.db.orm.execute(
-        sql`select from json_array_elements(${JSON.stringify([payloads].flat())}::json) as one,
-          graphile_worker.add_job(${name}, one.value, priority => ${Number(last)})`,
-      );
+      const specs = [payloads]
+        .flat()
+        .map((payload) => ({ identifier: name, payload, priority: Number(last) }));
+      if (specs.length === 0) return;
+      await this.db.orm.execute(sql`select from graphile_worker.add_jobs(array(
+        select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`);
     };
   }
 
