@@ -35,11 +35,19 @@ export class TextLogService {
 
   async latest(caller: MemberCaller): Promise<Output<"listLastTexts">> {
     const { parentId, senderId, at } = texts;
-    const items = await this.db.orm
-      .selectDistinctOn([parentId], { parentId, senderId, at })
+    // One index lookup per parent, where DISTINCT ON would sort the whole log.
+    const lastText = this.db.orm
+      .select({ senderId, at })
       .from(texts)
-      .where(ownRows(caller, texts, ne(texts.outcome, "cancelled")))
-      .orderBy(parentId, desc(at));
+      .where(ownRows(caller, texts, eq(parentId, people.id), ne(texts.outcome, "cancelled")))
+      .orderBy(desc(at))
+      .limit(1)
+      .as("last_text");
+    const items = await this.db.orm
+      .select({ parentId: people.id, senderId: lastText.senderId, at: lastText.at })
+      .from(people)
+      .crossJoinLateral(lastText)
+      .where(ownRows(caller, people, eq(people.kind, "parent")));
     return { items };
   }
 
