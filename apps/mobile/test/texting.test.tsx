@@ -56,6 +56,15 @@ test("a chip inserts its field at the native cursor", async () => {
   expect(screen.getByText("Hi Mia!")).toBeOnTheScreen();
 });
 
+test("choosing the same list again keeps its deselected parents", async () => {
+  await draftText();
+  await tap(/2 to text/);
+  await tap(/Rosa Alvarez/, "checkbox");
+  await tap("Choose others");
+  await tap(/The parents of 2 kids/);
+  expect(screen.getByRole("button", { name: "Text Claire" })).toBeOnTheScreen();
+});
+
 test("a rejected text shows an error and can be retried", async () => {
   await draftText();
   nativeSms.sendSMSAsync.mockRejectedValueOnce(new Error("No SIM"));

@@ -42,8 +42,8 @@ export function useTextsQuery({ pageSize, enabled, ...filter }: TextsQueryOption
   const { online } = useConnection();
   const [runCount, setRunCount] = useState(pageSize);
   // Offline, a larger `runCount` may not be cached, and its failure would replace the cached first page.
-  const runs = online ? runCount : pageSize;
-  const query = useRead(textsRead, { ...filter, runs }, { enabled, keepPrevious: true });
+  if (!online && runCount > pageSize) setRunCount(pageSize);
+  const query = useRead(textsRead, { ...filter, runs: runCount }, { enabled, keepPrevious: true });
   const loadOlder = (): void => setRunCount(runCount * 2);
   return { ...query, loadOlder: online && query.data?.more ? loadOlder : undefined };
 }

@@ -1,4 +1,5 @@
 import { useTextDraftActions, type TextDraft } from "@lambkin/api";
+import type { TextAudience } from "@lambkin/domain";
 import { Avatar, Row, Rows } from "@lambkin/ui";
 import { intersection } from "es-toolkit";
 import { useState, type ReactElement } from "react";
@@ -29,6 +30,18 @@ export function AudienceCard({ draft, composition }: AudienceCardProps): ReactEl
     skipped.length > 0 && `${skipped.length} skipped`,
   ];
 
+  function setAudience(newAudience: TextAudience): void {
+    // Refreshing the same list must not reselect the parents who were already texted.
+    const isSameList = newAudience.label === audience?.label;
+    updateDraft({
+      id,
+      audience: newAudience,
+      audienceChosenAt: new Date().toISOString(),
+      excludedPhones: isSameList ? excludedPhones : [],
+    });
+    close();
+  }
+
   return (
     <>
       <Rows>
@@ -43,20 +56,7 @@ export function AudienceCard({ draft, composition }: AudienceCardProps): ReactEl
         <StaleAudienceNotice chosenAt={draft.audienceChosenAt} onChoose={() => setOpen("picker")} />
       )}
       <RecentlyTextedNotice draft={draft} recipients={texts} />
-      {open === "picker" && (
-        <AudiencePicker
-          onClose={close}
-          onPick={(chosen) => {
-            updateDraft({
-              id,
-              audience: chosen,
-              audienceChosenAt: new Date().toISOString(),
-              excludedPhones: [],
-            });
-            close();
-          }}
-        />
-      )}
+      {open === "picker" && <AudiencePicker onClose={close} onPick={setAudience} />}
       {open === "recipients" && (
         <RecipientsSheet
           draft={draft}
