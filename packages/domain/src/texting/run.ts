@@ -54,13 +54,13 @@ export function inBatches(texts: readonly PersonalText[]): RunStep[] {
   return chunk(texts, Math.ceil(texts.length / batches)).map(stepFor);
 }
 
-export function wentOut({ outcome }: Pick<RunStep, "outcome">): boolean {
+function isStepTexted({ outcome }: Pick<RunStep, "outcome">): boolean {
   return outcome === "sent" || outcome === "opened";
 }
 
 /** Counts the pending, skipped and cancelled steps. */
 export function countUnsentSteps({ steps }: TextingRun): number {
-  return steps.filter((step) => !wentOut(step)).length;
+  return steps.filter((step) => !isStepTexted(step)).length;
 }
 
 export function isRunIncomplete(run: TextingRun): boolean {
@@ -69,12 +69,12 @@ export function isRunIncomplete(run: TextingRun): boolean {
 
 /** "12 of 14 texted". */
 export function formatRunProgress(run: TextingRun): string {
-  return `${run.steps.filter(wentOut).length} of ${run.steps.length} texted`;
+  return `${run.steps.filter(isStepTexted).length} of ${run.steps.length} texted`;
 }
 
 /** The draft of `run`, with every phone that was already texted deselected. */
 export function createRemainderDraft({ draft, steps }: TextingRun): TextDraftContent {
-  const textedPhones = steps.filter(wentOut).flatMap((step) => step.to.map(({ phone }) => phone));
+  const textedPhones = steps.filter(isStepTexted).flatMap((step) => step.to.map(({ phone }) => phone));
   return { ...draft, excludedPhones: union(draft.excludedPhones ?? [], textedPhones) };
 }
 
@@ -94,14 +94,16 @@ export function withStep(
 
 /** Cancelling a second try doesn't unsend the first. */
 export function withOutcome(run: TextingRun, index: number, outcome: StepOutcome): TextingRun {
-  const settled = withStep(run, index, (step) => (wentOut(step) && outcome !== "sent" ? {} : { outcome }));
+  const settled = withStep(run, index, (step) =>
+    isStepTexted(step) && outcome !== "sent" ? {} : { outcome },
+  );
   return { ...settled, previous: index };
 }
 
 /** Takes the run up again. Those never reached come first; after them, the skipped and cancelled get another turn. */
 export function resumed(run: TextingRun): TextingRun {
   if (positionOf(run) !== undefined) return { ...run, stopped: false };
-  const steps = run.steps.map((step) => (wentOut(step) ? step : { ...step, outcome: undefined }));
+  const steps = run.steps.map((step) => (isStepTexted(step) ? step : { ...step, outcome: undefined }));
   return { ...run, steps, stopped: false, previous: undefined };
 }
 
