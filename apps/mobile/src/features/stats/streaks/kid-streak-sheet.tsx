@@ -3,7 +3,7 @@ import type { Person, StreakReport } from "@lambkin/contract";
 import { formatRange, fullName, marksOf } from "@lambkin/domain";
 import { Button, List, Sheet, Text } from "@lambkin/ui";
 import { zip } from "es-toolkit";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useClock } from "../../../components/use-clock";
 import { useNavigator } from "../../../navigation/screens";
 import { dotsOf } from "./dots";
