@@ -35,6 +35,15 @@ interface EventHistory {
 /** Allows for cancelled weeks in a weekly event type. */
 const marginWeeks = 4;
 
+/** Page sizes, in gatherings, for reading back from a report's first event. */
+const priorPaging = { firstSize: 10, growthFactor: 4 };
+
+function splitHistory(untrimmed: EventHistory["timeline"], lookBack: number): EventHistory {
+  const events = trimTimeline(untrimmed, lookBack);
+  const priorEvents = untrimmed.events.slice(0, untrimmed.events.length - events.length);
+  return { timeline: { ...untrimmed, events }, priorEvents };
+}
+
 @Injectable()
 export class StreaksService {
   constructor(
@@ -128,20 +137,16 @@ export class StreaksService {
     const all = await this.records.listEvents(caller, eventTypeId, boundsIn(timezone, range).end, since);
     // A day still to come counts for nobody, unless a kid is somehow checked in to it already.
     const events = all.filter(({ date, empty }) => date <= today || !empty);
-    const untrimmed = { ...range, eventTypeId, by, asOf, events };
-    const reportEvents = trimTimeline(untrimmed, lookBack);
-    return {
-      timeline: { ...untrimmed, events: reportEvents },
-      priorEvents: events.slice(0, events.length - reportEvents.length),
-    };
+    return splitHistory({ ...range, eventTypeId, by, asOf, events }, lookBack);
   }
 
   private async buildReport(
     caller: InMinistry,
     history: EventHistory,
     kids: KidPresence[],
+    priorPageSize = priorPaging.firstSize,
   ): Promise<StreakReport> {
-    const priorByKid = await this.loadPriorStreaks(caller, history, kids);
+    const priorByKid = await this.loadPriorStreaks(caller, history, kids, priorPageSize);
     const countStreak = streakCounter(history.timeline);
     const items = kids.map(({ personId, presence }) => {
       const prior = priorByKid.get(personId);
@@ -150,22 +155,28 @@ export class StreaksService {
     return { ...history.timeline, items };
   }
 
-  /** Reads the attendance at `priorEvents` only for the few kids whose figures can depend on it. */
+  /**
+   * Reads the last `pageSize` gatherings of `priorEvents`, only for the kids whose figures can depend on them.
+   * `buildReport` then recurses to older pages for the few kids that one page doesn't settle.
+   */
   private async loadPriorStreaks(
     caller: InMinistry,
     { timeline, priorEvents }: EventHistory,
     kids: KidPresence[],
+    pageSize: number,
   ): Promise<Map<string, PriorStreak>> {
     const gatherings = gatheringsOf(timeline);
     const kidIds = kids
       .filter(({ presence }) => needsPriorStreak(marksOf(presence, gatherings)))
       .map(({ personId }) => personId);
-    const [firstEvent] = priorEvents;
-    if (!firstEvent || kidIds.length === 0) return new Map();
+    if (priorEvents.length === 0 || kidIds.length === 0) return new Map();
 
-    const countStreak = streakCounter({ ...timeline, events: priorEvents, from: firstEvent.date });
-    const presences = await this.records.listPresences(caller, priorEvents, kidIds);
-    return new Map(presences.map(({ personId, presence }) => [personId, countStreak(presence)]));
+    const page = splitHistory({ ...timeline, events: priorEvents }, pageSize);
+    const presences = await this.records.listPresences(caller, page.timeline.events, kidIds);
+    const { items } = await this.buildReport(caller, page, presences, pageSize * priorPaging.growthFactor);
+    return new Map(
+      items.map(({ personId, overall, lastSeen }) => [personId, { current: overall, lastSeen }]),
+    );
   }
 
   private async type(caller: InMinistry, id: string): Promise<EventType> {

@@ -48,7 +48,7 @@ test("an archived kid leaves the list, and an event that only they came to isn't
 });
 
 test("last seen reaches back any distance before the range", async () => {
-  const { events, streakOf } = await withHistory({ Mia: `11${"0".repeat(16)}`, Eli: "0".repeat(18) });
+  const { events, streakOf } = await withHistory({ Mia: `11${"0".repeat(26)}`, Eli: "0".repeat(28) });
   expect(await streakOf("Mia", { period: "4-weeks" })).toMatchObject({
     lastSeen: events[1].date,
     driftingFor: 0,
@@ -57,9 +57,9 @@ test("last seen reaches back any distance before the range", async () => {
 });
 
 test("the overall streak is the same in every range that ends today", async () => {
-  const { streakOf } = await withHistory({ Mia: `10${"1".repeat(17)}` });
-  expect(await streakOf("Mia", { period: "4-weeks" })).toMatchObject({ current: 4, overall: 17 });
-  expect(await streakOf("Mia", { period: "12-months" })).toMatchObject({ current: 17, overall: 17 });
+  const { streakOf } = await withHistory({ Mia: `10${"1".repeat(27)}` });
+  expect(await streakOf("Mia", { period: "4-weeks" })).toMatchObject({ current: 4, overall: 27 });
+  expect(await streakOf("Mia", { period: "12-months" })).toMatchObject({ current: 27, overall: 27 });
 });
 
 test("Home reports no drifting from an event type with no gathering in the last 12 weeks", async () => {
