@@ -42,9 +42,13 @@ test("asks about an unknown name column", async () => {
   expect((await readTestFile("Nombre;Curso\nMia Chen;3")).questions[0].message).toMatch(
     /No column of first and last names/,
   );
-  expect(
-    await peopleIn("Nombre;Curso\nMia Chen;3", { columns: { 0: "fullName", 1: "grade" } }),
-  ).toMatchObject([{ grade: 3 }]);
+});
+
+test("reads unknown columns once they are chosen", async () => {
+  const { households } = await parseFile("Nombre;Curso\nMia Chen;3", {
+    columns: { 0: "fullName", 1: "grade" },
+  });
+  expect(households).toMatchObject([{ people: [{ first: "Mia", grade: 3 }] }]);
 });
 
 describe("registration forms", () => {
