@@ -9,6 +9,8 @@ module.exports = {
   darkMode: "class",
   // Parts take a colour by name and build these classes from it.
   safelist: Object.keys(palettes.light).flatMap((name) => [`text-${name}`, `bg-${name}`]),
+  // A `fontVariant` value in the source. As a class it would work in browsers only.
+  blocklist: ["lining-nums"],
   theme: {
     screens: { wide: `${wideFrom}px` },
     colors: {

@@ -43,7 +43,7 @@ export function Avatar({ name = "", icon, tone, photo, size = "regular" }: Avata
           variant={scale.text}
           color={ink}
           allowFontScaling={false}
-          className={size === "regular" ? "scale-[0.85]" : ""}
+          style={{ transform: [{ scale: size === "regular" ? 0.85 : 1 }] }}
         >
           {`${first}${rest.at(-1) ?? ""}`.toUpperCase()}
         </Text>

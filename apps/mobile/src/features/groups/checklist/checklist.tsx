@@ -100,7 +100,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
   ));
   const toolbar = (
     <View className="flex-row flex-wrap items-center gap-2">
-      {searchField && <View className="w-full wide:w-auto wide:min-w-52 wide:flex-1">{searchField}</View>}
+      {searchField && <View className="w-full wide:min-w-52 wide:flex-1">{searchField}</View>}
       <Chip
         label="Only who's left"
         icon="funnel-outline"

@@ -75,7 +75,10 @@ export function KidCard({
             className={clsx(top, !onChangeRoom && (roomy ? "pb-7" : "pb-4"))}
           >
             {who}
-            <View className={roomy ? "absolute right-6 top-6 scale-125" : ""}>
+            <View
+              className={roomy ? "absolute right-6 top-6" : ""}
+              style={{ transform: [{ scale: roomy ? 1.25 : 1 }] }}
+            >
               <Tick checked={picked} />
             </View>
           </Touchable>

@@ -14,11 +14,17 @@ function Readout({ point: { week, ended, kids, before } }: { point: TrendPoint }
     <View aria-live="polite" className="gap-x-5 wide:flex-row">
       <View className="flex-row items-center gap-2">
         <LineKey of="now" />
-        <Text variant="smallStrong">{`Week of ${formatDate(week, "withYear")}: ${figure}`}</Text>
+        <Text
+          variant="smallStrong"
+          className="shrink"
+        >{`Week of ${formatDate(week, "withYear")}: ${figure}`}</Text>
       </View>
       <View className="flex-row items-center gap-2">
         <LineKey of="before" />
-        <Text variant="small">{`Period before: ${before === undefined ? "no event" : counted(before, "kid")}`}</Text>
+        <Text
+          variant="small"
+          className="shrink"
+        >{`Period before: ${before === undefined ? "no event" : counted(before, "kid")}`}</Text>
       </View>
     </View>
   );
