@@ -27,6 +27,7 @@ async function pickDate(label, date) {
   await tap(label);
   if (Platform.OS === "android")
     return act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  await screen.findByRole("button", { name: "Done" });
   fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, date);
   await tap("Done");
 }

@@ -1,7 +1,7 @@
 import { randomUUID as uuid } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { launch, newMinistry, settle, tap } from "./support/app";
+import { launch, newMinistry, settle, tap, type } from "./support/app";
 
 const mockCamera = { granted: true };
 jest.mock("expo-camera", () => ({
@@ -82,4 +82,16 @@ test("a roll call counts a kid whose person record has not reached the device", 
   await open(`events/${eventId}/roll-call`);
   await tap(/Mia Alvarez/, "checkbox");
   expect(await screen.findByText("1 to find")).toBeOnTheScreen();
+});
+
+// iOS freezes if the check-out sheet is dismissed together with the picker inside it.
+test("the check-out sheet stays mounted under the unlisted pickup form", async () => {
+  const { claimCode, open } = await kidInRoom();
+  await open();
+  await tap("Scan or enter claim code");
+  await type("Claim code", claimCode === "4827" ? "4828" : "4827");
+  await tap("Find the kid by name");
+  await tap("The kid isn't listed");
+  await screen.findByRole("heading", { name: "Kid not listed" });
+  expect(screen.getByRole("heading", { name: "Check out" })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useStanding } from "@lambkin/api";
-import { Button, Chip, Icon, IconButton, Sheet, Text, Touchable } from "@lambkin/ui";
+import { Button, Chip, Icon, IconButton, Sheet, Text, Touchable, useWindowInsets } from "@lambkin/ui";
 import { useState, type ComponentType, type ReactElement } from "react";
 import { View } from "react-native";
 import { LoginChips, LoginsPanel } from "./panels/logins-panel";
@@ -20,6 +20,7 @@ const panels: Record<string, ComponentType> = {
 export function Drawer(): ReactElement {
   const [peeking, setPeeking] = useState(useStanding().session === null);
   const [open, setOpen] = useState<string>();
+  const insets = useWindowInsets();
   const OpenPanel = open && panels[open];
 
   return (
@@ -28,6 +29,7 @@ export function Drawer(): ReactElement {
         <View
           testID="dev-tools"
           className="absolute bottom-3 right-3 w-[336px] gap-1 rounded-card border border-line bg-card px-4 pb-4 pt-1 shadow-lg"
+          style={{ marginBottom: insets.bottom, marginRight: insets.right }}
         >
           <View className="-mr-3 flex-row items-center">
             <Text variant="caps" className="flex-1">

@@ -5,6 +5,8 @@ export { tones, useIsWide, usePalette, type Tone } from "./basics/palette";
 export * from "./basics/spinner";
 export * from "./basics/text";
 export * from "./basics/touchable";
+export * from "./basics/use-announcement";
+export { useWindowInsets } from "./basics/window-insets";
 export * from "./controls/button";
 export * from "./controls/chip";
 export * from "./controls/chip-row";

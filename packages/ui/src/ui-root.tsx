@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { PaletteContext, useSystemLook, WideContext } from "./basics/palette";
+import { WindowInsetsProvider } from "./basics/window-insets";
 import { ExplainContext } from "./controls/use-action";
 import { ConfirmHost } from "./overlays/confirm-host";
 import { ToastHost } from "./overlays/toast";
@@ -36,18 +37,20 @@ export function UiRoot({ explain, children }: UiRootProps): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <PaletteContext value={palette}>
-            <WideContext value={wide}>
-              <ExplainContext value={explain}>
-                <StatusBar style="auto" />
-                <ConfirmHost />
-                {fontsLoaded || fontError ? children : null}
-                <ToastHost />
-              </ExplainContext>
-            </WideContext>
-          </PaletteContext>
-        </KeyboardProvider>
+        <WindowInsetsProvider>
+          <KeyboardProvider>
+            <PaletteContext value={palette}>
+              <WideContext value={wide}>
+                <ExplainContext value={explain}>
+                  <StatusBar style="auto" />
+                  {fontsLoaded || fontError ? children : null}
+                  <ConfirmHost />
+                  <ToastHost />
+                </ExplainContext>
+              </WideContext>
+            </PaletteContext>
+          </KeyboardProvider>
+        </WindowInsetsProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -4,6 +4,8 @@ import { Platform, Pressable, type PressableProps } from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "onPress"> {
   onPress: () => unknown;
+  /** Phones have no such state, so there it is exposed as "selected". */
+  "aria-current"?: "page" | "date";
 }
 
 /** The base of everything that can be tapped: a role, a pressed state and visible focus. */
@@ -18,6 +20,7 @@ export function Touchable({ role = "button", className, onPress, ...props }: Tou
     <Pressable
       {...props}
       {...(Platform.OS === "web" && { onKeyDown })}
+      {...(Platform.OS !== "web" && props["aria-current"] && { "aria-selected": true })}
       role={role}
       onPress={() => onPress()}
       className={clsx(

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "../basics/icon";
 import { Text } from "../basics/text";
+import { useAnnouncement } from "../basics/use-announcement";
 
 export interface FieldProps {
   label: string;
@@ -26,6 +27,7 @@ export const typedText =
   "font-plain text-body text-ink web:outline-clay web:focus-within:outline web:focus-within:outline-2 web:-outline-offset-1";
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" className="flex-row gap-1.5 px-1">

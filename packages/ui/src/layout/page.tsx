@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { FormScrollView } from "./form-scroll-view";
 import { columnOf, PageFrame, type PageFrameProps } from "./page-frame";
 
 export interface PageProps extends PageFrameProps {
@@ -12,12 +13,12 @@ export interface PageProps extends PageFrameProps {
 export function Page({ hero, children, ...frame }: PageProps): ReactElement {
   return (
     <PageFrame {...frame}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <FormScrollView tabIndex={0} contentContainerClassName="grow">
         {hero}
         <View className={clsx(columnOf(frame), "grow gap-3 pt-2", frame.floating ? "pb-24" : "pb-6")}>
           {children}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </PageFrame>
   );
 }

@@ -1,9 +1,13 @@
 import { useEffect, useId, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { Text } from "../basics/text";
 import { Button } from "../controls/button";
 import { useQuestions } from "./confirm";
+import { InlineOverlay } from "./inline-overlay";
 import { Overlay } from "./overlay";
+
+// An answer often closes the sheet under the dialog too, and iOS cannot dismiss two native modals at once.
+const DialogOverlay = Platform.OS === "ios" ? InlineOverlay : Overlay;
 
 export function ConfirmHost(): ReactNode {
   const id = useId();
@@ -16,7 +20,7 @@ export function ConfirmHost(): ReactNode {
   if (!asked) return null;
   const { title, message, yes, no = "Cancel", danger, answer } = asked;
   return (
-    <Overlay label={title} onClose={() => answer(false)}>
+    <DialogOverlay label={title} onClose={() => answer(false)}>
       <View className="m-auto max-h-[90%] w-[88%] max-w-md gap-5 rounded-sheet bg-card p-6">
         <ScrollView contentContainerClassName="gap-2">
           <Text role="heading" aria-level={2} variant="heading">
@@ -34,6 +38,6 @@ export function ConfirmHost(): ReactNode {
           />
         </View>
       </View>
-    </Overlay>
+    </DialogOverlay>
   );
 }

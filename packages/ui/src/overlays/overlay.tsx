@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState, type ReactElement, type
 import { Modal, Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Backdrop } from "./backdrop";
 
 export interface OverlayProps {
   label: string;
@@ -12,8 +13,28 @@ export interface OverlayProps {
 
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
 
-/** A dimmed layer over the whole app, clear of the keyboard, that holds focus while it is mounted. */
+const iosPresentationDelayMs = 50;
+
+/**
+ * UIKit can reject a presentation that starts while another modal is being dismissed, as when a menu opens
+ * a sheet. React Native never retries it, and reports no `onDismiss` for a modal that was unmounted.
+ */
+function useCanPresentModal(): boolean {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== "ios");
+  useEffect(() => {
+    if (canPresent) return;
+    const timer = setTimeout(() => setCanPresent(true), iosPresentationDelayMs);
+    return () => clearTimeout(timer);
+  }, [canPresent]);
+  return canPresent;
+}
+
+/**
+ * A dimmed layer over the whole app, clear of the keyboard, that holds focus while it is mounted.
+ * Never unmount one together with an `Overlay` inside it: iOS dismisses only the inner one, and the app freezes.
+ */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  const canPresent = useCanPresentModal();
   const [isCovered, setCovered] = useState(false);
   const setParentCovered = useContext(SetCoveredContext);
   useEffect(() => {
@@ -23,6 +44,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
 
   return (
     <Modal
+      visible={canPresent}
       aria-label={label}
       // iOS and Android hide a covered modal from screen readers themselves.
       aria-hidden={Platform.OS === "web" && isCovered}
@@ -34,13 +56,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View className="flex-1">
-            {/* Not a button, so that focus never lands on it. */}
-            <View
-              className="absolute inset-0 bg-shade"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
+          <View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
+            <Backdrop onPress={onClose} />
             <SetCoveredContext value={setCovered}>{children}</SetCoveredContext>
           </View>
         </KeyboardAvoidingView>

@@ -2,11 +2,12 @@ import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { radii } from "@lambkin/theme";
 import { clsx } from "clsx";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 import { useIsWide, usePalette } from "../basics/palette";
 import { Text } from "../basics/text";
+import { useWindowInsets } from "../basics/window-insets";
 import { IconButton } from "../controls/icon-button";
+import { FormScrollView } from "../layout/form-scroll-view";
 import { ConfirmHost } from "./confirm-host";
 import { Overlay } from "./overlay";
 import { ToastHost } from "./toast";
@@ -24,9 +25,6 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-// The window's own, since the screen underneath may sit inside bars that have used its insets up.
-const insets = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };
-
 function Handle(): ReactElement {
   return (
     <View className="items-center py-2.5">
@@ -39,6 +37,7 @@ function Handle(): ReactElement {
 export function Sheet({ title, onClose, pinned, footer, fill, held, children }: SheetProps): ReactElement {
   const wide = useIsWide();
   const { page } = usePalette();
+  const insets = useWindowInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
   const most = wide ? Math.min(room - 80, 760) : room - insets.top - 48;
 
@@ -59,12 +58,9 @@ export function Sheet({ title, onClose, pinned, footer, fill, held, children }: 
       {fill ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={clsx("gap-3 px-5 pt-1", footer ? "pb-2" : "pb-6")}
-        >
+        <FormScrollView contentContainerClassName={clsx("gap-3 px-5 pt-1", footer ? "pb-2" : "pb-6")}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? <View className="gap-2 px-5 pb-5 pt-3">{footer}</View> : null}
     </View>

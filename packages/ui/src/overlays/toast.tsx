@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { Icon } from "../basics/icon";
 import { Text } from "../basics/text";
+import { useWindowInsets } from "../basics/window-insets";
 
 const icons = { meadow: "checkmark-circle", honey: "cloud-offline", alarm: "alert-circle" } as const;
 type ToastTone = keyof typeof icons;
@@ -40,15 +40,11 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  const { top } = useWindowInsets();
   return (
     // A notice must never stand between a thumb and the buttons under it.
     <View className="pointer-events-none absolute inset-x-0 top-0 web:[&_*]:!pointer-events-none">
-      <Toast
-        type="notice"
-        config={config}
-        swipeable={false}
-        topOffset={(initialWindowMetrics?.insets.top ?? 0) + 16}
-      />
+      <Toast type="notice" config={config} swipeable={false} topOffset={top + 16} />
     </View>
   );
 }

@@ -50,20 +50,6 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
     setLast({ names: step.names, claimCode: claim?.claimCode });
   }
 
-  if (overlay === "unlisted") {
-    return (
-      <UnlistedPickupSheet
-        eventId={roster.event.id}
-        roomId={room?.id}
-        onSaved={(names) => {
-          setLast({ names, claimCode: mismatch?.claimCode });
-          clearMismatch();
-        }}
-        onClose={() => setOverlay(undefined)}
-      />
-    );
-  }
-
   const footer = claim ? (
     <>
       <Stop message={step.refusal} />
@@ -99,7 +85,10 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
           <Collectors step={step} directory={roster.directory} />
         </>
       ) : (
-        <CodeEntry mismatch={mismatch?.message} anyKid={!kidId} last={last} onCode={tryCode} />
+        // Unmounted under the form, so that the camera scans nothing meanwhile.
+        overlay !== "unlisted" && (
+          <CodeEntry mismatch={mismatch?.message} anyKid={!kidId} last={last} onCode={tryCode} />
+        )
       )}
       {overlay === "search" && (
         <PersonPicker
@@ -114,6 +103,17 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
               <Button variant="quiet" label="The kid isn't listed" onPress={() => setOverlay("unlisted")} />
             )
           }
+          onClose={() => setOverlay(undefined)}
+        />
+      )}
+      {overlay === "unlisted" && (
+        <UnlistedPickupSheet
+          eventId={roster.event.id}
+          roomId={room?.id}
+          onSaved={(names) => {
+            setLast({ names, claimCode: mismatch?.claimCode });
+            clearMismatch();
+          }}
           onClose={() => setOverlay(undefined)}
         />
       )}
