@@ -79,13 +79,15 @@ function Attendees({ roster, room, open, before }: TabProps & { before?: ReactEl
 }
 
 function DoorButtons({ roster: { event, stage }, open }: TabProps): ReactElement {
+  // Beside the title the row has no width of its own, and Yoga would grow it to the whole header.
+  const className = "grow wide:grow-0";
   return (
     <View className="flex-row gap-2">
       {stage !== "past" && (
-        <Button variant="outline" label="Check out" className="grow" onPress={() => open("checkOut")} />
+        <Button variant="outline" label="Check out" className={className} onPress={() => open("checkOut")} />
       )}
       {!event.cancelled && (
-        <Button icon="add" label="Check in" className="grow" onPress={() => open("roll")} />
+        <Button icon="add" label="Check in" className={className} onPress={() => open("roll")} />
       )}
     </View>
   );
