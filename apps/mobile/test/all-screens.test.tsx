@@ -76,7 +76,7 @@ test.each([
 });
 
 test("the in-memory server handles every route that the app sends through its transport", () => {
-  const scriptOnlyRoutes = ["openApi", "searchFamilies", "getFamily"];
+  const scriptOnlyRoutes = ["openApi", "searchFamilies"];
   const routesFetchedByUrl = ["getPhoto"];
   expect(
     difference(Object.keys(routes), [...memoryServer().answers, ...scriptOnlyRoutes, ...routesFetchedByUrl]),

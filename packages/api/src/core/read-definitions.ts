@@ -19,6 +19,8 @@ export interface ReadDefinition<Name extends RouteName, Data> {
   pending?: PendingRules<Name, Data>;
   /** Polls while the live socket is down, and refetches without pause on a change. */
   live?: boolean;
+  /** Refetches only while its screen is focused. For aggregates that every check-in invalidates. */
+  requiresFocus?: boolean;
   /** Kept in memory only, such as the results for each keystroke of a search. */
   passing?: boolean;
   /** In place of one plain call, for a read that builds on what it already has. */

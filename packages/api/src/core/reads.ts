@@ -1,5 +1,6 @@
 import type { Draft, RouteName } from "@lambkin/contract";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { useConnection, useStanding } from "./context";
 import { explainFailure, isFinal, Unreachable } from "./failures";
@@ -22,6 +23,9 @@ export interface ReadOptions {
   /** Keeps the last input's data on show while the next loads, as in a search. */
   keepPrevious?: boolean;
 }
+
+/** Set by the navigator, which keeps covered screens and other tabs mounted. */
+export const ScreenFocusContext = createContext(true);
 
 const shown = new WeakMap<object, { entries: OutboxEntry[]; result: unknown }>();
 
@@ -50,7 +54,7 @@ function failureOf(error: unknown, online: boolean): Read<never>["failure"] {
 
 /** The server's data from the cache, kept fresh, with this device's waiting writes laid over it. */
 export function useRead<Name extends RouteName, Data extends object>(
-  { route, load, live, passing }: ReadDefinition<Name, Data>,
+  { route, load, live, passing, requiresFocus }: ReadDefinition<Name, Data>,
   input: Draft<Name>,
   { enabled = true, keepPrevious }: ReadOptions = {},
 ): Read<Data> {
@@ -61,6 +65,7 @@ export function useRead<Name extends RouteName, Data extends object>(
   const query = useQuery<object>({
     queryKey,
     enabled,
+    subscribed: !requiresFocus || use(ScreenFocusContext),
     queryFn: async () =>
       load
         ? load(line, input, reads.queries.getQueryData(queryKey))

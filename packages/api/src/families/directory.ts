@@ -1,14 +1,16 @@
 import type { Family, Person } from "@lambkin/contract";
 import {
-  alphabetical,
   buildNameIndex,
   familyName,
   familySearchText,
+  fold,
   fullName,
   getSearchRank,
   matchesTerms,
   searchTerms,
+  sortByKey,
 } from "@lambkin/domain";
+import { memoize, once } from "es-toolkit";
 import { defineRead, derived, partOf, useRead, type Read } from "../core";
 import { loadDirectory, trackChangedFamilies, type DirectoryCopy } from "./directory-sync";
 import { pendingFamilies } from "./pending-families";
@@ -31,25 +33,36 @@ export interface Directory {
   parents: Person[];
 }
 
-const getSortName = derived((family: Family) => `${familyName(family.people)}  ${family.id}`);
+const getFamilySortKey = derived((family: Family) => fold(`${familyName(family.people)}  ${family.id}`));
+const getPersonSortKey = derived((person: Person) => fold(fullName(person)));
 
-const directoryOf = derived(({ items }: DirectoryCopy): Directory => {
+// Every edit builds a new directory, so each list is sorted only when a screen first reads it.
+const buildDirectory = derived(({ items }: DirectoryCopy): Directory => {
   const people = items.flatMap((family) => family.people);
-  const current = alphabetical(
-    people.filter((person) => !person.archived),
-    fullName,
-  );
+  const sortPeople = (kind: Person["kind"]): Person[] =>
+    sortByKey(
+      people.filter((person) => person.kind === kind && !person.archived),
+      getPersonSortKey,
+    );
+  const getFamilies = once(() => sortByKey(items, getFamilySortKey));
+  const getPeople = memoize(sortPeople);
   return {
-    families: alphabetical(items, getSortName),
     familyById: new Map(items.map((family) => [family.id, family])),
     personById: new Map(people.map((person) => [person.id, person])),
-    kids: current.filter((person) => person.kind === "kid"),
-    parents: current.filter((person) => person.kind === "parent"),
+    get families() {
+      return getFamilies();
+    },
+    get kids() {
+      return getPeople("kid");
+    },
+    get parents() {
+      return getPeople("parent");
+    },
   };
 });
 
 export function useDirectoryQuery(): Read<Directory> {
-  return partOf(useRead(directoryRead, {}), directoryOf);
+  return partOf(useRead(directoryRead, {}), buildDirectory);
 }
 
 const searchTextOf = derived((family: Family) => familySearchText(family.people));

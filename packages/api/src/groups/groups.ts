@@ -13,8 +13,8 @@ import { allOf, defineRead, derived, partOf, useMinistry, useRead, type Read } f
 import { useDirectoryQuery, type Directory } from "../families";
 import { pendingGroups } from "./pending-groups";
 
-const groupsRead = defineRead("listGroups", { pending: pendingGroups });
-const matchesRead = defineRead("matchAttendance", { passing: true });
+const groupsRead = defineRead("listGroups", { requiresFocus: true, pending: pendingGroups });
+const matchesRead = defineRead("matchAttendance", { requiresFocus: true, passing: true });
 
 interface Roll extends GroupPeople {
   /** The kids or the parents, as the audience says, A to Z. */

@@ -4,9 +4,12 @@ import { defineRead, derived, partOf, useRead, type Read, type ReadOptions } fro
 import { useSetup } from "../setup";
 import { pendingStreakLists, pendingStreaks } from "./pending-streaks";
 
-const streaksRead = defineRead("listStreaks", { pending: pendingStreaks });
-const driftingRead = defineRead("listDrifting", { pending: pendingStreakLists });
-const personStreaksRead = defineRead("listPersonStreaks", { pending: pendingStreakLists });
+const streaksRead = defineRead("listStreaks", { requiresFocus: true, pending: pendingStreaks });
+const driftingRead = defineRead("listDrifting", { requiresFocus: true, pending: pendingStreakLists });
+const personStreaksRead = defineRead("listPersonStreaks", {
+  requiresFocus: true,
+  pending: pendingStreakLists,
+});
 
 const longestWaitMs = 60 * 60 * 1000;
 

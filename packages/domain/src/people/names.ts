@@ -25,10 +25,15 @@ export function familyName(people: readonly { last: string; archived?: boolean }
   return joinWithAnd(uniqBy(surnames, fold)) || "Unnamed";
 }
 
-/** A to Z, without regard to case or accents. Each name is folded once, since lists run to thousands. */
+/** A to Z, without regard to case or accents. */
 export function alphabetical<T>(items: readonly T[], nameOf: (item: T) => string): T[] {
+  return sortByKey(items, (item) => fold(nameOf(item)));
+}
+
+/** Calls `getKey` once for each item, not once for each comparison, since lists run to thousands. */
+export function sortByKey<T>(items: readonly T[], getKey: (item: T) => string): T[] {
   return items
-    .map((item) => ({ item, key: fold(nameOf(item)) }))
+    .map((item) => ({ item, key: getKey(item) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ item }) => item);
 }

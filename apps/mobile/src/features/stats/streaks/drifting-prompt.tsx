@@ -1,6 +1,6 @@
 import { useDirectoryQuery, useDriftingQuery, useSetup } from "@lambkin/api";
 import type { StreakReport } from "@lambkin/contract";
-import { counted, joinWithAnd, streakTests } from "@lambkin/domain";
+import { alphabetical, counted, fullName, joinWithAnd, streakTests } from "@lambkin/domain";
 import { Card, Icon, Text } from "@lambkin/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -14,9 +14,12 @@ function DriftingCard({ report }: { report: StreakReport }): ReactNode {
   const { nameOf } = useSetup();
   const openTab = useOpenTab();
   const [{ countings }, choose] = useStatsChoices();
-  const kids = rankKids(useDirectoryQuery().data?.kids ?? [], report, "name").filter(({ streak }) =>
-    streakTests.drifting(streak),
-  );
+  const directory = useDirectoryQuery().data;
+  const driftingKids = report.items
+    .filter(streakTests.drifting)
+    .flatMap(({ personId }) => directory?.personById.get(personId) ?? [])
+    .filter((kid) => !kid.archived);
+  const kids = rankKids(alphabetical(driftingKids, fullName), report, "name");
   if (kids.length === 0) return null;
 
   const { eventTypeId } = report;
