@@ -22,6 +22,10 @@ export const hermesRules = {
       message,
     },
     {
+      selector: "ImportDeclaration[importKind='value'][source.value='date-fns']",
+      message: "Metro bundles all of date-fns for this. Import from date-fns/<function>.",
+    },
+    {
       selector: "Identifier[name='getExpoPushTokenAsync']",
       message: "This registers the device with a hosted service. Use the device's own token.",
     },

@@ -1,4 +1,5 @@
-import { addMinutes, differenceInMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { instantIn, shiftDate, timeIn, type Instant, type LocalDate, type LocalTime } from "../time";
 import { weekdayOf, weeklyDates } from "./calendar";
 

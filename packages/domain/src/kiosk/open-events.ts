@@ -1,4 +1,4 @@
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { sortBy } from "es-toolkit";
 import { shiftDate, type DateRange, type Instant, type LocalDate } from "../time";
 

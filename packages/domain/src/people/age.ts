@@ -1,4 +1,4 @@
-import { differenceInMonths } from "date-fns";
+import { differenceInMonths } from "date-fns/differenceInMonths";
 import { asCalendarDay, type LocalDate } from "../time";
 import { counted } from "../words";
 

@@ -1,4 +1,5 @@
-import { differenceInMinutes, format } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
 import { counted } from "../words";
 import { asCalendarDay, daysBetween, type LocalDate, type LocalTime } from "./local-date";
 import { dateIn, timeIn, type Instant } from "./zone";

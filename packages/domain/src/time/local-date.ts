@@ -1,4 +1,8 @@
-import { add, differenceInCalendarDays, lightFormat, parseISO, type Duration } from "date-fns";
+import type { Duration } from "date-fns";
+import { add } from "date-fns/add";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 /** A day on the calendar, `YYYY-MM-DD`. It has no zone, and sorts as text. */
 export type LocalDate = string;

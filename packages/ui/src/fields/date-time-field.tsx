@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { endOfToday, format, parseISO } from "date-fns";
+import { endOfToday } from "date-fns/endOfToday";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Button } from "../controls/button";

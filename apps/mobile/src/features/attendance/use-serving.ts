@@ -1,7 +1,7 @@
 import { useStartServingMutation, useStopServingMutation } from "@lambkin/api";
 import type { Room } from "@lambkin/contract";
 import { countsAsPresent } from "@lambkin/domain";
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { Roster, Stay } from "./roster";
 
 interface Serving {

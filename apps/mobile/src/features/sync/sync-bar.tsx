@@ -1,7 +1,7 @@
 import { useConnection, useOutbox } from "@lambkin/api";
 import { counted } from "@lambkin/domain";
 import { Icon, InsideInsets, Text, Touchable } from "@lambkin/ui";
-import { differenceInSeconds } from "date-fns";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,6 +1,6 @@
 import { useRemembered } from "@lambkin/api";
 import { toggled } from "@lambkin/ui";
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 /** A tick left from this morning's drill must not hide a missing child at noon. */
 const ticksLastMinutes = 30;

@@ -1,7 +1,7 @@
 import { useMarkArrivedMutation, useMinistry } from "@lambkin/api";
 import { formatAgo } from "@lambkin/domain";
 import { Button, Callout, Rows, Section } from "@lambkin/ui";
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { sortBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import type { KidListProps } from "./kid-lists";

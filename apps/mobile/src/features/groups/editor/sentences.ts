@@ -10,7 +10,7 @@ import {
   type AttendanceRule,
   type GroupRule,
 } from "@lambkin/domain";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { range, union } from "es-toolkit";
 import type { RuleChoices } from "./use-rule-choices";
 

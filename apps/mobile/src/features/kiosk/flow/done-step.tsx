@@ -1,5 +1,5 @@
 import { Avatar, Card, Grid, Mark, Rows, Text } from "@lambkin/ui";
-import { differenceInSeconds } from "date-fns";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useClock } from "../../../components/use-clock";

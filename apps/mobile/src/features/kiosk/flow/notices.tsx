@@ -2,7 +2,7 @@ import { useMinistry, useUnlockKioskMutation, useWaitingCheckIns } from "@lambki
 import type { KioskEvent } from "@lambkin/contract";
 import { counted, dateIn, formatDate, formatTime, opensMinutesBefore } from "@lambkin/domain";
 import { Mark, Page, Text } from "@lambkin/ui";
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { KioskButton } from "../parts/kiosk-button";

@@ -2,7 +2,7 @@ import { useKiosksQuery, useRevokeKioskMutation } from "@lambkin/api";
 import type { PairedKiosk } from "@lambkin/contract";
 import { formatAgo } from "@lambkin/domain";
 import { Avatar, Button, confirm, EmptyState, Loaded, Page, Row, Rows, Text } from "@lambkin/ui";
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactElement } from "react";
 import { useClock } from "../../../components/use-clock";
 import type { ScreenProps } from "../../../navigation/screens";

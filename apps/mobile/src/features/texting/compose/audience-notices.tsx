@@ -1,7 +1,7 @@
 import { useLastTextsQuery, useTextDraftActions, type TextDraft } from "@lambkin/api";
 import { formatAgo, type Instant, type TextRecipient } from "@lambkin/domain";
 import { Button, Text } from "@lambkin/ui";
-import { differenceInHours } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useClock } from "../../../components/use-clock";
