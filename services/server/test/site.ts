@@ -4,7 +4,7 @@ import { clientFor } from "./client";
 import { createScratchDatabase } from "./databases";
 
 /** The real server on a database of its own, for one test file. Its mail and its log are kept to look at. */
-export function useSite(options = {}) {
+export function useSite({ databaseProxy, ...options } = {}) {
   let database;
   const site = {
     url: "",
@@ -22,7 +22,7 @@ export function useSite(options = {}) {
     database = await createScratchDatabase();
     site.databaseUrl = database.url;
     site.server = await createServer({
-      databaseUrl: database.url,
+      databaseUrl: databaseProxy ? await databaseProxy.start(database.url) : database.url,
       publicUrl: "https://kids.example.org",
       mailer: site.mailer,
       log: { level: "info", stream: { write: (line) => site.logLines.push(line) } },

@@ -40,8 +40,14 @@ export class Database implements OnApplicationShutdown {
       connectionTimeoutMillis: 10_000,
       // Queries that a transaction starts together share one round trip, and still run in order.
       pipeline: true,
+      // Frees a half-open connection. It is longer than the slowest statement, which deletes a ministry.
+      query_timeout: 150_000,
       // JIT compilation of a report's query costs more time than it saves.
       options: "-c jit=off",
+      // Writes that wait behind a long import would otherwise take the whole pool from check-ins.
+      lock_timeout: 5_000,
+      // Releases the locks of a process whose host has vanished.
+      idle_in_transaction_session_timeout: 60_000,
     });
     // Without listeners, a connection that is cut would end the process. The pool replaces it by itself.
     this.pool.on("connect", (client) =>
@@ -67,7 +73,8 @@ export class Database implements OnApplicationShutdown {
       await client.query([...transaction.notifications, "commit"].join("; "));
       return result;
     } catch (error) {
-      await client.query("rollback");
+      // ROLLBACK fails only on a lost connection, and must not replace the original error.
+      await client.query("rollback").catch(noop);
       throw error;
     } finally {
       client.release();

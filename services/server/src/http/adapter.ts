@@ -27,6 +27,8 @@ function acceptUploads(fastify: FastifyInstance): void {
 export async function createHttpAdapter({ webRoot, trustProxy, log }: HttpOptions): Promise<FastifyAdapter> {
   const adapter = new FastifyAdapter({
     trustProxy,
+    // Fastify's default lets a stalled upload hold its socket and buffer forever.
+    requestTimeout: 300_000,
     logger: log,
     // Fastify's own request lines hold the URL, and with it any search text.
     logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: "reference" }),

@@ -5,6 +5,7 @@ import { getTableConfig, PgTable } from "drizzle-orm/pg-core";
 import type { FastifyError, FastifyReply } from "fastify";
 import pg from "pg";
 import * as tables from "../database/tables";
+import { isTransientError } from "../database/transient-errors";
 import { outlineOf } from "../log";
 import { Refusal, refusalFor } from "./refusal";
 
@@ -17,6 +18,7 @@ const byStatus: Record<number, Refusal> = {
   429: new Refusal("too_many", "Too many tries from this network. Wait a few minutes."),
 };
 const unreadable = new Refusal("bad_request", "The request couldn't be read.");
+const unavailable = new Refusal("unavailable", "Lambkin is busy right now. Try again in a minute.");
 
 const bySqlState: Record<string, Refusal> = {
   23503: new Refusal("not_found", "Something that this change names is no longer here."),
@@ -26,6 +28,7 @@ const bySqlState: Record<string, Refusal> = {
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (!(error instanceof Error)) return undefined;
+  if (isTransientError(error)) return unavailable;
   if (error.cause instanceof pg.DatabaseError) {
     return refusalFor(error.cause.constraint) ?? bySqlState[error.cause.code ?? ""];
   }

@@ -27,6 +27,27 @@ test("a refused write leaves nothing behind, not even its key", async () => {
   expect((await admin.getFamily({ id: family.id })).people[1].tagIds).toEqual([tag.id]);
 });
 
+test("a deleted family's details are in no table, replays included, and not in the log", async () => {
+  const ministry = await newMinistry(site);
+  const { admin } = ministry;
+  const child = kid("Zebedee", { last: "Zebulon", allergies: "Zebra milk" });
+  const adult = parent("Zebina", { last: "Zebulon", email: "zebina@example.org" });
+  const family = { id: uuid(), address: "1 Zebra Lane", people: [adult, child] };
+  const event = await ministry.addEvent({ startsAt: "2026-03-01T15:00:00Z" });
+  await admin.addFamily(family, uuid());
+  await admin.checkIn(
+    { id: uuid(), eventId: event.id, kids: [{ personId: child.id, roomId: event.roomIds[0] }] },
+    uuid(),
+  );
+  await admin.deleteFamily({ id: family.id }, uuid());
+
+  const tables = await site.query("select tablename from pg_tables where schemaname = 'public'");
+  const rows = await site.query(
+    tables.map(({ tablename }) => `select t::text from ${tablename} t`).join(" union all "),
+  );
+  expect(JSON.stringify([rows, site.logLines])).not.toMatch(/zebedee|zebulon|zebina|zebra /i);
+});
+
 test("bad input is explained field by field", async () => {
   const ministry = await newMinistry(site);
   const people = [

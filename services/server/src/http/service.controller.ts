@@ -1,12 +1,13 @@
 import type { Output } from "@lambkin/contract";
 import { Controller } from "@nestjs/common";
-import { once } from "es-toolkit";
+import { once, withTimeout } from "es-toolkit";
 import { Database } from "../database/database";
 import { describeApi } from "./open-api";
 import { Refusal } from "./refusal";
 import { Route } from "./route";
 
 const description = once(describeApi);
+const healthTimeoutMs = 5_000;
 
 @Controller()
 export class ServiceController {
@@ -14,7 +15,7 @@ export class ServiceController {
 
   @Route("health")
   async health(): Promise<Output<"health">> {
-    await this.db.pool.query("select 1").catch(() => {
+    await withTimeout(() => this.db.pool.query("select 1"), healthTimeoutMs).catch(() => {
       throw new Refusal("unavailable", "The database isn't answering.");
     });
     return { ok: true };

@@ -11,12 +11,15 @@ export const quietLogger = new Logger(() => noop);
 /** Every job's network calls time out well within this, so an older lock belongs to a dead process. */
 const lockTimeoutSeconds = 180;
 const unlockIntervalMs = 60_000;
+const restartDelayMs = 1_000;
 
 /** Work that waits in PostgreSQL, and is retried with growing pauses until it succeeds. */
 @Injectable()
 export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly tasks: TaskList = {};
   private runner?: Runner;
+  private pendingRestart?: Promise<void>;
+  private isShuttingDown = false;
   private unlockTimer?: NodeJS.Timeout;
 
   constructor(
@@ -45,17 +48,7 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.db.pool,
-      taskList: this.tasks,
-      parsedCronItems: [],
-      concurrency: 3,
-      noHandleSignals: true,
-      logger: quietLogger,
-    });
-    this.runner.events.on("job:error", ({ job, error }) =>
-      this.log.fault(`job ${job.task_identifier} failed`, error),
-    );
+    await this.startRunner();
     this.unlockTimer = setInterval(() => {
       this.unlockStaleJobs().catch((error: unknown) => this.log.fault("job unlock failed", error));
     }, unlockIntervalMs).unref();
@@ -68,7 +61,33 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.isShuttingDown = true;
     clearInterval(this.unlockTimer);
+    await this.pendingRestart;
     await this.runner?.stop();
+  }
+
+  private async startRunner(): Promise<void> {
+    this.runner = await run({
+      pgPool: this.db.pool,
+      taskList: this.tasks,
+      parsedCronItems: [],
+      concurrency: 3,
+      noHandleSignals: true,
+      logger: quietLogger,
+      // Failing to save a job's result stops the runner if results are batched, and otherwise ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    this.runner.events.on("job:error", ({ job, error }) =>
+      this.log.fault(`job ${job.task_identifier} failed`, error),
+    );
+    this.runner.events.once("stop", () => this.scheduleRestart());
+  }
+
+  private scheduleRestart(): void {
+    this.runner = undefined;
+    setTimeout(() => {
+      if (!this.isShuttingDown) this.pendingRestart = this.startRunner().catch(() => this.scheduleRestart());
+    }, restartDelayMs).unref();
   }
 }

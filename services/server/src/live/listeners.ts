@@ -1,5 +1,5 @@
-import { liveBeatMs, topicListeners, type LiveMessage } from "@lambkin/contract";
-import { Injectable, type OnModuleDestroy } from "@nestjs/common";
+import { topicListeners, type LiveMessage } from "@lambkin/contract";
+import { Injectable } from "@nestjs/common";
 import type { WebSocket } from "ws";
 import type { Caller } from "../auth/caller";
 import { Callers } from "../auth/callers";
@@ -19,12 +19,8 @@ const send = ({ socket }: Listener, message: LiveMessage): void => socket.send(J
 
 /** The open sockets of this process, and who may hear what. */
 @Injectable()
-export class Listeners implements OnModuleDestroy {
+export class Listeners {
   private readonly all = new Map<WebSocket, Listener>();
-  // Bad wifi leaves sockets half open. A device that misses its beats reconnects.
-  private readonly beat = setInterval(() => {
-    for (const listener of this.all.values()) if (listener.caller) send(listener, { type: "beat" });
-  }, liveBeatMs).unref();
 
   constructor(private readonly callers: Callers) {}
 
@@ -57,8 +53,9 @@ export class Listeners implements OnModuleDestroy {
     }
   }
 
-  onModuleDestroy(): void {
-    clearInterval(this.beat);
+  /** Bad wifi leaves sockets half open. A device that misses its heartbeats reconnects. */
+  sendHeartbeat(): void {
+    for (const listener of this.all.values()) if (listener.caller) send(listener, { type: "beat" });
   }
 
   private welcome(listener: Listener): void {
@@ -69,7 +66,9 @@ export class Listeners implements OnModuleDestroy {
   }
 
   private async identify(listener: Listener): Promise<void> {
-    listener.caller = await this.callers.identify(listener.token);
+    const caller = await this.callers.identify(listener.token);
+    // Sign-outs are announced within a ministry, so nothing would ever close the socket of a caller without one.
+    listener.caller = caller?.ministry && caller;
     if (!listener.caller) listener.socket.close(signedOut);
   }
 
