@@ -15,7 +15,7 @@ import type { AccountCaller } from "./caller";
 import { membershipColumns, membershipOf } from "./memberships";
 import { newToken } from "./secrets";
 
-type Session = Pick<AccountCaller, "sessionId" | "email">;
+type Session = Pick<AccountCaller, "sessionId" | "email" | "member"> & Partial<Scope>;
 
 @Injectable()
 export class Sessions {
@@ -44,20 +44,21 @@ export class Sessions {
     return { email, memberships, current: memberships.find((it) => it.member.id === member?.id) ?? null };
   }
 
-  async enter({ sessionId, email }: Session, ministryId: string): Promise<void> {
+  async enter(session: Session, ministryId: string): Promise<void> {
+    const { sessionId, email } = session;
     const scope = { ministry: { id: ministryId } };
     const { member } = found(
       await this.memberships(ownRows(scope, members, eq(members.email, email))),
       "ministry",
     );
     await this.db.orm.update(sessions).set({ memberId: member.id }).where(eq(sessions.id, sessionId));
+    await this.revalidateSockets(session);
     await this.acceptInvitation(scope, member.id);
   }
 
-  async close(caller: AccountCaller & Partial<Scope>): Promise<void> {
-    const { sessionId, ministry, member } = caller;
-    await this.db.orm.delete(sessions).where(eq(sessions.id, sessionId));
-    if (ministry && member) await this.changes.announce({ ministry }, { topics: ["access"] }, [member.id]);
+  async close(session: Session): Promise<void> {
+    await this.db.orm.delete(sessions).where(eq(sessions.id, session.sessionId));
+    await this.revalidateSockets(session);
   }
 
   /** Call this after changing what members may do. It ends the sessions and sockets of any with no access left. */
@@ -67,6 +68,11 @@ export class Sessions {
     const shutOut = rows.filter((row) => !membershipOf(row)).map((row) => row.member.id);
     await this.db.orm.delete(sessions).where(anyId(sessions.memberId, shutOut));
     await this.changes.announce(scope, { topics: ["access"] }, memberIds);
+  }
+
+  /** Has the tokens of the member's open sockets checked again, after a session has left the ministry. */
+  private async revalidateSockets({ ministry, member }: Session): Promise<void> {
+    if (ministry && member) await this.changes.announce({ ministry }, { topics: ["access"] }, [member.id]);
   }
 
   private async acceptInvitation(scope: Scope, memberId: string): Promise<void> {

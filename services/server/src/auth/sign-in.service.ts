@@ -55,8 +55,10 @@ export class SignInService {
       await this.mailer.send(codeMail(email, code));
     } catch (error) {
       this.log.fault("sign-in mail failed", error);
-      // A code that never went out must not use up the hour's allowance.
-      await this.db.orm.delete(signInCodes).where(eq(signInCodes.id, id));
+      // An unsent code counts toward the hourly limit only if it was tried, so an SMTP outage adds no guesses.
+      await this.inTurn(email, () =>
+        this.db.orm.delete(signInCodes).where(and(eq(signInCodes.id, id), eq(signInCodes.tries, 0))),
+      );
       throw new Refusal(
         "unavailable",
         "We couldn't send the email. Check the address, and try again in a minute.",

@@ -88,6 +88,41 @@ test("a mail failure is said, and the log leaves the address out", async () => {
   expect(site.logLines.join()).not.toContain(email);
 });
 
+test("an unsent code counts toward the hourly limit if it was tried", async () => {
+  const email = newEmail();
+  for (let attempt = 0; attempt < 5; attempt++) {
+    vi.spyOn(site.mailer, "send").mockImplementationOnce(({ subject }) =>
+      site.nobody.verifyCode({ email, code: otherThan(subject.slice(0, 6)) }),
+    );
+    await expect(site.nobody.requestCode({ email })).rejects.toMatchObject({ status: 503 });
+  }
+  await expect(site.nobody.requestCode({ email })).rejects.toMatchObject({ status: 429 });
+});
+
+test("concurrent requests with the right code open one session", async () => {
+  const email = newEmail();
+  const code = await mailedCode(email);
+  await Promise.allSettled(Array.from({ length: 5 }, () => site.nobody.verifyCode({ email, code })));
+  expect(await site.query("select from sessions where email = $1", [email])).toHaveLength(1);
+});
+
+test("sign-out closes a socket that was opened before its session changed ministry", async () => {
+  const { admin } = await newMinistry(site);
+  const socket = await listenAs(site, admin);
+  await admin.createMinistry({
+    name: "Hope Kids",
+    timezone: "Europe/London",
+    country: "GB",
+    adminName: "Jo",
+  });
+  await admin.signOut();
+  await expect.poll(() => socket.closed, { timeout: 10_000 }).toBe(true);
+});
+
+test("a session without a ministry gets no socket", async () => {
+  expect((await listenAs(site, await signIn(newEmail()))).closed).toBe(true);
+});
+
 test("a session ends after 90 days unused, and use keeps it alive", async () => {
   const { admin } = await newMinistry(site);
   for (let visit = 0; visit < 2; visit++) {
