@@ -1,9 +1,18 @@
 import { randomUUID as uuid } from "node:crypto";
-import { daysBetween, plannedEvents, shiftDate, weekOf, type LocalDate } from "@lambkin/domain";
+import type { MinistryEvent } from "@lambkin/contract";
+import {
+  daysBetween,
+  shiftDate,
+  wallTimesOf,
+  weeklyDates,
+  weekOf,
+  type DateRange,
+  type LocalDate,
+} from "@lambkin/domain";
 import { attendance } from "@lambkin/server/tables";
 import { addMinutes } from "date-fns";
 import { chance } from "./chance";
-import { idOf, type Demo } from "./demo";
+import type { Demo } from "./demo";
 import { rota, turnout } from "./turnout";
 
 const schedule = [
@@ -38,42 +47,78 @@ function attends(surname: string, date: LocalDate, today: LocalDate): boolean {
   return chance(surname, date) < faithfulness;
 }
 
-/** Six months of regulars, newcomers and drifters, and two months of events to come. */
+type Service = (typeof schedule)[number];
+
+async function addAttendance(demo: Demo, { time, comes }: Service, event: MinistryEvent): Promise<void> {
+  const { db, ministry, today } = demo;
+  const { id: eventId, date, startsAt, endsAt, roomIds } = event;
+  const after = (minutes: number): string => addMinutes(startsAt, minutes).toISOString();
+  const stay = {
+    ministryId: ministry.id,
+    eventId,
+    status: "checked_out" as const,
+    arrivedAt: after(2),
+    checkoutAt: endsAt,
+  };
+  const kids = turnout(demo, date, (surname) => comes(surname) && attends(surname, date, today));
+  const rows = [
+    ...rota(demo).map((duty) => ({ ...stay, ...duty, via: "manual" as const, checkinAt: after(-25) })),
+    ...kids.map(({ kid, roomId }) => ({
+      ...stay,
+      roomId,
+      personId: kid.id,
+      via: "kiosk" as const,
+      checkinAt: after(-Math.floor(chance(kid.last, time, date) * 18)),
+    })),
+  ];
+  // A room that was added after the event was planned is not one of its rooms.
+  await db.insertAll(
+    attendance,
+    rows.filter(({ roomId }) => roomIds.includes(roomId)),
+  );
+}
+
+/** Plans each service up to `range.to`, unless its type already has an event after today. */
+async function planServices({ admin, setup, today }: Demo, range: DateRange): Promise<void> {
+  const { items: events } = await admin.listEvents(range);
+  const roomIds = setup.rooms.filter((room) => !room.archived).map((room) => room.id);
+  for (const { weekday, type, time } of schedule) {
+    const eventTypeId = setup.eventTypes.find(({ name }) => name === type)?.id;
+    const plannedDates = events.filter((event) => event.eventTypeId === eventTypeId).map(({ date }) => date);
+    if (!eventTypeId || plannedDates.some((date) => date > today)) continue;
+
+    const dates = weeklyDates({ from: shiftDate(range.from, { days: weekday }), to: range.to });
+    const date = dates.find((candidate) => plannedDates.every((planned) => planned < candidate));
+    if (date)
+      await admin.planEvents({
+        id: uuid(),
+        eventTypeId,
+        roomIds,
+        date,
+        times: [time],
+        minutes: 75,
+        repeatUntil: range.to,
+      });
+  }
+}
+
+/**
+ * Six months of regulars, newcomers and drifters, and two months of events to come.
+ * A later call fills the services that have ended since, which would otherwise reset every streak.
+ */
 export async function addHistory(demo: Demo): Promise<void> {
   const { admin, db, ministry, setup, today } = demo;
-  for (const { weekday, type, time, comes } of schedule) {
-    const plan = {
-      ...{
-        id: uuid(),
-        eventTypeId: idOf(type, setup.eventTypes),
-        roomIds: setup.rooms.map((room) => room.id),
-      },
-      ...{ date: shiftDate(weekOf(today), { weeks: -25, days: weekday }), times: [time], minutes: 75 },
-      repeatUntil: shiftDate(today, { days: 60 }),
-    };
-    await admin.planEvents(plan);
-    for (const { id: eventId, date, startsAt } of plannedEvents(plan, ministry.timezone)) {
-      const after = (minutes: number): string => addMinutes(startsAt, minutes).toISOString();
-      if (after(75) > new Date().toISOString()) continue;
+  const range = { from: shiftDate(weekOf(today), { weeks: -25 }), to: shiftDate(today, { days: 60 }) };
+  await planServices(demo, range);
 
-      const stay = {
-        ministryId: ministry.id,
-        eventId,
-        status: "checked_out" as const,
-        arrivedAt: after(2),
-        checkoutAt: after(75),
-      };
-      const kids = turnout(demo, date, (surname) => comes(surname) && attends(surname, date, today));
-      await db.insertAll(attendance, [
-        ...rota(demo).map((duty) => ({ ...stay, ...duty, via: "manual" as const, checkinAt: after(-25) })),
-        ...kids.map(({ kid, roomId }) => ({
-          ...stay,
-          roomId,
-          personId: kid.id,
-          via: "kiosk" as const,
-          checkinAt: after(-Math.floor(chance(kid.last, time, date) * 18)),
-        })),
-      ]);
-    }
+  const attended = await db.orm.selectDistinct({ eventId: attendance.eventId }).from(attendance);
+  for (const event of (await admin.listEvents(range)).items) {
+    const hasEnded = event.endsAt <= new Date().toISOString();
+    if (!hasEnded || event.cancelled || attended.some(({ eventId }) => eventId === event.id)) continue;
+
+    const typeName = setup.eventTypes.find(({ id }) => id === event.eventTypeId)?.name;
+    const { time } = wallTimesOf(event, ministry.timezone);
+    const service = schedule.find((it) => it.type === typeName && it.time === time);
+    if (service) await addAttendance(demo, service, event);
   }
 }

@@ -36,7 +36,7 @@ interface Site {
   signIn: (email: string) => Promise<string>;
 }
 
-/** Makes the demo ministry once, and on every start makes sure that it has an event open now. */
+/** Makes the demo ministry once, and on every start brings its history up to date and opens an event. */
 export async function prepareDemo({ url, db, signIn }: Site): Promise<void> {
   const as: Demo["as"] = async (email) => clientFor(url, await signIn(email));
 
@@ -63,6 +63,8 @@ export async function prepareDemo({ url, db, signIn }: Site): Promise<void> {
     ).createMinistry({ name: "Grace Kids", adminName: "Hannah Reed", timezone, country: "US" });
     for (const step of steps) await run(step);
     await db.pool.query("create schema demo_is_seeded");
+  } else {
+    await run(addHistory);
   }
   await run(ensureOpenEvent);
 }

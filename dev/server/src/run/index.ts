@@ -69,6 +69,11 @@ const serverReady = new Promise<void>((resolve) => {
   });
 });
 
-const demo = serverReady.then(() => fetch(`${serverUrl}/dev/demo`, { method: "POST" }));
-await Promise.all([demo, warmUp()]);
+async function seedDemo(): Promise<void> {
+  const response = await fetch(`${serverUrl}/dev/demo`, { method: "POST" });
+  if (!response.ok)
+    console.error("Seeding the demo failed: see the error above. Drop the database to start afresh.");
+}
+
+await Promise.all([serverReady.then(seedDemo), warmUp()]);
 console.log(`\nLambkin is ready at ${appUrl}${host ? `, and in Expo Go at exp://${host}:${appPort}` : ""}\n`);
