@@ -52,3 +52,38 @@ test("a form asks before it drops what was typed, and explains a mistake beside 
   await button(page, "Discard").click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
+
+test("a change that always gets a 500 shows its reference, and later changes pass it", async ({
+  open,
+  ministry,
+}) => {
+  const page = await open(ministry.adminEmail, "/settings/rooms");
+  const problem = {
+    status: 500,
+    code: "server_error",
+    detail: "Something went wrong on our side. Try again.",
+    reference: "1a2b3c4d",
+  };
+  await page.route("**/api/v1/rooms", (route) =>
+    route.request().postDataJSON().name === "Loft"
+      ? route.fulfill({ status: 500, json: problem })
+      : route.continue(),
+  );
+  await addRoom(page, "Loft");
+  await addRoom(page, "Den");
+  await expect.poll(async () => (await ministry.admin.getSetup()).rooms).toMatchObject([{ name: "Den" }]);
+
+  await shown(page, "1 change waiting").click();
+  await expect(shown(page, "Reference 1a2b3c4d")).toBeVisible();
+  await page.screenshot({ path: "/tmp/fnd/500.png" });
+});
+
+test("a captive portal's 200 response does not count as a saved change", async ({ open, ministry }) => {
+  const page = await open(ministry.adminEmail, "/settings/rooms");
+  await expect(shown(page, "Add your first room")).toBeVisible();
+  await page.route("**/api/**", (route) =>
+    route.fulfill({ contentType: "text/html", body: "<h1>Guest wifi</h1>" }),
+  );
+  await addRoom(page, "Loft");
+  await expect(shown(page, "Offline · 1 change waiting")).toBeVisible();
+});

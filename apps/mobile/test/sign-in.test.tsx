@@ -46,3 +46,23 @@ test("a change made offline outlasts a restart and a refused session, and is sen
   await screen.findByRole("heading", { name: /^Good / });
   expect([...server.db.rooms.values()]).toMatchObject([{ name: "Loft" }]);
 });
+
+test("sign-in can be retried when the connection drops just after the code is accepted", async () => {
+  const { server } = await newMinistry();
+  const { send } = server.transport;
+  server.transport.send = async (call) => {
+    const response = await send(call);
+    if (call.route === "verifyCode") server.offline = true;
+    return response;
+  };
+  await launch(server);
+  await type("Email", "hannah@example.org");
+  await tap("Send code");
+  await type("Code", server.db.codes.get("hannah@example.org"));
+  await screen.findByText(/You're offline/);
+
+  server.db.codes.clear();
+  server.offline = false;
+  await tap("Sign in");
+  expect(await screen.findByRole("heading", { name: /^Good / })).toBeOnTheScreen();
+});

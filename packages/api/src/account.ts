@@ -1,6 +1,6 @@
 import type { Account, Draft, Membership } from "@lambkin/contract";
 import { isEqual } from "es-toolkit";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import {
   defineRead,
   overlaid,
@@ -49,7 +49,15 @@ export function useRequestCodeMutation(): DirectWrite<"requestCode"> {
 
 export function useVerifyCodeMutation(): (draft: Draft<"verifyCode">) => Promise<void> {
   const { client, workspace } = useStanding();
-  return async (draft) => client.enterAccount((await workspace.line.call("verifyCode", draft)).token);
+  // A code works once, so its token is kept for a retry in case loading the account fails.
+  const verified = useRef<{ draft: Draft<"verifyCode">; token: string }>(undefined);
+  return async (draft) => {
+    if (!verified.current || !isEqual(verified.current.draft, draft)) {
+      const { token } = await workspace.line.call("verifyCode", draft);
+      verified.current = { draft, token };
+    }
+    await client.enterAccount(verified.current.token);
+  };
 }
 
 /** Creates or chooses a ministry, and moves into it. */

@@ -40,6 +40,13 @@ export class Client {
     return this.inTurn(async () => this.show(await loadSession(this.services)));
   }
 
+  /** Call this when the app returns to the foreground. */
+  resume(): void {
+    this.reloadSession();
+    // The socket may have died while the app was suspended.
+    this.standing.getState()?.workspace.catchUp();
+  }
+
   stop(): void {
     this.standing.getState()?.workspace.close();
     this.standing.setState(undefined, true);
@@ -74,6 +81,15 @@ export class Client {
     await line.call("signOut").catch(noop);
   }
 
+  /** Follows a sign-in or sign-out in another tab. After an offline sign-out the server still accepts the token. */
+  private reloadSession(): void {
+    this.inTurn(async () => {
+      const stored = await loadSession(this.services);
+      const current = this.standing.getState();
+      if (current && current.key !== keyOf(stored)) await this.show(stored);
+    }).catch((error: unknown) => this.services.crashes.record(error));
+  }
+
   /** The server no longer knows this token. */
   private expire(token: string): Promise<void> {
     return this.inTurn(async () => {
@@ -101,6 +117,7 @@ export class Client {
     const line = new Line(transport, session?.token, () => {
       if (session) this.expire(session.token).catch((error: unknown) => crashes.record(error));
     });
+    line.connection.subscribe(() => this.reloadSession());
     const latest = (): Session | null => {
       const standing = this.standing.getState();
       return standing?.key === key ? standing.session : session;

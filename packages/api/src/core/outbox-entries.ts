@@ -42,6 +42,28 @@ export function sendable(entries: readonly OutboxEntry[]): OutboxEntry[] {
   });
 }
 
+const uuidPattern = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** Every id in an entry, except its event's and room's, which unrelated check-ins share. */
+function getReferencedIds({ records, input }: OutboxEntry): string[] {
+  const json = JSON.stringify(input, (key, value: unknown) =>
+    ["eventId", "roomId", "bytes"].includes(key) ? undefined : value,
+  );
+  return [...records, ...(json.match(uuidPattern) ?? [])];
+}
+
+/** Removes the entries in `deferredIds`, and later entries that share an id with a removed one. */
+export function excludeDeferred(entries: OutboxEntry[], deferredIds: readonly string[]): OutboxEntry[] {
+  if (deferredIds.length === 0) return entries;
+  const blockedIds = new Set<string>();
+  return entries.filter((entry) => {
+    const referencedIds = getReferencedIds(entry);
+    const isBlocked = deferredIds.includes(entry.id) || referencedIds.some((id) => blockedIds.has(id));
+    if (isBlocked) for (const id of referencedIds) blockedIds.add(id);
+    return !isBlocked;
+  });
+}
+
 function withBytes<From, To>(entry: OutboxEntry, convert: (bytes: From) => To): OutboxEntry {
   const { bytes } = entry.input as { bytes?: From };
   return bytes

@@ -1,22 +1,11 @@
+import { randomUUID as uuid } from "node:crypto";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { createMemoryStorage } from "../../test/memory-storage";
 import { Refused, Unreachable } from "./failures";
 import { Outbox } from "./outbox";
-import { Shelf } from "./shelf";
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
-
-/** Like a phone's, it passes text through UTF-8. */
-function newStorage(values = new Map()) {
-  return {
-    values,
-    get: async (key) => values.get(key)?.toString() ?? null,
-    set: async (key, value) => void values.set(key, Buffer.from(value)),
-    remove: async (key) => void values.delete(key),
-    keys: async () => [...values.keys()],
-    exclusively: (_name, work) => work(),
-  };
-}
 
 const entry = (order, records = [], input = {}) => ({
   format: 1,
@@ -45,7 +34,7 @@ async function openOutbox(storage, answer = async () => {}) {
 }
 
 test("entries outlast a restart, an upload's bytes included, and go in order", async () => {
-  const storage = newStorage();
+  const storage = createMemoryStorage();
   const bytes = Uint8Array.from({ length: 400_000 }, (_, at) => at % 251);
   const { outbox } = await openOutbox(storage);
   for (const it of [entry(10), entry(9, [], { bytes })]) await outbox.put(it);
@@ -59,7 +48,7 @@ test("entries outlast a restart, an upload's bytes included, and go in order", a
 test.each([new Unreachable("addRoom"), ...[401, 429, 503].map(refusal)])(
   "%s keeps the entry, and it is tried again",
   async (failure) => {
-    const { outbox, run } = await openOutbox(newStorage(), vi.fn().mockRejectedValueOnce(failure));
+    const { outbox, run } = await openOutbox(createMemoryStorage(), vi.fn().mockRejectedValueOnce(failure));
     for (const it of [entry(1), entry(2)]) await outbox.put(it);
     expect(await run()).toEqual([]);
     await vi.advanceTimersByTimeAsync(1_000);
@@ -68,7 +57,10 @@ test.each([new Unreachable("addRoom"), ...[401, 429, 503].map(refusal)])(
 );
 
 test("a refused entry stays with its reason, and holds up only those that name its record", async () => {
-  const { outbox, run } = await openOutbox(newStorage(), vi.fn().mockRejectedValueOnce(refusal(422)));
+  const { outbox, run } = await openOutbox(
+    createMemoryStorage(),
+    vi.fn().mockRejectedValueOnce(refusal(422)),
+  );
   for (const it of [entry(1, ["loft"]), entry(2, ["picnic"], { roomIds: ["loft"] }), entry(3, ["den"])])
     await outbox.put(it);
   expect(await run()).toEqual(["e3"]);
@@ -78,23 +70,66 @@ test("a refused entry stays with its reason, and holds up only those that name i
   expect(await run()).toEqual(["e3", "e2"]);
 });
 
-test("a large value is stored in pieces under 500 KB, and a write cut short leaves the old one whole", async () => {
-  const storage = newStorage();
-  const [shelf, text] = [new Shelf(storage, "me/"), "ë😀".repeat(400_000)];
-  await shelf.write("families", text);
-  expect(Math.max(...[...storage.values.values()].map((piece) => piece.length))).toBeLessThan(500_000);
-
-  vi.spyOn(storage, "set").mockResolvedValueOnce().mockRejectedValueOnce(new Error("disk full"));
-  await expect(shelf.write("families", `${text}!`)).rejects.toThrow("disk full");
-  expect((await shelf.readAll()).families === text).toBe(true);
-});
-
 test("a refusal does not restore an entry that was removed while in flight", async () => {
-  const { outbox, run } = await openOutbox(newStorage(), async ({ id }) => {
+  const { outbox, run } = await openOutbox(createMemoryStorage(), async ({ id }) => {
     await outbox.remove(id);
     throw refusal(409);
   });
   await outbox.put(entry(1));
   await run();
   expect(outbox.entries.getState()).toEqual([]);
+});
+
+const serverError = new Refused("addRoom", { status: 500, code: "server_error", detail: "Broken." });
+
+/** An outbox whose first entry always fails with `error`. `inputs` become the entries e1, e2 and so on. */
+async function openFailingOutbox(error, inputs) {
+  const send = vi.fn(async ({ id }) => {
+    if (id === "e1") throw error;
+  });
+  const { outbox, run } = await openOutbox(createMemoryStorage(), send);
+  for (const [index, input] of inputs.entries()) await outbox.put(entry(index + 1, [], input));
+  return { outbox, run, send };
+}
+
+test("an entry that always gets a 500 blocks only the entries that share an id with it", async () => {
+  const [eventId, miaId, eliId] = [uuid(), uuid(), uuid()];
+  const inputs = [miaId, miaId, eliId].map((personId) => ({ eventId, kids: [{ personId }] }));
+  const { run } = await openFailingOutbox(serverError, inputs);
+  expect(await run(60_000)).toEqual(["e3"]);
+});
+
+test("a deferred entry is sent once the server accepts it, before the entries that it blocked", async () => {
+  const personId = uuid();
+  const { run, send } = await openFailingOutbox(serverError, [{ personId }, { personId }]);
+  await run(60_000);
+  send.mockClear().mockResolvedValue();
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(send.mock.calls.map(([{ id }]) => id)).toEqual(["e1", "e2"]);
+});
+
+test("an upload that always times out stops blocking the queue", async () => {
+  const { run } = await openFailingOutbox(new Unreachable("setPhoto"), [{ bytes: new Uint8Array(1) }, {}]);
+  expect(await run(60_000)).toEqual(["e2"]);
+});
+
+test.each([new Unreachable("addRoom"), refusal(503)])("%s never reorders the queue", async (error) => {
+  const { run } = await openFailingOutbox(error, [{}, {}]);
+  expect(await run(600_000)).toEqual([]);
+});
+
+test("an entry that does not fit in storage is rejected, and is not sent", async () => {
+  const storage = createMemoryStorage();
+  const { outbox, run } = await openOutbox(storage);
+  vi.spyOn(storage, "set").mockRejectedValueOnce(new Error("disk full"));
+  await expect(outbox.put(entry(1))).rejects.toThrow("disk full");
+  expect(await run()).toEqual([]);
+});
+
+test("two tabs send a shared entry once", async () => {
+  const [storage, send] = [createMemoryStorage(), vi.fn()];
+  const tabs = [await openOutbox(storage, send), await openOutbox(storage, send)];
+  await tabs[0].outbox.put(entry(1));
+  await Promise.all(tabs.map(({ run }) => run()));
+  expect(send).toHaveBeenCalledOnce();
 });

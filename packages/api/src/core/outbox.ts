@@ -1,8 +1,8 @@
 import type { Storage } from "@lambkin/device";
 import { sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
-import { isFinal, type Refused } from "./failures";
-import { packEntry, sendable, unpackEntry, type OutboxEntry } from "./outbox-entries";
+import { isFinal, isRefusal, Unreachable, type Refused } from "./failures";
+import { excludeDeferred, packEntry, sendable, unpackEntry, type OutboxEntry } from "./outbox-entries";
 import { Shelf } from "./shelf";
 import { takingTurns } from "./turns";
 
@@ -17,10 +17,15 @@ interface Courier {
 }
 
 const longestPauseMs = 30_000;
+/** After this many failures of its own, an entry is still retried but no longer blocks unrelated ones. */
+const maxBlockingFailures = 3;
 
 /** One member's or kiosk's writes: stored first, sent in order, and dropped only on a final answer. */
 export class Outbox {
   readonly entries = createStore<readonly OutboxEntry[]>(() => []);
+  /** The latest 500 response to each entry, by entry id. */
+  readonly serverErrors = createStore<Record<string, Refused>>(() => ({}));
+  private readonly failureCountById = new Map<string, number>();
   private readonly shelf: Shelf;
   private readonly inTurn = takingTurns();
   private readonly watchers = new Map<string, (outcome: Delivery | Refused) => void>();
@@ -119,24 +124,47 @@ export class Outbox {
     clearTimeout(this.retry);
   }
 
-  private next(): OutboxEntry | undefined {
-    return this.stopped ? undefined : sendable(this.entries.getState()).find(({ id }) => !this.held.has(id));
+  private next(deferredIds: readonly string[] = []): OutboxEntry | undefined {
+    if (this.stopped) return undefined;
+    return excludeDeferred(sendable(this.entries.getState()), deferredIds).find(
+      ({ id }) => !this.held.has(id),
+    );
   }
 
   private async sendAll(): Promise<void> {
     await this.load();
-    for (let entry = this.next(); entry; entry = this.next()) {
+    const deferredIds: string[] = [];
+    for (let entry = this.next(); entry; entry = this.next(deferredIds)) {
       try {
         const answer = await this.courier.send(entry);
         await this.courier.onSent(entry);
         await this.remove(entry.id);
         this.tell(entry.id, { sent: true, answer });
       } catch (error) {
-        if (!isFinal(error)) throw error;
-        await this.handleRefusal(entry, error);
-        this.courier.onRefused(entry);
+        if (isFinal(error)) {
+          await this.handleRefusal(entry, error);
+          this.courier.onRefused(entry);
+        } else if (this.recordFailure(entry, error) >= maxBlockingFailures) {
+          deferredIds.push(entry.id);
+        } else {
+          throw error;
+        }
       }
     }
+    if (deferredIds.length > 0) throw new Error(`${deferredIds.length} deferred entries need a retry`);
+  }
+
+  /** Returns the entry's failure count, or 0 for an error that any entry would get, such as 503 or no network. */
+  private recordFailure({ id, input }: OutboxEntry, error: unknown): number {
+    const isServerError = isRefusal(error, "server_error");
+    // A slow link or a proxy's body limit can fail every upload while small requests succeed.
+    const isFailedUpload = error instanceof Unreachable && "bytes" in input;
+    if (!isServerError && !isFailedUpload) return 0;
+
+    if (isServerError) this.serverErrors.setState({ [id]: error });
+    const failureCount = (this.failureCountById.get(id) ?? 0) + 1;
+    this.failureCountById.set(id, failureCount);
+    return failureCount;
   }
 
   /** Stores the refusal, unless a caller is still waiting for it or the entry was removed while in flight. */

@@ -38,7 +38,9 @@ export class ReadCache {
 
   async restore(): Promise<void> {
     const saved = Object.entries(await this.shelf.readAll<SavedRead>());
-    const newest = Math.max(0, ...saved.map(([, read]) => read.updatedAt));
+    // A read saved while the clock was set ahead must not make the others look expired.
+    const timestamps = saved.map(([, read]) => read.updatedAt).filter((updatedAt) => updatedAt <= Date.now());
+    const newest = Math.max(0, ...timestamps);
     for (const [name, { key, data, updatedAt }] of saved) {
       if (definitionOf(key[0]) && newest - updatedAt < keptForMs)
         this.queries.setQueryData(key, data, { updatedAt });

@@ -1,10 +1,15 @@
 import type { Storage } from "@lambkin/device";
+import { difference } from "es-toolkit";
 import { takingTurns } from "./turns";
 
 /** At three bytes each at most, this keeps a piece under 500 KB. */
 const pieceLength = 160_000;
 
 type Head = { value: unknown } | { pieces: string[] };
+
+function getPieceKeys(storedHead: string | null): string[] {
+  return storedHead?.startsWith('{"pieces"') ? (JSON.parse(storedHead) as { pieces: string[] }).pieces : [];
+}
 
 function cut(text: string): string[] {
   const pieces: string[] = [];
@@ -45,13 +50,7 @@ export class Shelf {
       const text = JSON.stringify({ value } satisfies Head);
       if (text.length <= pieceLength) return this.storage.set(key, text);
 
-      const batch = `${key}#${Math.random().toString(36).slice(2)}`;
-      const pieces = cut(text).map((piece, index) => [`${batch}.${index}`, piece] as const);
-      for (const [pieceKey, piece] of pieces) await this.storage.set(pieceKey, piece);
-      await this.storage.set(
-        key,
-        JSON.stringify({ pieces: pieces.map(([pieceKey]) => pieceKey) } satisfies Head),
-      );
+      await this.storage.exclusively(key, () => this.writePieces(key, text));
     });
   }
 
@@ -65,6 +64,24 @@ export class Shelf {
     return this.inTurn(async () => {
       await Promise.all((await this.keysUnder(this.prefix)).map((key) => this.storage.remove(key)));
     });
+  }
+
+  private async writePieces(key: string, text: string): Promise<void> {
+    const batch = `${key}#${Math.random().toString(36).slice(2)}`;
+    const pieceByKey = new Map(cut(text).map((piece, index) => [`${batch}.${index}`, piece]));
+    try {
+      for (const [pieceKey, piece] of pieceByKey) await this.storage.set(pieceKey, piece);
+      await this.storage.set(key, JSON.stringify({ pieces: [...pieceByKey.keys()] } satisfies Head));
+    } finally {
+      await this.removeOrphanedPieces(key);
+    }
+  }
+
+  /** A failed write, a killed app or a second tab leaves pieces that would take the outbox's storage quota. */
+  private async removeOrphanedPieces(key: string): Promise<void> {
+    const currentKeys = getPieceKeys(await this.storage.get(key));
+    const orphanedKeys = difference(await this.keysUnder(`${key}#`), currentKeys);
+    await Promise.all(orphanedKeys.map((pieceKey) => this.storage.remove(pieceKey)));
   }
 
   private async read(key: string): Promise<unknown> {
@@ -81,9 +98,7 @@ export class Shelf {
       const key = this.prefix + encodeURIComponent(name);
       const oldHead = await this.storage.get(key);
       await change(key);
-      if (!oldHead?.startsWith('{"pieces"')) return;
-      const { pieces } = JSON.parse(oldHead) as { pieces: string[] };
-      await Promise.all(pieces.map((piece) => this.storage.remove(piece)));
+      await Promise.all(getPieceKeys(oldHead).map((piece) => this.storage.remove(piece)));
     });
   }
 

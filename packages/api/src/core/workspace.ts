@@ -52,12 +52,17 @@ export class Workspace {
     });
     this.outbox = new Outbox(storage, `${owner}/outbox/`, {
       send: (entry) => sending.mutate(entry),
-      onSent: (entry) => this.reads.absorb(entry).then(() => this.refreshAfter(entry.route)),
+      onSent: async (entry) => {
+        // The server has the write, so a pending rule that throws must not keep it queued.
+        await this.reads.absorb(entry).catch((error: unknown) => crashes.record(error));
+        this.refreshAfter(entry.route);
+      },
       onRefused: (entry) => this.refreshAfter(entry.route),
     });
   }
 
   async open(): Promise<void> {
+    await this.removeOtherOwnersCaches().catch((error: unknown) => this.device.crashes.record(error));
     // A cache that can't be read is only a slower start. An outbox that can't be read must stop it.
     await this.reads.restore().catch((error: unknown) => this.device.crashes.record(error));
     await this.outbox.load();
@@ -121,6 +126,14 @@ export class Workspace {
     return this.line.connection.getState().online
       ? this.outbox.deliver(entry.id, patienceMs)
       : { sent: false };
+  }
+
+  /** Finishes a wipe that never ran, as when the app was killed during sign-out. */
+  private async removeOtherOwnersCaches(): Promise<void> {
+    const { storage } = this.device;
+    const cacheKeys = (await storage.keys()).filter((key) => /^[^/]+\/(reads|remembered)\//.test(key));
+    const staleKeys = cacheKeys.filter((key) => !key.startsWith(`${ownerOf(this.session())}/`));
+    await Promise.all(staleKeys.map((key) => storage.remove(key)));
   }
 
   private refreshAfter(route: RouteName): void {

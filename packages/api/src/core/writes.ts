@@ -1,6 +1,7 @@
 import type { Draft, Input, Output, RouteName } from "@lambkin/contract";
 import { useStore } from "zustand";
 import { useStanding } from "./context";
+import { explainFailure } from "./failures";
 import type { Delivery } from "./outbox";
 import { sendable, type OutboxEntry, type WriteNote } from "./outbox-entries";
 
@@ -32,6 +33,12 @@ export function useQueuedWrite<Name extends RouteName>(
 export function useDirectWrite<Name extends RouteName>(route: Name): DirectWrite<Name> {
   const { workspace } = useStanding();
   return (draft) => workspace.writeNow(route, draft);
+}
+
+/** The message of the latest 500 response to an entry that is still being retried. */
+export function useServerErrorMessage(entryId: string): string | undefined {
+  const error = useStore(useStanding().workspace.outbox.serverErrors, (errors) => errors[entryId]);
+  return error && explainFailure(error);
 }
 
 export interface OutboxView {

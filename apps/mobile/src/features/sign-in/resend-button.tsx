@@ -15,7 +15,8 @@ export function ResendButton({ sentAt, onPress }: ResendButtonProps): ReactEleme
     return () => clearInterval(timer);
   }, []);
 
-  const left = waitSeconds - Math.max(0, Math.floor((now - sentAt) / 1_000));
+  // The absolute difference, so that a clock that is set back does not freeze the countdown.
+  const left = waitSeconds - Math.floor(Math.abs(now - sentAt) / 1_000);
   return (
     <Button
       variant="text"

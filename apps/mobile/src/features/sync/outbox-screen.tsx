@@ -41,7 +41,7 @@ export function OutboxScreen(): ReactElement {
             />
           }
         >
-          {entry.refusal && <RefusedChange entry={entry} />}
+          <RefusedChange entry={entry} />
         </Row>
       ))}
     </Rows>

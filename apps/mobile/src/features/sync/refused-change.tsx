@@ -1,14 +1,18 @@
-import { isEntryFor, useOutbox, type OutboxEntry } from "@lambkin/api";
+import { isEntryFor, useOutbox, useServerErrorMessage, type OutboxEntry } from "@lambkin/api";
 import { Button, Callout } from "@lambkin/ui";
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { UnsentCareConflict } from "../../components/unsent-care-conflict";
 
 /** Why the server said no, and the way forward. */
-export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactElement {
+export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactNode {
   const { retry } = useOutbox();
+  const serverErrorMessage = useServerErrorMessage(entry.id);
+  const message = entry.refusal?.detail ?? serverErrorMessage;
+  if (!message) return null;
+
   const reason = (
     <>
-      <Callout tone="alarm" icon="alert-circle" text={entry.refusal?.detail ?? ""} />
+      <Callout tone="alarm" icon="alert-circle" text={message} />
       <Button
         variant="quiet"
         size="small"
@@ -18,7 +22,7 @@ export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactElement {
       />
     </>
   );
-  return isEntryFor("updatePerson", entry) ? (
+  return entry.refusal && isEntryFor("updatePerson", entry) ? (
     <UnsentCareConflict entry={entry}>{reason}</UnsentCareConflict>
   ) : (
     reason
