@@ -1,10 +1,15 @@
 # From the repository's root: docker compose --env-file .env -f infra/compose.yaml up -d --build
 name: lambkin
 
+# Docker's default driver never rotates a log, and a full disk stops PostgreSQL.
+x-service: &service
+  restart: unless-stopped
+  logging: { driver: local }
+
 services:
   database:
+    <<: *service
     image: postgres:15
-    restart: unless-stopped
     environment:
       POSTGRES_USER: lambkin
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
@@ -15,9 +20,11 @@ services:
       interval: 5s
 
   server:
+    <<: *service
     build: { context: .., dockerfile: infra/Dockerfile }
-    restart: unless-stopped
     init: true
+    # A mail in flight can outlast the default of 10 s.
+    stop_grace_period: 40s
     env_file: ../.env
     environment:
       DATABASE_URL: postgres://lambkin:${POSTGRES_PASSWORD}@database/lambkin
@@ -29,8 +36,8 @@ services:
       database: { condition: service_healthy }
 
   caddy:
+    <<: *service
     image: caddy:2
-    restart: unless-stopped
     environment:
       PUBLIC_URL: ${PUBLIC_URL}
     ports: ["80:80", "443:443"]
