@@ -75,7 +75,6 @@ test("a change that always gets a 500 shows its reference, and later changes pas
 
   await shown(page, "1 change waiting").click();
   await expect(shown(page, "Reference 1a2b3c4d")).toBeVisible();
-  await page.screenshot({ path: "/tmp/fnd/500.png" });
 });
 
 test("a captive portal's 200 response does not count as a saved change", async ({ open, ministry }) => {

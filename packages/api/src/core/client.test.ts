@@ -59,7 +59,7 @@ async function signOutInOtherTab(services) {
 
 test("a tab follows another tab's offline sign-out when it returns to the foreground", async () => {
   const tab = await signOutInOtherTab(createServices());
-  tab.resume();
+  tab.standing.getState().workspace.catchUp();
   await vi.advanceTimersByTimeAsync(0);
   expect(tab.standing.getState().session).toBeNull();
 });

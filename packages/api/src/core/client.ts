@@ -40,13 +40,6 @@ export class Client {
     return this.inTurn(async () => this.show(await loadSession(this.services)));
   }
 
-  /** Call this when the app returns to the foreground. */
-  resume(): void {
-    this.reloadSession();
-    // The socket may have died while the app was suspended.
-    this.standing.getState()?.workspace.catchUp();
-  }
-
   stop(): void {
     this.standing.getState()?.workspace.close();
     this.standing.setState(undefined, true);
@@ -117,12 +110,11 @@ export class Client {
     const line = new Line(transport, session?.token, () => {
       if (session) this.expire(session.token).catch((error: unknown) => crashes.record(error));
     });
-    line.connection.subscribe(() => this.reloadSession());
     const latest = (): Session | null => {
       const standing = this.standing.getState();
       return standing?.key === key ? standing.session : session;
     };
-    const workspace = new Workspace(line, this.services, latest);
+    const workspace = new Workspace(line, this.services, latest, () => this.reloadSession());
 
     before?.workspace.close();
     await before?.workspace.wipe();

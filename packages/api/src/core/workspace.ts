@@ -39,6 +39,8 @@ export class Workspace {
     readonly line: Line,
     private readonly device: DeviceServices,
     private readonly session: () => Session | null,
+    /** Runs on every reconnect and return to the foreground. */
+    private readonly onCatchUp: () => void,
   ) {
     const { storage, crashes } = device;
     const owner = ownerOf(session());
@@ -78,6 +80,7 @@ export class Workspace {
   }
 
   catchUp(): void {
+    this.onCatchUp();
     this.outbox.drain();
     this.reads.refresh();
   }
