@@ -1,4 +1,3 @@
-import { randomUUID as uuid } from "node:crypto";
 import { shiftDate } from "@lambkin/domain";
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
