@@ -2,11 +2,12 @@ import type { Output } from "@lambkin/contract";
 import { familyName, familySearchText, fold } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { gt, sql } from "drizzle-orm";
-import { chunk, keyBy, uniq } from "es-toolkit";
+import { chunk, difference, keyBy, uniq } from "es-toolkit";
+import { bulkInsert } from "../database/bulk-insert";
 import { Database } from "../database/database";
 import { anyId, ownRows, type Scope } from "../database/scope";
 import { Changes } from "../live/changes";
-import { directoryEntries } from "./directory.tables";
+import { directoryEntries, directoryRevisions } from "./directory.tables";
 import { FamilyRecords } from "./family-records";
 
 const pageSize = 500;
@@ -34,18 +35,19 @@ export class Directory {
   }
 
   async changesSince(scope: Scope, since: number): Promise<Output<"syncDirectory">> {
-    const { familyId, revision, removed } = directoryEntries;
+    const { familyId, revision } = directoryRevisions;
     const entries = await this.db.orm
-      .select({ familyId, revision, removed })
-      .from(directoryEntries)
-      .where(ownRows(scope, directoryEntries, gt(revision, since)))
+      .select({ familyId, revision })
+      .from(directoryRevisions)
+      .where(ownRows(scope, directoryRevisions, gt(revision, since)))
       .orderBy(revision)
       .limit(pageSize);
-    const idsOf = (gone: boolean): string[] =>
-      entries.filter((it) => it.removed === gone).map((it) => it.familyId);
+    const changedIds = entries.map((entry) => entry.familyId);
+    const items = await this.records.load(scope, changedIds);
+    const existingIds = items.map((family) => family.id);
     return {
-      items: await this.records.load(scope, idsOf(false)),
-      removedIds: idsOf(true),
+      items,
+      removedIds: difference(changedIds, existingIds),
       revision: entries.at(-1)?.revision ?? since,
       epoch: await this.getEpoch(),
       more: entries.length === pageSize,
@@ -58,7 +60,7 @@ export class Directory {
    */
   private async getEpoch(): Promise<string> {
     const { rows } = await this.db.orm.execute<{ epoch: string }>(
-      sql`select md5(pg_postmaster_start_time()::text || 'directory_entries'::regclass::oid) as epoch`,
+      sql`select md5(pg_postmaster_start_time()::text || 'directory_revisions'::regclass::oid) as epoch`,
     );
     return rows[0]?.epoch ?? "";
   }
@@ -72,10 +74,17 @@ export class Directory {
       const sortKey = [...fold(name)].slice(0, 200).join("");
       return { ministryId: scope.ministry.id, familyId, removed: !people, name, sortKey, searchText };
     });
-    // A new row takes the next revision.
-    await this.db.orm
-      .delete(directoryEntries)
-      .where(ownRows(scope, directoryEntries, anyId(directoryEntries.familyId, familyIds)));
-    await this.db.insertAll(directoryEntries, entries);
+    const revisions = familyIds.map((familyId) => ({ ministryId: scope.ministry.id, familyId }));
+    await Promise.all([
+      // The `where` skips unchanged entries, whose GIN index writes would be most of a bulk edit's time.
+      this.db.orm.execute(sql`${bulkInsert(directoryEntries, entries)}
+        on conflict (ministry_id, family_id) do update
+        set removed = excluded.removed, name = excluded.name,
+          sort_key = excluded.sort_key, search_text = excluded.search_text
+        where ${directoryEntries} is distinct from excluded`),
+      // Each proposed row takes the next revision from the identity column.
+      this.db.orm.execute(sql`${bulkInsert(directoryRevisions, revisions)}
+        on conflict (ministry_id, family_id) do update set revision = excluded.revision`),
+    ]);
   }
 }

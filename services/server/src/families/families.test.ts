@@ -23,7 +23,7 @@ async function tablesHolding(text) {
   const selects = tables.map(
     ({ tablename: it }) => `select '${it}' as name from ${it} t where t::text like $1`,
   );
-  return (await site.query(selects.join(" union "), [`%${text}%`])).map((row) => row.name);
+  return (await site.query(`${selects.join(" union ")} order by name`, [`%${text}%`])).map((row) => row.name);
 }
 
 describe("editing", () => {
@@ -155,7 +155,7 @@ describe("deleting", () => {
     await admin.deleteFamily({ id: familyId });
     for (const trace of [rosa.id, rosa.email, mia.id, "Kiwi"])
       expect(await tablesHolding(trace), trace).toEqual([]);
-    expect(await tablesHolding(familyId)).toEqual(["directory_entries"]);
+    expect(await tablesHolding(familyId)).toEqual(["directory_entries", "directory_revisions"]);
     expect(await admin.syncDirectory()).toMatchObject({ items: [], removedIds: [familyId] });
   });
 
