@@ -2,7 +2,7 @@ import type { Family, Person, PickupAdult } from "@lambkin/contract";
 import { fullName } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq, getTableColumns, sql } from "drizzle-orm";
-import { groupBy, omit } from "es-toolkit";
+import { groupBy, mapValues, omit } from "es-toolkit";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
 import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
@@ -27,6 +27,9 @@ const personColumns = {
     from ${pickupAdults} where kid_id = ${people.id} order by created_at)`,
 };
 
+/** Aliased to their keys, so that the driver's rows can skip Drizzle's mapping, which is slow for each cell. */
+const aliasedPersonColumns = mapValues(personColumns, (column, key) => sql`${column}`.as(key));
+
 @Injectable()
 export class FamilyRecords {
   constructor(private readonly db: Database) {}
@@ -35,19 +38,20 @@ export class FamilyRecords {
   async load(scope: Scope, familyIds?: readonly string[]): Promise<Family[]> {
     if (familyIds?.length === 0) return [];
     const { orm } = this.db;
-    const rows = await orm
+    const familiesQuery = orm
       .select({ ...getTableColumns(families), photoKey: photos.id })
       .from(families)
       .leftJoin(photos, eq(photos.familyId, families.id))
       .where(ownRows(scope, families, familyIds && anyId(families.id, familyIds)));
-    const everyone = await orm
-      .select(personColumns)
+    const peopleQuery = orm
+      .select(aliasedPersonColumns)
       .from(people)
       .leftJoin(members, eq(members.id, people.portalMemberId))
       .leftJoin(photos, eq(photos.personId, people.id))
       .where(ownRows(scope, people, familyIds && anyId(people.familyId, familyIds)))
       .orderBy(desc(people.kind), people.position);
-    const byFamily = groupBy(everyone, (person) => person.familyId);
+    const [rows, peopleResult] = await Promise.all([familiesQuery, orm.execute<Person>(peopleQuery)]);
+    const byFamily = groupBy(peopleResult.rows, (person) => person.familyId);
     return rows.map((row) => ({ ...row, archived: row.archivedAt !== null, people: byFamily[row.id] ?? [] }));
   }
 
