@@ -6,6 +6,7 @@ import { chunk, uniqBy } from "es-toolkit";
 import { Addresses } from "../addresses";
 import type { MemberCaller } from "../auth/caller";
 import { Sessions } from "../auth/sessions";
+import { bulkInsert } from "../database/bulk-insert";
 import { Database } from "../database/database";
 import { anyId, ownRows } from "../database/scope";
 import { Directory } from "../families/directory";
@@ -48,7 +49,11 @@ export class InvitesService {
     let invitees: Invitee[] = [];
     await this.directory.edit(caller, async () => {
       invitees = await this.notYetInvited(caller, parentIds);
-      for (const batch of chunk(invitees, 500)) await this.admit(caller, batch);
+      const batches = chunk(invitees, 1_000);
+      for (const batch of batches) await this.upsertMembers(caller, batch);
+      // With statistics from before the insert, each foreign key check below would scan all of `members`.
+      await this.db.orm.execute(sql`analyze (skip_locked) ${members}`);
+      for (const batch of batches) await this.linkMembers(caller, batch);
       await this.mail.addBatch(
         invitees.map(({ email }) => invitationLetter(email, caller, this.addresses.publicUrl)),
       );
@@ -60,7 +65,8 @@ export class InvitesService {
   private async inviteParent(caller: MemberCaller, person: PersonRow): Promise<void> {
     if (!canBeInvited(person))
       throw invalidField("email", "The portal is for current parents who have an email.");
-    await this.admit(caller, [person]);
+    await this.upsertMembers(caller, [person]);
+    await this.linkMembers(caller, [person]);
     await this.mail.add(invitationLetter(person.email, caller, this.addresses.publicUrl));
   }
 
@@ -83,22 +89,21 @@ export class InvitesService {
     );
   }
 
-  private async admit(caller: MemberCaller, parents: Invitee[]): Promise<void> {
-    const { orm } = this.db;
-    const ministryId = caller.ministry.id;
-    await orm
-      .insert(members)
-      .values(
-        parents.map((it) => ({ ministryId, email: it.email, name: fullName(it), role: "parent" as const })),
-      )
-      // A volunteer who is a parent stays one member, with their role and name untouched.
-      .onConflictDoUpdate({
-        target: [members.email, members.ministryId],
-        set: { name: sql`excluded.name` },
-        setWhere: eq(members.role, "parent"),
-      });
+  /** A volunteer who is a parent stays one member, with their role and name untouched. */
+  private async upsertMembers({ ministry }: MemberCaller, parents: Invitee[]): Promise<void> {
+    const rows = parents.map((parent) => ({
+      ministryId: ministry.id,
+      email: parent.email,
+      name: fullName(parent),
+      role: "parent",
+    }));
+    await this.db.orm.execute(sql`${bulkInsert(members, rows)}
+      on conflict (email, ministry_id) do update set name = excluded.name where ${eq(members.role, "parent")}`);
+  }
 
-    // Joined here and not in SQL: the planner has no statistics for the new members, and picks a quadratic join.
+  private async linkMembers(caller: MemberCaller, parents: Invitee[]): Promise<void> {
+    const { orm } = this.db;
+    // Joined here and not in SQL: without statistics for the new members, the planner picks a quadratic join.
     const accounts = await orm
       .select({ id: members.id, email: members.email })
       .from(members)
