@@ -1,4 +1,4 @@
-import { tooManyPeople, type Input } from "@lambkin/contract";
+import { tooManyPeople, type Family, type Input } from "@lambkin/contract";
 import { bothNotes, limits } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
@@ -49,8 +49,9 @@ export class MovesService {
    */
   async settle(scope: Scope, fromId: string, toId: string): Promise<void> {
     const { orm } = this.db;
-    const from = found(await this.records.load(scope, [fromId]), "family");
-    const to = found(await this.records.load(scope, [toId]), "family");
+    const loadFamily = async (id: string): Promise<Family> =>
+      found(await this.records.load(scope, [id]), "family");
+    const [from, to] = await Promise.all([loadFamily(fromId), loadFamily(toId)]);
     const joined = ownRow(scope, families, toId);
     if (to.people.length > limits.peopleInFamily) throw new Refusal("invalid", tooManyPeople);
     if (to.people.some(({ archived }) => !archived))

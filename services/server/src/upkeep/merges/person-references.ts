@@ -87,16 +87,19 @@ async function recountAnnouncements(orm: Orm, scope: Scope, keptId: string): Pro
     .where(ownRows(scope, announcements, sql`exists (select ${its} and ${eq(parentId, keptId)})`));
 }
 
-/** Makes everything that names one person name the kept one. */
+/** Makes everything that names one person name the kept one. `orm` must be in a transaction. */
 export async function carryOver(orm: Orm, scope: Scope, otherId: string, keptId: string): Promise<void> {
+  const statements: SQL[] = [];
   for (const { column, same, absorb } of personReferences) {
     const [table, person] = [column.table, sql.identifier(snakeCase(column.name))];
     const others = sql`other.ministry_id = ${scope.ministry.id} and other.${person} = ${otherId}`;
     const twins = sql`${others} and kept.${person} = ${keptId} and ${same}`;
-    if (absorb) await orm.execute(sql`update ${table} kept set ${absorb} from ${table} other where ${twins}`);
-    if (same) await orm.execute(sql`delete from ${table} other using ${table} kept where ${twins}`);
-    await orm.execute(sql`update ${table} other set ${person} = ${keptId} where ${others}`);
+    if (absorb) statements.push(sql`update ${table} kept set ${absorb} from ${table} other where ${twins}`);
+    if (same) statements.push(sql`delete from ${table} other using ${table} kept where ${twins}`);
+    statements.push(sql`update ${table} other set ${person} = ${keptId} where ${others}`);
   }
+  // The transaction's connection pipelines the statements, and runs them in this order.
+  await Promise.all(statements.map((statement) => orm.execute(statement)));
   await orm
     .update(checkIns)
     .set({
