@@ -12,4 +12,6 @@ ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:3000/api/v1/health').then((it) => process.exit(it.ok ? 0 : 1))"]
-CMD ["node", "services/server/dist/main.js"]
+# Keep these options equal to those of the `start` script in package.json.
+ENV MALLOC_ARENA_MAX=2
+CMD ["node", "--enable-source-maps", "--heap-growing-percent=30", "services/server/dist/main.js"]

@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { clientFor } from "@lambkin/server/test/client";
@@ -8,6 +9,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 export const productionEntry = fileURLToPath(new URL("../../services/server/dist/main.js", import.meta.url));
+const rootPackage = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url), "utf8"));
 
 async function startMailSink() {
   const [mails, port] = [[], await getPort()];
@@ -32,7 +34,10 @@ async function startMailSink() {
 export async function startProduction(databaseUrl, env = {}) {
   const [sink, port] = [await startMailSink(), await getPort()];
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [productionEntry], {
+  // The script ends in `exec`, so the child's pid is the server's, and signals reach it directly.
+  const child = spawn(rootPackage.scripts.start, {
+    shell: true,
+    cwd: new URL("../..", import.meta.url),
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       ...process.env,
