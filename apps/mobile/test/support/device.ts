@@ -1,5 +1,5 @@
 /** With Android's limit: a value over 2 MB is saved, and then can't be read. */
-export function memoryStorage(values = new Map()) {
+function memoryStorage(values = new Map()) {
   return {
     values,
     async get(key) {

@@ -20,7 +20,7 @@ export function asCalendarDay(date: LocalDate): Date {
   return parseISO(`${date}T12:00`);
 }
 
-export function fromCalendarDay(day: Date): LocalDate {
+function fromCalendarDay(day: Date): LocalDate {
   return lightFormat(day, "yyyy-MM-dd");
 }
 
