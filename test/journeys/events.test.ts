@@ -106,3 +106,21 @@ test("cancelling an event says how much attendance will stop counting", async ({
   await change(page, "Sunday · 9:00 AM", "Cancel event");
   await expect(shown(page, "1 kid check-in will stop counting toward streaks.")).toBeVisible();
 });
+
+test("Home shows a new event whose attendance was requested before the event was saved", async ({
+  open,
+  ministry,
+}) => {
+  await ministry.addEventType();
+  await ministry.addRoom();
+  const page = await open(ministry.adminEmail);
+  const attendanceNotFound = page.waitForResponse(
+    (response) => response.url().endsWith("/attendance") && response.status() === 404,
+  );
+  await page.route("**/event-plans", (route) => attendanceNotFound.then(() => route.continue()));
+  await page.getByRole("button", { name: "Plan an event" }).click();
+  await button(page, "Create event").click();
+  await heading(page, "Events").waitFor();
+  await page.getByRole("link", { name: "Home" }).click();
+  await expect(page.getByRole("group", { name: "Sunday · 9:00 AM" })).toContainText("Room A");
+});

@@ -1,6 +1,7 @@
 import { specOf, type Change } from "@lambkin/contract";
 import { QueryClient, type Query } from "@tanstack/react-query";
 import { delay, noop } from "es-toolkit";
+import { isRefusal } from "./failures";
 import type { OutboxEntry } from "./outbox-entries";
 import { definitionOf, withWrite, type ReadKey } from "./read-definitions";
 import type { Shelf } from "./shelf";
@@ -66,6 +67,7 @@ export class ReadCache {
   /** Makes a sent write part of the cached data, so that it doesn't blink out before the refetch lands. */
   async absorb(entry: OutboxEntry): Promise<void> {
     for (const query of this.queries.getQueryCache().getAll()) {
+      void this.retryNotFound(query);
       const queryKey = keyOf(query);
       if (query.state.data === undefined || !definitionOf(queryKey[0])?.pending?.[entry.route]) continue;
       // An answer already on its way may be from before the write.
@@ -75,6 +77,12 @@ export class ReadCache {
       if (written !== data) this.queries.setQueryData(queryKey, written, { updatedAt });
       void this.refetch(query);
     }
+  }
+
+  /** A read can reach the server before the queued write that creates its record, and get a 404. */
+  private async retryNotFound(query: Query): Promise<void> {
+    await query.promise?.catch(noop);
+    if (isRefusal(query.state.error, "not_found")) await this.refetch(query);
   }
 
   private save(query: Query): void {
