@@ -16,3 +16,6 @@ export const textSteps = {
   "kiosk-heading": { size: 44, line: 52 },
   "kiosk-title": { size: 64, line: 72 },
 } as const;
+
+/** Upper limits on the system font scale. `display` is for steps of 32 and up, which are already large. */
+export const maxFontScales = { text: 1.6, display: 1.1 } as const;

@@ -1,4 +1,4 @@
-import type { ColorName } from "@lambkin/theme";
+import { maxFontScales, type ColorName } from "@lambkin/theme";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
@@ -27,6 +27,15 @@ const styles = StyleSheet.create({ titleFont: { fontVariant: ["lining-nums"] } }
 
 export type TextVariant = keyof typeof variants;
 
+const displayVariants = new Set<TextVariant>([
+  "title",
+  "bigFigure",
+  "kioskTitle",
+  "kioskHeading",
+  "kioskFigure",
+  "kioskCode",
+]);
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Ink, or soft for `small` and `caps`, unless given. */
@@ -37,7 +46,7 @@ export function Text({ variant = "body", color, className, style, ...props }: Te
   const ink = color ?? (variant === "small" || variant === "caps" ? "soft" : "ink");
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={displayVariants.has(variant) ? maxFontScales.display : maxFontScales.text}
       {...props}
       style={variants[variant].includes("font-title") ? [styles.titleFont, style] : style}
       className={clsx(variants[variant], `text-${ink}`, className)}

@@ -21,7 +21,7 @@ const commonShortcuts = [
 export function Shortcuts(): ReactElement {
   const navigator = useNavigator();
   return (
-    <View className="flex-row gap-2.5">
+    <View className="-mx-1.5 flex-row">
       {[useMay("addKiosk") ? kioskShortcut : myKidsShortcut, ...commonShortcuts].map(
         ({ label, screen, icon, tone }) => (
           <Touchable
@@ -30,10 +30,10 @@ export function Shortcuts(): ReactElement {
             onPress={() => navigator.navigate(screen)}
             className="flex-1 gap-1 rounded-card"
           >
-            <View className={`h-16 items-center justify-center rounded-card bg-${tones[tone].wash}`}>
+            <View className={`mx-1.5 h-16 items-center justify-center rounded-card bg-${tones[tone].wash}`}>
               <Icon name={icon} color={tones[tone].ink} size={26} />
             </View>
-            <Text variant="smallStrong" maxFontSizeMultiplier={1.15} className="text-center">
+            <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} className="text-center">
               {label}
             </Text>
           </Touchable>

@@ -28,7 +28,7 @@ function PhoneBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
   return (
     <View className="flex-1 gap-0.5">
       <View className="flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1">
+        <Text variant="strong" className="min-w-0 flex-1">
           {fullName(kid)}
         </Text>
         <CurrentStreak streak={streak} />

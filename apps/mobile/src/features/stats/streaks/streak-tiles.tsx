@@ -43,7 +43,7 @@ export function StreakTiles({ kids, chosen, onChoose }: StreakTilesProps): React
               `bg-${wash}`,
             )}
           >
-            <Text variant="bigFigure" color={ink} maxFontSizeMultiplier={1.1}>
+            <Text variant="bigFigure" color={ink}>
               {count}
             </Text>
             <View className="wide:flex-1">

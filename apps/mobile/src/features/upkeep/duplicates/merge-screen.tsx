@@ -56,7 +56,7 @@ export function MergePage({ people, onDone }: MergePageProps): ReactElement {
       narrow
       title="Same person?"
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="quiet"
             label="Not the same"
