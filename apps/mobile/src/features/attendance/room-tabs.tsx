@@ -16,15 +16,17 @@ export function chosenRoom(rooms: readonly Room[], roomId?: string): Room | unde
 }
 
 export function RoomTabs({ rooms, room, withoutAll, onChange }: RoomTabsProps): ReactElement {
+  const tabs = rooms.length > 1 && !withoutAll ? [undefined, ...rooms] : rooms;
+  const selectedIndex = tabs.findIndex((tab) => tab?.id === room?.id);
   return (
     <View role="tablist" aria-label="Rooms">
-      <ChipRow>
-        {(rooms.length > 1 && !withoutAll ? [undefined, ...rooms] : rooms).map((tab) => (
+      <ChipRow selectedIndex={selectedIndex}>
+        {tabs.map((tab, index) => (
           <Chip
             key={tab?.id ?? "all"}
             role="tab"
             label={tab?.name ?? "All rooms"}
-            selected={tab?.id === room?.id}
+            selected={index === selectedIndex}
             onPress={() => onChange(tab?.id)}
           />
         ))}

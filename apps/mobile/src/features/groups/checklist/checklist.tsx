@@ -128,7 +128,7 @@ export function Checklist({ frame, group, item, tickOf, tools, onChoose }: Check
             {wide ? (
               <GridHead {...{ checklist, columns, onChoose }}>{tiles}</GridHead>
             ) : (
-              <ChipRow isLastSelected={item === checklist.at(-1)}>{tiles}</ChipRow>
+              <ChipRow selectedIndex={columns.indexOf(item)}>{tiles}</ChipRow>
             )}
           </>
         }
