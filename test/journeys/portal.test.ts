@@ -143,7 +143,7 @@ test("a parent's message counts as unread until staff open it", async ({ open, m
 
   await expect(tab(admin, "Messages")).toContainText("1");
   await admin.getByRole("tab", { name: "Portal · 1" }).click();
-  await admin.getByRole("radio", { name: "Conversations · 1" }).click();
+  await expect(admin.getByRole("radio", { name: "Conversations · 1" })).toBeChecked();
   await admin.getByRole("button", { name: "Rosa Alvarez" }).click();
   await expect(bubble(page, "club tonight")).toContainText("Read");
 });

@@ -1,19 +1,26 @@
 import { useMay, useRemembered, useThreadsQuery } from "@lambkin/api";
 import { Chip, ChipRow, type PageFrameProps } from "@lambkin/ui";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { AnnouncementList } from "./announcement-list";
 import { ThreadList } from "./thread-list";
 
 export function PortalTab(frame: PageFrameProps): ReactElement {
-  const [threads = false, showThreads] = useRemembered<boolean>("portal-shows-threads");
+  const [prefersThreads = false, setPrefersThreads] = useRemembered<boolean>("portal-shows-threads");
   const unread = useThreadsQuery().data?.unread;
+  // Unread messages decide only the initial list, so one that arrives later doesn't switch it.
+  const [threads, setThreads] = useState(prefersThreads || Boolean(unread));
   if (!useMay("listThreads")) return <AnnouncementList {...frame} />;
+
+  function showThreads(isVisible: boolean): void {
+    setThreads(isVisible);
+    void setPrefersThreads(isVisible);
+  }
 
   const Shown = threads ? ThreadList : AnnouncementList;
   const pinned = (
     <>
       {frame.pinned}
-      <ChipRow>
+      <ChipRow selectedIndex={threads ? 1 : 0}>
         <Chip role="radio" label="Announcements" selected={!threads} onPress={() => showThreads(false)} />
         <Chip
           role="radio"
