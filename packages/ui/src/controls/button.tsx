@@ -12,6 +12,8 @@ const variants = {
   main: { box: "bg-clay", ink: "on-clay" },
   outline: { box: "border-2 border-clay", ink: "clay" },
   quiet: { box: "bg-well", ink: "ink" },
+  /** `quiet` for a tinted background, such as a `Callout`. */
+  onTint: { box: "bg-card", ink: "ink" },
   text: { box: "", ink: "clay" },
   danger: { box: "bg-alarm-wash", ink: "alarm" },
   dashed: { box: "border-2 border-dashed border-edge", ink: "soft" },

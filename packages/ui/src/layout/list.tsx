@@ -51,7 +51,8 @@ export function List<Item>({
       // Otherwise a row added at the top lands out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View className={clsx(column, "gap-3 pt-2", before ? "pb-3" : "")}>{before}</View>}
-      ListEmptyComponent={<View className={column}>{empty}</View>}
+      contentContainerStyle={items.length === 0 ? { flexGrow: 1 } : undefined}
+      ListEmptyComponent={<View className={clsx(column, "grow")}>{empty}</View>}
       ListFooterComponent={<View className={clsx(column, "gap-3 pb-4 pt-3")}>{after}</View>}
       renderItem={({ item, index }) => (
         <View className={clsx(column, !joined && "pb-2")}>

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -29,7 +30,11 @@ const config: ToastConfig = {
     isVisible && (
       <View
         role="status"
-        className={`pointer-events-none mx-5 max-w-md flex-row items-center gap-2 rounded-card px-4 py-3 shadow-lg bg-${tone}-wash`}
+        className={clsx(
+          `pointer-events-none mx-5 max-w-md flex-row items-center gap-2 rounded-card px-4 py-3 shadow-lg bg-${tone}-wash`,
+          // Clears the sync bar, which is visible whenever a write is queued.
+          tone === "honey" && "mt-9",
+        )}
       >
         <Icon name={icons[tone]} color={tone} />
         <Text variant="smallStrong" color={tone} className="shrink">

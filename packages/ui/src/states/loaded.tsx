@@ -23,6 +23,8 @@ export interface LoadedProps<Data> {
   query: Loadable<Data>;
   /** `page` brings its own page, with a way back. `section` is small, for one part of a page. */
   as?: "page" | "section";
+  /** With `as="page"`, the page title while there is no data. */
+  title?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -41,7 +43,7 @@ function NotLoaded({
   const look = failures[failure.kind];
   const again = failure.kind !== "gone" && (
     <Button
-      variant="quiet"
+      variant={small ? "onTint" : "quiet"}
       size="small"
       label="Try again"
       busy={refreshing}
@@ -61,8 +63,8 @@ function NotLoaded({
 }
 
 /** Loading, offline and failed, written once. Cached data stays on show through all three. */
-export function Loaded<Data>({ query, as, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({ query, as, title = "", children }: LoadedProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   const state = <NotLoaded query={query} as={as} />;
-  return as === "page" ? <Page title="">{state}</Page> : state;
+  return as === "page" ? <Page title={title}>{state}</Page> : state;
 }

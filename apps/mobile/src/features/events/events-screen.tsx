@@ -2,6 +2,7 @@ import { useEventsQuery, useLatestEventsQuery, useMay } from "@lambkin/api";
 import { localDate } from "@lambkin/contract";
 import { counted, formatDate, monthOf, type LocalDate } from "@lambkin/domain";
 import { Button, Chip, IconButton, Loaded, Page, useIsWide } from "@lambkin/ui";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useClock } from "../../components/use-clock";
@@ -20,6 +21,8 @@ export function EventsScreen({ route, navigation }: ScreenProps<"Events">): Reac
   const choose = (date?: LocalDate): void => navigation.setParams({ date });
   const add = useMay("planEvents") ? () => navigation.navigate("NewEvent", { date: day }) : undefined;
   const held = query.data?.filter(({ cancelled }) => !cancelled);
+  // The failure goes above the grid, which would otherwise look like a month with no events.
+  const hasFailed = query.data === undefined && query.failure !== undefined;
 
   return (
     <Page
@@ -39,7 +42,9 @@ export function EventsScreen({ route, navigation }: ScreenProps<"Events">): Reac
         </>
       }
     >
-      <View className="gap-3 wide:flex-row wide:items-start wide:gap-5">
+      <View
+        className={clsx("gap-3 wide:flex-row wide:items-start wide:gap-5", hasFailed && "flex-col-reverse")}
+      >
         <View className="wide:flex-1">
           <MonthCalendar day={day} today={today} events={query.data ?? []} onChoose={choose} />
         </View>

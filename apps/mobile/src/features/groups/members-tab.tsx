@@ -12,8 +12,14 @@ import { groupLooks } from "./group-words";
 import { MembersPicker } from "./members-picker";
 import { NoMatchingMembers, useMemberSearch } from "./member-search";
 
-function Nobody({ group }: { group: GroupView }): ReactElement {
+function EmptyMembers({ group, onAdd }: { group: GroupView; onAdd?: () => void }): ReactElement {
   if (group.members.length > 0) return <NoMatchingMembers />;
+  if (group.kind === "managed" && onAdd)
+    return (
+      <EmptyState title="Nobody here yet" message={`Choose the ${group.audience} who belong in this group.`}>
+        <Button icon="person-add-outline" label={`Add ${group.audience}`} onPress={onAdd} />
+      </EmptyState>
+    );
   if (group.kind === "managed")
     return (
       <EmptyState title="Nobody here yet" message={`An admin chooses the ${group.audience} in this group.`} />
@@ -38,7 +44,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
   const mayEdit = useMay("updateGroup");
   const { matchingMembers, searchField, isSearching } = useMemberSearch(group.members);
   const [picking, setPicking] = useState(false);
-  const { id: groupId, kind, audience, members } = group;
+  const { id: groupId, kind, members } = group;
   const { tone } = groupLooks[kind];
   const small = { variant: "quiet", size: "small", className: "grow" } as const;
 
@@ -51,7 +57,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
           </Text>
         </Card>
       )}
-      {mayEdit && (
+      {mayEdit && (kind === "smart" || members.length > 0) && (
         <View className="flex-row flex-wrap gap-2">
           {kind === "smart" ? (
             <Button
@@ -64,7 +70,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
             <Button
               {...small}
               icon="person-add-outline"
-              label={members.length > 0 ? "Add or remove" : `Add ${audience}`}
+              label="Add or remove"
               onPress={() => setPicking(true)}
             />
           )}
@@ -93,7 +99,7 @@ export function MembersTab({ frame, group, onReport }: MembersTabProps): ReactEl
             onPress={() => navigator.navigate("Person", { personId: person.id })}
           />
         )}
-        empty={<Nobody group={group} />}
+        empty={<EmptyMembers group={group} onAdd={mayEdit ? () => setPicking(true) : undefined} />}
         footer={
           textParents &&
           !isSearching &&

@@ -18,7 +18,7 @@ export function LatestOnlyNotice({
       text={offline ? "Older ones will load when you're back online." : failure.message}
     >
       {!offline && (
-        <Button variant="quiet" size="small" label="Try again" className="self-start" onPress={retry} />
+        <Button variant="onTint" size="small" label="Try again" className="self-start" onPress={retry} />
       )}
     </Callout>
   );

@@ -49,6 +49,7 @@ export function AttendanceHistory({ kid }: { kid: Person }): ReactElement {
   const navigator = useNavigator();
   const { nameOf } = useSetup();
   const { now, today, timezone } = useClock();
+  const query = useKidHistoryQuery(kid.id);
 
   const visitRow = (visit: KidVisit): ReactElement => (
     <Row
@@ -65,21 +66,27 @@ export function AttendanceHistory({ kid }: { kid: Person }): ReactElement {
     />
   );
 
+  if (!query.data) {
+    return (
+      <Section title="Attendance">
+        <Loaded query={query} as="section">
+          {() => null}
+        </Loaded>
+      </Section>
+    );
+  }
+  const { visits, notes } = query.data;
   return (
-    <Loaded query={useKidHistoryQuery(kid.id)} as="section">
-      {({ visits, notes }) => (
-        <>
-          <Latest title="Attendance" items={visits} keyOf={(visit) => visit.eventId} renderItem={visitRow} />
-          {notes.length > 0 && (
-            <Latest
-              title="Check-in record"
-              items={notes}
-              keyOf={(note) => note.id}
-              renderItem={(note) => <NoteRow note={note} />}
-            />
-          )}
-        </>
+    <>
+      <Latest title="Attendance" items={visits} keyOf={(visit) => visit.eventId} renderItem={visitRow} />
+      {notes.length > 0 && (
+        <Latest
+          title="Check-in log"
+          items={notes}
+          keyOf={(note) => note.id}
+          renderItem={(note) => <NoteRow note={note} />}
+        />
       )}
-    </Loaded>
+    </>
   );
 }

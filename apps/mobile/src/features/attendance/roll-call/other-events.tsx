@@ -16,7 +16,7 @@ function OtherEvent({ eventId }: { eventId: string }): ReactNode {
       text={`${counted(kidsIn(roster), "kid is", "kids are")} checked in to ${roster.name}.`}
     >
       <Button
-        variant="quiet"
+        variant="onTint"
         size="small"
         label="Open that roll call"
         className="self-start"

@@ -91,7 +91,7 @@ function RollCallPage({
 
 export function RollCallScreen(screen: ScreenProps<"RollCall">): ReactElement {
   return (
-    <Loaded query={useRoster(screen.route.params.eventId)} as="page">
+    <Loaded query={useRoster(screen.route.params.eventId)} as="page" title="Roll call">
       {(roster) => <RollCallPage {...screen} roster={roster} />}
     </Loaded>
   );

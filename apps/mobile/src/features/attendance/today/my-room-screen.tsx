@@ -25,7 +25,7 @@ function UnlessServing({ event, children }: { event: MinistryEvent; children: Re
     if (roomId) navigator.replace("Room", { eventId: event.id, roomId });
   }, [navigator, event.id, roomId]);
   return (
-    <Loaded query={query} as="page">
+    <Loaded query={query} as="page" title="My room">
       {() => !roomId && children}
     </Loaded>
   );
@@ -33,16 +33,16 @@ function UnlessServing({ event, children }: { event: MinistryEvent; children: Re
 
 export function MyRoomScreen(): ReactElement {
   return (
-    <Loaded query={useToday()} as="page">
+    <Loaded query={useToday()} as="page" title="My room">
       {({ events }) =>
         events.reduceRight(
           (otherwise, event) => <UnlessServing event={event}>{otherwise}</UnlessServing>,
           <Page narrow title="My room">
-            {events.length > 0 && (
-              <Text color="soft">
-                Choose your room. Tap “I'm serving here” inside, and it opens by itself next time.
-              </Text>
-            )}
+            <Text color="soft">
+              {events.length > 0
+                ? "Choose your room. Tap “I'm serving here” inside, and it opens by itself next time."
+                : "During an event, this is where you see who is on the way to your room, and check kids out."}
+            </Text>
             <TodayEvents />
           </Page>,
         )

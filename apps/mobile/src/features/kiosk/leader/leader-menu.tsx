@@ -30,7 +30,7 @@ export function LeaderMenu({ onOpen }: { onOpen: (page: LeaderPage) => void }): 
               text={entry.refusal.detail}
             >
               <Button
-                variant="quiet"
+                variant="onTint"
                 size="small"
                 label="Send again"
                 className="self-start"

@@ -13,7 +13,7 @@ export function KioskSetupScreen({ navigation }: ScreenProps<"KioskSetup">): Rea
   const query = useEventsQuery(kioskCalendar(clock.today));
 
   return (
-    <Loaded query={query} as="page">
+    <Loaded query={query} as="page" title="Kiosk">
       {(all) => {
         const events = all
           .filter((event) => canStillOpen(event, clock))

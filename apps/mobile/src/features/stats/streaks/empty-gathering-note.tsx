@@ -18,7 +18,7 @@ function CancelButton({ first, events }: CancelButtonProps): ReactElement {
     toast("Cancelled. You can restore it from the calendar.");
   }
   return (
-    <Button variant="quiet" size="small" label="Mark it cancelled" className="self-start" onPress={cancel} />
+    <Button variant="onTint" size="small" label="Mark it cancelled" className="self-start" onPress={cancel} />
   );
 }
 

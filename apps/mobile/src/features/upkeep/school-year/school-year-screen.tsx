@@ -28,7 +28,7 @@ function SchoolYear({ kids, last }: { kids: Person[]; last: Promotion | null }):
 export function SchoolYearScreen(): ReactElement {
   const [directory, promotions] = [useDirectoryQuery(), useLastPromotionQuery()];
   return (
-    <Loaded query={allOf({ directory, promotions })} as="page">
+    <Loaded query={allOf({ directory, promotions })} as="page" title="New school year">
       {(data) => <SchoolYear kids={data.directory.kids} last={data.promotions.last} />}
     </Loaded>
   );
