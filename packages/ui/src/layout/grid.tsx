@@ -11,13 +11,13 @@ export interface GridProps {
 
 /** As many equal columns as fit: one on a phone. */
 export function Grid({ cellWidth = 300, mostColumns = 2, children }: GridProps): ReactElement {
-  const [columns, setColumns] = useState(useIsWide() ? mostColumns : 1);
+  const [fittingColumns, setFittingColumns] = useState(useIsWide() ? mostColumns : 1);
+  const columns = Math.min(mostColumns, fittingColumns);
   return (
     <View
       className="-m-1.5 flex-row flex-wrap"
       onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0)
-          setColumns(Math.max(1, Math.min(mostColumns, Math.floor(layout.width / cellWidth))));
+        if (layout.width > 0) setFittingColumns(Math.max(1, Math.floor(layout.width / cellWidth)));
       }}
     >
       {Children.toArray(children).map((cell, index) => (

@@ -37,7 +37,7 @@ export function MomentDayRow({ row: { date, moments }, today, ...card }: MomentD
           {date === today ? "Today" : formatDay(date, today)}
         </Text>
       )}
-      <Grid>
+      <Grid mostColumns={moments.length}>
         {moments.map((moment, place) => (
           <MomentCard key={place} moment={moment} {...card} />
         ))}
