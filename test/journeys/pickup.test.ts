@@ -65,7 +65,7 @@ test("offline, a room still checks codes, refuses a barred adult, and leaves a r
   await page.context().setOffline(false);
   await expect.poll(() => kindsOf(notes)).toEqual(["mismatch", "barred_adult", "named_adult"]);
   await page.goto(`${site.url}/families/people/${mia.id}`);
-  await expect(group(page, "Check-in record")).toContainText(
+  await expect(group(page, "Check-in log")).toContainText(
     "Marc Alvarez came for Mia Alvarez and was refused",
   );
   await expect(group(page, /^Attendance$/)).toContainText(/Room A · In .* · Out /);
@@ -120,7 +120,7 @@ test("the pickup of a guest who is known only to an offline kiosk is recorded by
   await expect(shown(page, "Noor Haddad checked out.")).toBeVisible();
 
   await page.goto(`${site.url}/events/${sunday.eventId}`);
-  await button(page, "Record · 2").click();
+  await button(page, "Event log · 2").click();
   await expect(shown(page, "Lina Haddad collected Noor Haddad, who wasn't listed")).toBeVisible();
 });
 

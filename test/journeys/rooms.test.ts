@@ -48,7 +48,7 @@ test("the roll gives siblings one code and their tags, and a full room and an un
 
   await tick(page, "Mia Alvarez").click();
   await button(page, "Done").click();
-  await button(page, "Record · 2").click();
+  await button(page, "Event log · 2").click();
   await expect(shown(page, "Eli Alvarez was let into Nook when it was full")).toBeVisible();
   await expect(shown(page, "Mia Alvarez's check-in to Nook was undone")).toBeVisible();
   await expect(shown(page, code)).toHaveCount(0);

@@ -90,7 +90,7 @@ shootTrouble("check-out-unlisted", inNook, async (page) => {
 shootTrouble(
   "event-record",
   ({ eventId }) => `/events/${eventId}`,
-  (page) => button(page, "Record · 3").click(),
+  (page) => button(page, "Event log · 3").click(),
 );
 
 /** A kid with long names and every care note, checked in to a room with a long name. */

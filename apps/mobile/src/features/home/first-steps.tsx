@@ -21,14 +21,14 @@ interface Step {
 
 const steps: Step[] = [
   { screen: "Rooms", icon: "enter-outline", title: "Add your rooms", detail: "With their grades or ages" },
-  { screen: "EventTypes", icon: "pricetags-outline", title: "Add an event type", detail: "Such as Sunday" },
+  { screen: "EventTypes", icon: "calendar-outline", title: "Add an event type", detail: "Such as Sunday" },
   {
     screen: "NewFamily",
     icon: "people-outline",
     title: "Add a family",
     detail: "Or import them all, from Families",
   },
-  { screen: "NewEvent", icon: "calendar-outline", title: "Plan an event", detail: "Once, or every week" },
+  { screen: "NewEvent", icon: "time-outline", title: "Plan an event", detail: "Once, or every week" },
   {
     screen: "Staff",
     icon: "person-add-outline",

@@ -1,6 +1,6 @@
 import { useMomentsQuery, type MomentView } from "@lambkin/api";
 import { splitSearchWords, type MomentFilter } from "@lambkin/domain";
-import { Button, EmptyState, ListPage, SearchField, Spinner, useIsWide } from "@lambkin/ui";
+import { Button, Chip, EmptyState, ListPage, SearchField, Spinner, useIsWide } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { MomentSheet } from "../../components/moment-sheet";
 import { useClock } from "../../components/use-clock";
@@ -37,12 +37,7 @@ export function MomentsScreen({ navigation }: ScreenProps<"Moments">): ReactElem
         above={isLoadingOlder ? "Loading…" : resultCount}
         actions={
           <>
-            <Button
-              variant="quiet"
-              size="small"
-              label="My kids"
-              onPress={() => navigation.navigate("MyKids")}
-            />
+            <Chip label="My kids" onPress={() => navigation.navigate("MyKids")} />
             {wide && !nothingYet && <Button {...add} size="small" />}
           </>
         }

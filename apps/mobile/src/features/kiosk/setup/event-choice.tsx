@@ -28,7 +28,7 @@ export function EventChoice({ events, chosenIds, onChoose }: EventChoiceProps): 
           <Row
             key={event.id}
             role="radio"
-            title={`${formatTime(event.startsAt, clock.timezone)} · ${event.typeName}`}
+            title={`${event.typeName} · ${formatTime(event.startsAt, clock.timezone)}`}
             detail={`${isToday ? "Today" : formatDay(event.date, clock.today)} · ${counted(event.roomIds.length, "room")}`}
             leading={<Avatar icon="calendar-outline" tone={isToday ? "meadow" : "plain"} />}
             checked={chosenIds.includes(event.id)}

@@ -15,7 +15,7 @@ import { PrinterCard } from "./printer-card";
 const howToPin = Platform.select({
   ios: "Turn on Guided Access in Settings, Accessibility. Once locked, triple-click the top or Home button.",
   android: "Turn on app pinning in Settings, Security. Once locked, pin Lambkin from the recent apps.",
-  default: "Start the browser with --kiosk. On a tablet, use Guided Access or app pinning.",
+  default: "Start the browser in its kiosk mode. On a tablet, use Guided Access or app pinning.",
 });
 
 export interface LockFormProps {

@@ -78,7 +78,7 @@ export function PlanPage({ kids, last, again }: PlanPageProps): ReactElement {
       {already ? <Callout tone="honey" icon="alert-circle" text={already} /> : null}
       <Figures
         figures={[
-          { label: "Carry on", value: moves.length - agingOut },
+          { label: "Move up", value: moves.length - agingOut },
           { label: "Age out", value: agingOut },
           { label: "Stay back", value: choices.stayingIds.length },
         ]}
