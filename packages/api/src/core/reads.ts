@@ -46,7 +46,7 @@ function failureOf(error: unknown, online: boolean): Read<never>["failure"] {
   if (!online || error instanceof Unreachable) {
     return {
       kind: "offline",
-      message: "This isn't saved on this device yet. It will load when you're back online.",
+      message: "This will load when you're back online.",
     };
   }
   return error ? { kind: "failed", message: explainFailure(error) } : undefined;
