@@ -1,5 +1,5 @@
 export * from "./basics/icon";
-export * from "./basics/keyboard";
+export { focusNextField, useIsKeyboardVisible } from "./basics/keyboard";
 export * from "./basics/mark";
 export { tones, useIsWide, usePalette, type Tone } from "./basics/palette";
 export * from "./basics/spinner";

@@ -1,6 +1,7 @@
 import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 
-/** Always false in a browser, which scrolls the page for its keyboard. */
+export { KeyboardAvoidingView, KeyboardProvider } from "react-native-keyboard-controller";
+
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);
 }

@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import { createContext, useContext, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView } from "../basics/keyboard";
 import { Text } from "../basics/text";
 import { IconButton } from "../controls/icon-button";
 
