@@ -5,7 +5,7 @@ import { gt, sql } from "drizzle-orm";
 import { chunk, difference, keyBy, uniq } from "es-toolkit";
 import { bulkInsert } from "../database/bulk-insert";
 import { Database } from "../database/database";
-import { anyId, ownRows, type Scope } from "../database/scope";
+import { ownRows, type Scope } from "../database/scope";
 import { Changes } from "../live/changes";
 import { directoryEntries, directoryRevisions } from "./directory.tables";
 import { FamilyRecords } from "./family-records";
