@@ -13,5 +13,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:3000/api/v1/health').then((it) => process.exit(it.ok ? 0 : 1))"]
 # Keep these options equal to those of the `start` script in package.json.
-ENV MALLOC_ARENA_MAX=2
+ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
 CMD ["node", "--enable-source-maps", "--heap-growing-percent=30", "services/server/dist/main.js"]
