@@ -10,7 +10,9 @@ import { Changes } from "../live/changes";
 import { directoryEntries, directoryRevisions } from "./directory.tables";
 import { FamilyRecords } from "./family-records";
 
-const pageSize = 500;
+/** Small enough to arrive within a request's timeout on poor wifi, and to serialize without delaying check-ins. */
+const pageSize = 200;
+const reindexBatchSize = 500;
 
 /** Keeps devices' copies of the families, and the server's search, in step with every edit. */
 @Injectable()
@@ -29,7 +31,8 @@ export class Directory {
   edit(scope: Scope, work: () => Promise<readonly string[]>): Promise<void> {
     return this.db.transaction(async () => {
       await this.db.lock(`directory ${scope.ministry.id}`);
-      for (const familyIds of chunk(uniq(await work()), pageSize)) await this.reindex(scope, familyIds);
+      for (const familyIds of chunk(uniq(await work()), reindexBatchSize))
+        await this.reindex(scope, familyIds);
       await this.changes.announce(scope, { topics: ["families"] });
     });
   }
