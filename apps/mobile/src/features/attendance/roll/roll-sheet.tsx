@@ -93,7 +93,11 @@ export function RollSheet({ roster, room, onClose }: RollSheetProps): ReactEleme
         }
         empty={
           search ? (
-            <EmptyState icon="search-outline" title="No kid by that name" message="Try fewer letters." />
+            <EmptyState
+              icon="search-outline"
+              title="No kid by that name"
+              message="Try fewer letters. A new family can tap “We're new” at the kiosk, or an admin can add them in Families."
+            />
           ) : (
             <EmptyState title="Nobody is expected here" message="Search to check in any kid." />
           )
