@@ -13,7 +13,9 @@ export function SplitView({ list, detail }: SplitViewProps): ReactElement {
   const split = useIsWide() && Boolean(detail);
   return (
     <View className="flex-1 flex-row bg-page">
-      <View className={split ? "w-[42%] max-w-[420px] border-r border-line" : "flex-1 border-line"}>
+      <View
+        className={split ? "w-[42%] min-w-[330px] max-w-[420px] border-r border-line" : "flex-1 border-line"}
+      >
         {list}
       </View>
       {split && (

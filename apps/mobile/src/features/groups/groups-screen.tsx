@@ -27,7 +27,7 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
     <ListPage
       title="Groups"
       above={any ? counted(groups.length, "group") : undefined}
-      actions={mayAdd && any && wide && <IconButton {...add} />}
+      actions={mayAdd && any && wide && <IconButton {...add} fill="clay" color="on-clay" />}
       floating={mayAdd && any && !wide && <Button {...add} />}
       pinned={any && <SearchField label="Search groups" value={search} onChange={setSearch} />}
       query={query}

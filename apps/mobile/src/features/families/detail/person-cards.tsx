@@ -1,6 +1,6 @@
 import type { Family, Person } from "@lambkin/contract";
 import { familyName, fullName, pickupListsOf } from "@lambkin/domain";
-import { Callout, Icon, IconButton, Row, Rows, Text, Touchable, useIsWide, type RowProps } from "@lambkin/ui";
+import { Callout, Icon, IconButton, Row, Rows, Text, Touchable, type RowProps } from "@lambkin/ui";
 import type { ReactElement, ReactNode } from "react";
 import { careLooks, CareNotes } from "../../../components/care-badges";
 import { PersonAvatar } from "../../../components/person-avatar";
@@ -49,14 +49,10 @@ export function KidCard(props: CardProps): ReactElement {
 export function ParentRow(props: CardProps): ReactElement {
   const { family, person: parent, controls } = props;
   const { id, first, phone, email } = parent;
-  const wide = useIsWide();
   const textParents = useTextParents();
 
   const contact = (
     <>
-      {email && wide ? (
-        <IconButton icon="mail-outline" label={`Email ${first}`} onPress={() => writeTo(email)} />
-      ) : null}
       {phone ? <IconButton icon="call-outline" label={`Call ${first}`} onPress={() => call(phone)} /> : null}
       {phone && textParents && !parent.noTexts && !parent.archived ? (
         <IconButton
@@ -68,8 +64,8 @@ export function ParentRow(props: CardProps): ReactElement {
     </>
   );
   return (
-    <Row {...usePersonRow(props, wide ? email : null)} trailing={controls ?? contact}>
-      {email && !wide ? (
+    <Row {...usePersonRow(props, null)} trailing={controls ?? contact}>
+      {email ? (
         <Touchable
           aria-label={`Email ${first}`}
           className="-my-2 ml-14 min-h-11 flex-row items-center gap-1.5 rounded-field"

@@ -34,7 +34,7 @@ export const FamilyCard = memo(function FamilyCard({
       <Avatar size="large" name={name.split(" ")[0]} photo={usePhoto(family.photoKey, "thumbnail")} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="heading" className="shrink">
+          <Text variant="heading" className="min-w-0 shrink">
             {name}
           </Text>
           {family.archived ? (

@@ -6,9 +6,9 @@ import {
   type Gathering,
   type LocalDate,
 } from "@lambkin/domain";
-import { Badge, Text, Touchable, useIsWide } from "@lambkin/ui";
-import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { Badge, Text, Touchable } from "@lambkin/ui";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { careLooks } from "../../../components/care-badges";
 import { PersonAvatar } from "../../../components/person-avatar";
 import { Dots, dotsOf, type Dot } from "./dots";
@@ -54,6 +54,14 @@ const columns = {
   longest: "w-[68px] text-right",
 };
 
+const tableLimits = { minWindowWidth: 1024, maxFontScale: 1.1 };
+
+/** The table's columns have fixed widths, so a narrower window or larger text gets the phone's rows. */
+function useIsTableLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= tableLimits.minWindowWidth && fontScale <= tableLimits.maxFontScale;
+}
+
 function WideBody({ kid, streak, dots, words }: RowBodyProps): ReactElement {
   const shown = dots.slice(-mostDots.wide);
   return (
@@ -86,7 +94,8 @@ const dotKey: { dot: Dot; label: string }[] = [
 ];
 
 /** The headings over a wide screen's rows. */
-export function StreakColumns(): ReactElement {
+export function StreakColumns(): ReactNode {
+  if (!useIsTableLayout()) return null;
   return (
     <View aria-hidden className="-mb-1 flex-row items-end gap-3 px-4">
       <Text variant="caps" className="mr-14 w-1/5">
@@ -130,7 +139,7 @@ export const StreakRow = memo(function StreakRow({
   onOpen,
 }: StreakRowProps): ReactElement {
   const words = describeStreak(streak, today);
-  const Body = useIsWide() ? WideBody : PhoneBody;
+  const Body = useIsTableLayout() ? WideBody : PhoneBody;
   return (
     <Touchable
       aria-label={`${fullName(kid)}. ${words.spoken}${hasPickupAlert(kid) ? ". Pickup alert" : ""}`}

@@ -1,7 +1,7 @@
 import { allOf, useDirectoryQuery, useEventsQuery, useStreaksQuery } from "@lambkin/api";
 import type { EventType } from "@lambkin/contract";
 import { counted, formatRange, monthOf, shiftDate, type StreakKind } from "@lambkin/domain";
-import { Button, ChipRow, EmptyState, ListPage, SelectChip, useIsWide } from "@lambkin/ui";
+import { Button, ChipRow, EmptyState, ListPage, SelectChip } from "@lambkin/ui";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useClock } from "../../../components/use-clock";
 import { ExportButton } from "../export-button";
@@ -33,7 +33,6 @@ export interface StreaksTabProps {
 
 export function StreaksTab({ tabs, eventType, onEventType, kind, onKind }: StreaksTabProps): ReactElement {
   const { today, timezone } = useClock();
-  const wide = useIsWide();
   const typeOptions = useTypeOptions();
   const [{ range, order, countings, filter }, choose] = useStatsChoices();
   const [openKidId, setOpenKidId] = useState<string>();
@@ -68,7 +67,7 @@ export function StreaksTab({ tabs, eventType, onEventType, kind, onKind }: Strea
           <StreakTiles kids={filtered} chosen={kind} onChoose={onKind} />
           <EmptyGatheringNote report={report} />
           <CountingLine report={report} listed={listed.length} search={search.inline} />
-          {wide && listed.length > 0 && <StreakColumns />}
+          {listed.length > 0 && <StreakColumns />}
         </>
       )}
     </>
