@@ -39,7 +39,9 @@ export function suggestRoom<Room extends RoomLimits>(
   const tests: ((room: Room) => boolean)[] = [
     (room) => room.tagIds.some((tagId) => kid.tagIds.includes(tagId)),
     (room) => within(kid.grade, room.minGrade, room.maxGrade),
-    (room) => within(getMonths(), room.minAgeMonths, room.maxAgeMonths),
+    (room) =>
+      (room.minAgeMonths ?? room.maxAgeMonths) !== null &&
+      within(getMonths(), room.minAgeMonths, room.maxAgeMonths),
     (room) =>
       room.tagIds.length === 0 &&
       [room.minGrade, room.maxGrade, room.minAgeMonths, room.maxAgeMonths].every((end) => end === null),

@@ -9,9 +9,13 @@ export function useExpectedKids({ event, directory }: Roster, room?: Room): Read
   const { rooms } = useSetup().all;
   return useMemo(() => {
     const open = rooms.filter(({ id }) => event.roomIds.includes(id));
-    // Calling this room the emptiest makes it win wherever it suits a kid as well as another does.
-    const suits = (kid: Person): boolean =>
-      !room || suggestRoom(kid, open, event.date, (each) => (each === room ? -1 : 0)) === room;
-    return new Set(directory.kids.filter((kid) => isOffered(kid, event) && suits(kid)));
+    function matchesRoom(kid: Person): boolean {
+      if (!room) return true;
+      // Most kids don't fit this room at all, which is much cheaper to test than comparing every room.
+      if (!suggestRoom(kid, [room], event.date)) return false;
+      // Calling this room the emptiest makes it win wherever it suits a kid as well as another does.
+      return suggestRoom(kid, open, event.date, (each) => (each === room ? -1 : 0)) === room;
+    }
+    return new Set(directory.kids.filter((kid) => isOffered(kid, event) && matchesRoom(kid)));
   }, [directory, event, rooms, room]);
 }

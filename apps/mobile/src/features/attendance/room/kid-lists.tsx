@@ -1,7 +1,7 @@
 import { useMinistry } from "@lambkin/api";
 import { formatAge, formatGrade, formatTime, isOver } from "@lambkin/domain";
 import { Button, Row, Rows, Section } from "@lambkin/ui";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { PersonAvatar } from "../../../components/person-avatar";
 import type { KidStay, Roster } from "../roster";
 import type { OpenSheet } from "../sheets/use-sheets";
@@ -14,8 +14,16 @@ export interface KidListProps {
   open: OpenSheet;
 }
 
+const firstRenderRowCount = 20;
+
+/** A large room draws one screenful first, and its other rows in a background render. */
+function useRowLimit(): number {
+  return useDeferredValue(Infinity, firstRenderRowCount);
+}
+
 export function KidsInRoom({ roster: { event, stage }, stays, open }: KidListProps): ReactNode {
   const { timezone } = useMinistry();
+  const rowLimit = useRowLimit();
   if (stays.length === 0) return null;
 
   function detailOf({ kid: { grade, birthdate }, checkinAt }: KidStay): string {
@@ -26,7 +34,7 @@ export function KidsInRoom({ roster: { event, stage }, stays, open }: KidListPro
   return (
     <Section title={`${isOver(stage) ? "Not checked out" : "In the room"} · ${stays.length}`}>
       <Rows>
-        {stays.map((stay) => (
+        {stays.slice(0, rowLimit).map((stay) => (
           <KidRow
             key={stay.id}
             stay={stay}
@@ -52,11 +60,12 @@ export function KidsInRoom({ roster: { event, stage }, stays, open }: KidListPro
 
 export function CollectedKids({ stays, open }: KidListProps): ReactNode {
   const { timezone } = useMinistry();
+  const rowLimit = useRowLimit();
   if (stays.length === 0) return null;
   return (
     <Section title={`Checked out · ${stays.length}`}>
       <Rows>
-        {stays.map((stay) => (
+        {stays.slice(0, rowLimit).map((stay) => (
           <Row
             key={stay.id}
             title={stay.name}
