@@ -7,7 +7,12 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   setupFilesAfterEnv: ["<rootDir>/test/support/native-mocks.ts"],
-  transformIgnorePatterns: [`/node_modules/(?!${needBabel})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${needBabel})`,
+    // Jest loads these under a require hook. Starting Babel there would transform Babel's own plugins.
+    "/node_modules/jest-expo/src/snapshot/",
+    "/node_modules/@react-native/jest-preset/jest/react-native-env",
+  ],
 });
 
 module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000, maxWorkers: 2 };
