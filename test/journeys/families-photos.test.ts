@@ -63,7 +63,10 @@ test("a photo is replaced by the cropped part of another", async ({ open, minist
 
 test("a photo from the camera is stored, and can be removed", async ({ open, ministry }) => {
   const page = await openPhotoSheet(open, ministry);
-  await clickButtons(page, "Take a photo", "Take it", "Use photo");
+  await button(page, "Take a photo").click();
+  // In a browser, expo-camera reports ready before the first frame. 4 is HAVE_ENOUGH_DATA.
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await clickButtons(page, "Take it", "Use photo");
   await expect.poll(() => inspectStoredPhoto(ministry)).toMatchObject({ format: "jpeg" });
 
   await clickButtons(page, "View photo", "Remove photo", "Remove");
