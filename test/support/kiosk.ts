@@ -19,7 +19,8 @@ export async function lock(page) {
 }
 
 export async function enterPin(page, digits = pin) {
-  await button(page, "Open the menu").waitFor();
+  // The keypad is cleared when the previous attempt has been checked.
+  await page.getByRole("dialog").getByRole("img", { name: "0 digits entered" }).waitFor();
   await page.keyboard.type(digits);
   await button(page, "Open the menu").click();
 }
