@@ -135,6 +135,8 @@ test("drill: a reply is lost after the commit, and a refusal arrives after the t
   });
   await checkIn(kiosk, ["Eli"]);
   await comeBack(kiosk);
+  // The late refusal must have been delivered before the assertions.
+  await kiosk.unrouteAll({ behavior: "wait" });
 
   const tags = await printedTags(kiosk);
   expect(refusal.kids).toMatchObject([{ outcome: "room_full" }]);
