@@ -1,4 +1,5 @@
 import { button, expect, field, heading, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 
 const march = { from: "2027-03-01", to: "2027-03-31" };
 const day = (page, name) => page.getByRole("button", { name: new RegExp(`March ${name}`) });
@@ -74,7 +75,7 @@ test("an event made offline shows on the calendar, opens, and arrives once", asy
   await Promise.all([ministry.addEventType("Club"), ministry.addRoom()]);
   const page = await open(ministry.adminEmail, "/events?date=2027-03-10");
   await expect(shown(page, "No events on this day")).toBeVisible();
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
 
   await button(page, "Add one").click();
   await field(page, "Service time").fill("19:00");

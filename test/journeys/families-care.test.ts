@@ -1,13 +1,6 @@
-import {
-  blockApi,
-  clickButtons,
-  fillFields,
-  getChip,
-  getGroup,
-  getRow,
-  listFamilies,
-} from "../support/families";
+import { clickButtons, fillFields, getChip, getGroup, getRow, listFamilies } from "../support/families";
 import { button, expect, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 
 const getVersions = (page) => getGroup(page, "Allergies: two versions");
 const getSavedAllergies = async (ministry) => (await listFamilies(ministry))[0].people[0].allergies;

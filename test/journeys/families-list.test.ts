@@ -1,6 +1,7 @@
 import { kid, parent } from "@lambkin/server/test/ministry";
-import { blockApi, fillFields, getChip, getGroup, getRow } from "../support/families";
+import { fillFields, getChip, getGroup, getRow } from "../support/families";
 import { button, choose, expect, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 
 const searchFamilies = (page, text) => fillFields(page, { "Search families": text });
 const getSampleRows = (page) => getRow(page, "(Núñez|O’Brien|Park)");

@@ -1,7 +1,8 @@
 import { lookAt, plainPhoto, sidewaysPhoto } from "@lambkin/server/test/pictures";
 import { launchOptions } from "../support/chromium";
-import { blockApi, clickButtons, fillFields, getRow, listFamilies } from "../support/families";
+import { clickButtons, fillFields, getRow, listFamilies } from "../support/families";
 import { button, expect, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 import { choosePhoto } from "../support/photos";
 
 const fakeCameraArgs = ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"];

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { parse } from "csv-parse/sync";
 import { button, choose, expect, field, heading, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 
 const wide = { viewport: { width: 1280, height: 800 } };
 const box = (page, name) => page.getByRole("checkbox", { name });
@@ -118,7 +119,7 @@ test("ticks made offline arrive later, and the parents of who is left can be tex
   await tab(page, "Checklist").click();
   await expect(box(page, "Mia")).toBeVisible();
 
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await box(page, "Mia").click();
   await expect(shown(page, "Saved when back online")).toBeVisible();
   await page.reload();

@@ -9,12 +9,13 @@ import {
   sundayMorning,
   tablet,
 } from "../support/kiosk";
+import { disconnectNetwork, simulateCaptivePortal } from "../support/network";
 
 const checkInCalls = "**/kiosk/events/*/check-ins";
 const dayMs = 24 * 60 * 60 * 1000;
 
 async function goOffline(kiosk) {
-  await kiosk.context().setOffline(true);
+  await disconnectNetwork(kiosk);
   await expect(shown(kiosk, "Offline · tags still print")).toBeVisible();
 }
 
@@ -50,9 +51,7 @@ test("a guest family registers and checks in behind a wifi login page", async ({
     roomIds: [(await ministry.addRoom({ minGrade: 1 })).id, threes.id],
   });
   const kiosk = await lock(await open(ministry.adminEmail, "/kiosk", tablet));
-  await kiosk.route("**/api/**", (route) =>
-    route.fulfill({ contentType: "text/html", body: "<h1>Guest wifi</h1>" }),
-  );
+  await simulateCaptivePortal(kiosk);
 
   await button(kiosk, "We're new").click();
   await field(kiosk, "Your first name").fill("Jo");

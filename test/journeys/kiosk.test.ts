@@ -117,7 +117,8 @@ test("a kiosk follows changes made elsewhere, and stores nothing that it doesn't
 
   const stored = await storedIn(kiosk);
   expect(stored).toContain("Sesame");
-  expect(stored).not.toMatch(/Orchard|6155550142|grandmother|Headphones|"lks_|"2468/);
+  expect(stored).not.toMatch(/Orchard|6155550142|grandmother|Headphones|"lks_/);
+  expect(stored).not.toContain(pin);
 
   await button(kiosk, "Done").click();
   await kiosk.goBack();

@@ -1,5 +1,6 @@
 import { shiftDate } from "@lambkin/domain";
 import { button, choose, expect, field, heading, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 
 const cards = (page) => page.getByRole("article");
 const addMoment = (ministry, kid, body, fields) =>
@@ -68,7 +69,7 @@ test("a moment written offline shows at once, and is kept from other volunteers 
   const page = await open(sam.email, "/moments");
   await expect(cards(page)).toHaveCount(1);
 
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await button(page, "Add moment").click();
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([/Choose one/, /Write down what happened/]);

@@ -1,4 +1,5 @@
 import { button, choose, expect, field, shown, test } from "../support/fixtures";
+import { blockApi, simulateCaptivePortal } from "../support/network";
 
 async function addRoom(page, name) {
   await button(page, "Add a room").click();
@@ -20,7 +21,7 @@ test("a change made on one device shows on another by itself", async ({ open, mi
 test("an offline edit shows at once, survives a restart, and arrives once", async ({ open, ministry }) => {
   const page = await open(ministry.adminEmail, "/settings/rooms");
   await expect(shown(page, "Add your first room")).toBeVisible();
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await addRoom(page, "Loft");
   await expect(shown(page, "Saved when back online")).toBeVisible();
 
@@ -80,9 +81,7 @@ test("a change that always gets a 500 shows its reference, and later changes pas
 test("a captive portal's 200 response does not count as a saved change", async ({ open, ministry }) => {
   const page = await open(ministry.adminEmail, "/settings/rooms");
   await expect(shown(page, "Add your first room")).toBeVisible();
-  await page.route("**/api/**", (route) =>
-    route.fulfill({ contentType: "text/html", body: "<h1>Guest wifi</h1>" }),
-  );
+  await simulateCaptivePortal(page);
   await addRoom(page, "Loft");
   await expect(shown(page, "Offline · 1 change waiting")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, field, shown, test } from "../support/fixtures";
+import { disconnectNetwork } from "../support/network";
 import { group, openRoom, radio, tick } from "../support/rooms";
 import { site } from "../support/site";
 
@@ -45,7 +46,7 @@ test("offline, a room still checks codes, refuses a barred adult, and leaves a r
   const { claimCode } = await checkIn([mia]);
   const page = await openRoom(open, sunday);
   await expect(shown(page, "Must not collect: Marc Alvarez")).toBeVisible();
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await expect(shown(page, "This list is from")).toBeVisible();
 
   await button(page, "Check out: Mia Alvarez").click();

@@ -7,6 +7,8 @@ import {
   newMessage,
 } from "@lambkin/server/test/portal";
 import { button, choose, expect, field, heading, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
+import { blockApi } from "../support/network";
 import { signInOnScreen } from "../support/production";
 import { site } from "../support/site";
 
@@ -154,7 +156,7 @@ test("a reply written offline survives a reload and is sent once", async ({ open
   const page = await open(rosa.email, "/conversation");
   await expect(bubble(page, "Club is at 6:30.")).toContainText("Hannah Reed");
 
-  await page.route("**/api/**", (route) => route.abort());
+  await blockApi(page);
   await write(page, "See you there");
   await expect(shown(page, "Saved when back online")).toBeVisible();
   await page.reload();
@@ -191,6 +193,7 @@ test("retrying an announcement after a lost response and a reload sends it once"
   await expect(admin.getByRole("alert")).toContainText("You're offline");
 
   await admin.unrouteAll();
+  await waitForIdle(admin);
   await admin.reload();
   await sendAnnouncement(admin);
   await expect(heading(admin, "Snow day")).toBeVisible();

@@ -1,6 +1,7 @@
 import { kid } from "@lambkin/server/test/ministry";
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, heading, shown, test } from "../support/fixtures";
+import { disconnectNetwork } from "../support/network";
 import { group, openRoom, radio, tick } from "../support/rooms";
 import { site } from "../support/site";
 
@@ -88,7 +89,7 @@ test("a roll call runs offline from today's overview alone, with parents' phones
   await checkIn([eli], { roomId: nook.id });
   const page = await open(ministry.adminEmail, "/my-room");
   await expect(shown(page, "2 kids")).toBeVisible();
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 
   await page.getByRole("button", { name: /^Room A/ }).click();
   await button(page, "Roll call").click();
@@ -110,7 +111,7 @@ test("a past event takes attendance offline, and shows the kid as not checked ou
   await ministry.addKid();
   const page = await open(ministry.adminEmail, `/events/${event.id}`);
   await expect(heading(page, "No attendance was taken")).toBeVisible();
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await button(page, "Check in").click();
   await tick(page, "Mia Alvarez").click();
   await button(page, "Done").click();

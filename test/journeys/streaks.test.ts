@@ -4,6 +4,8 @@ import { addHistory } from "@lambkin/server/test/history";
 import { parent } from "@lambkin/server/test/ministry";
 import { parse } from "csv-parse/sync";
 import { button, choose, expect, field, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
+import { blockApi } from "../support/network";
 
 const kidRows = (page) => page.getByRole("button", { name: /Current streak \d/ });
 const kidRow = (page, first) => kidRows(page).filter({ hasText: first });
@@ -144,6 +146,7 @@ test("the list is filtered, sorted and searched, and its choices outlast a resta
   await choose(page, "Range", "4 weeks");
   await expect(shown(page, "5 gatherings")).toBeVisible();
 
+  await waitForIdle(page);
   await page.reload();
   await expect(kidRows(page)).toHaveText([/Mia/, /Zoë/]);
   await expect(kidRow(page, "Mia")).toHaveAccessibleName(/Current streak 0\. Longest 4\. Attended 4 of 5/);
@@ -159,7 +162,7 @@ test("a snow day is pointed out and cancelled, offline too, and a bad range is e
   const { events } = await addHistory(ministry, { Mia: "1101" });
   const page = await open(ministry.adminEmail, "/stats");
   await expect(shown(page, `Nobody came on ${formatDate(events[2].date)}.`)).toBeVisible();
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await button(page, "Mark it cancelled").click();
   await expect(kidRow(page, "Mia")).toHaveAccessibleName(/Current streak 3\./);
   await page.unrouteAll();

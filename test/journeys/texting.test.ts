@@ -1,6 +1,8 @@
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { devices } from "@playwright/test";
 import { button, expect, field, heading, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
+import { blockApi } from "../support/network";
 import {
   addThreeFamilies,
   answerComposer,
@@ -49,7 +51,7 @@ test("an offline run outlasts a reload, asks about the text in doubt, and logs e
   await addThreeFamilies(ministry);
   const page = await open(ministry.adminEmail, "/messages");
   await writeText(page, /Every family.*3 kids/, "Hi {parent_first}");
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await startButton(page).click();
   await answerComposer(page, "Cancel");
   await button(page, "Again").click();
@@ -104,6 +106,7 @@ test("a field goes in at the cursor, a mistyped one stops the send, and the draf
   await button(page, "Done").click();
   await button(page, "Close").click();
 
+  await waitForIdle(page);
   await page.reload();
   await page.getByRole("group", { name: "Drafts" }).getByRole("button", { name: "Every family" }).click();
   await expect(button(page, "Text 2 parents, one by one")).toBeEnabled();

@@ -3,6 +3,7 @@ import { untidyList } from "@lambkin/server/test/imports/index";
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { strFromU8, unzipSync } from "fflate";
 import { button, choose, expect, heading, shown, test } from "../support/fixtures";
+import { blockApi } from "../support/network";
 import { answerQuestions, chooseFile } from "../support/upkeep";
 
 const everyone = async ({ admin }) => (await admin.syncDirectory()).items.flatMap((family) => family.people);
@@ -87,7 +88,7 @@ test("a kid moves to another family while offline", async ({ open, ministry }) =
   const [, mia] = (await ministry.addFamily()).people;
   const page = await open(ministry.adminEmail, `/families/people/${mia.id}`);
   await button(page, "More").click();
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await button(page, "Move to another family").click();
   await page.getByRole("button", { name: /^Chen/ }).click();
   await button(page, "Move").click();

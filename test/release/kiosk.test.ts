@@ -2,6 +2,7 @@ import { newMinistry } from "@lambkin/server/test/ministry";
 import { button } from "../support/fixtures";
 import { expect, test } from "../support/hosting";
 import { checkIn, lock, sundayMorning, tablet } from "../support/kiosk";
+import { disconnectNetwork } from "../support/network";
 import { signInOnScreen } from "../support/production";
 
 test("the production build restarts offline and prints through the browser's real driver", async ({
@@ -19,7 +20,7 @@ test("the production build restarts offline and prints through the browser's rea
   await lock(page);
   await expect.poll(() => page.evaluate("navigator.serviceWorker.controller !== null")).toBe(true);
 
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await page.reload();
   await checkIn(page, ["Mia"]);
   expect(await page.evaluate("printedText")).toMatch(/^MiaAlvarez.*ALLERGY: Peanuts.*CLAIM TAG/);

@@ -2,6 +2,7 @@ import { kioskCheckIn, pairKiosk } from "@lambkin/server/test/kiosk";
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { button, field } from "../support/fixtures";
 import { asLeader, checkIn, confirmKids, kidCard, lock, tablet } from "../support/kiosk";
+import { disconnectNetwork } from "../support/network";
 import { logins, shoot } from "../support/shoot";
 import { site } from "../support/site";
 
@@ -49,7 +50,7 @@ shootKiosk("kiosk-surname", async (page) => {
 });
 
 shootKiosk("kiosk-kids", async (page) => {
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await page.keyboard.type("0142");
   await kidCard(page, "Ruby").getByRole("checkbox").click();
 });

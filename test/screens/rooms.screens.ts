@@ -3,6 +3,7 @@ import { clientFor } from "@lambkin/server/test/client";
 import { kid, parent } from "@lambkin/server/test/ministry";
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, field, shown } from "../support/fixtures";
+import { disconnectNetwork } from "../support/network";
 import { logins, shoot } from "../support/shoot";
 import { site } from "../support/site";
 
@@ -78,7 +79,7 @@ shoot("room-roll", async ({ open }) => {
 
 shootTrouble("room-offline", inNook, async (page) => {
   await expect(shown(page, "Two tags")).toBeVisible();
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 });
 shootTrouble("check-out-mismatch", inNook, enterCode("6660"));
 shootTrouble("check-out-name-the-adult", inNook, enterCode("1111"));

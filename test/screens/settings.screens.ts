@@ -1,4 +1,5 @@
 import { button, expect, field, shown } from "../support/fixtures";
+import { disconnectNetwork } from "../support/network";
 import { logins, shoot } from "../support/shoot";
 
 const openAndClick =
@@ -27,7 +28,7 @@ shoot("settings-staff-member", openAndClick("/settings/staff", "Noel Park"));
 shoot("unsent-changes", async ({ open, ministry }) => {
   const page = await open(ministry.adminEmail, "/settings/tags");
   await button(page, "Add a tag").click();
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await field(page, "Name").fill("Choir");
   await button(page, "Save").click();
   await ministry.addTag("Choir");

@@ -1,5 +1,6 @@
 import { addHistory } from "@lambkin/server/test/history";
 import { button, choose, shown } from "../support/fixtures";
+import { blockApi } from "../support/network";
 import { logins, shoot } from "../support/shoot";
 
 /** The demo at a path, after tapping each of these buttons. */
@@ -42,7 +43,7 @@ shoot("streaks-year", async (given) => {
 
 shoot("streaks-offline", async (given) => {
   const page = await after("/stats", /^Range/)(given);
-  await page.route("**/api/**", (request) => request.abort());
+  await blockApi(page);
   await page.getByRole("radio", { name: /^4 weeks/ }).click();
   return page;
 });

@@ -6,9 +6,6 @@ export const getRow = (scope, prefix) => scope.getByRole("button", { name: new R
 
 export const listFamilies = async (ministry) => (await ministry.admin.syncDirectory()).items;
 
-/** `page.unrouteAll()` reverses this. */
-export const blockApi = (page) => page.route("**/api/**", (request) => request.abort());
-
 export async function fillFields(scope, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) await field(scope, label).fill(value);
 }

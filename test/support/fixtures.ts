@@ -1,5 +1,6 @@
 import { newMinistry } from "@lambkin/server/test/ministry";
 import { test as base, expect } from "@playwright/test";
+import { trackOperations } from "./idle";
 import { site } from "./site";
 
 // Chromium itself logs every refused or dropped request, which many tests cause on purpose.
@@ -30,6 +31,7 @@ export const test = base.extend({
         (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && complaints.push(request.url()),
       );
       pages.push(page);
+      await page.context().addInitScript(trackOperations);
       await page.goto(url.href);
       return page;
     });

@@ -2,7 +2,8 @@ import { kid, parent } from "@lambkin/server/test/ministry";
 import { button, field, heading } from "./fixtures";
 
 export const tablet = { viewport: { width: 1180, height: 820 } };
-export const pin = "2468";
+/** Longer than a claim code, so that none of a kiosk's random codes can equal it. */
+export const pin = "24681357";
 
 export const welcome = (page) => heading(page, "Welcome! Let's check in.");
 export const kidCard = (page, first) => page.getByRole("group", { name: first, exact: true });
