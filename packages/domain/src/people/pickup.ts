@@ -24,6 +24,11 @@ export function mayKnowOf(parentId: string, kid: WithPickups): boolean {
 
 const normalizeName = (name: string): string => fold(name).trim().replace(/\s+/g, " ");
 
+/** Ignores case, accents and extra spaces. */
+export function isSameName(name: string, otherName: string): boolean {
+  return normalizeName(name) === normalizeName(otherName);
+}
+
 interface AdultIdentity {
   name: string;
   parentId?: string | null;
@@ -36,8 +41,7 @@ export function findPickupEntry<Entry extends AdultIdentity & { kind: PickupKind
   adult: AdultIdentity,
 ): Entry | undefined {
   const isSameAdult = (entry: Entry): boolean =>
-    (Boolean(adult.parentId) && entry.parentId === adult.parentId) ||
-    normalizeName(entry.name) === normalizeName(adult.name);
+    (Boolean(adult.parentId) && entry.parentId === adult.parentId) || isSameName(entry.name, adult.name);
   return kid.pickups.find((entry) => entry.kind === kind && isSameAdult(entry));
 }
 
@@ -46,6 +50,5 @@ export function parentNamed<Someone extends Named & { kind: PersonKind }>(
   name: string,
   family: readonly Someone[],
 ): Someone | undefined {
-  const typed = normalizeName(name);
-  return family.find((person) => person.kind === "parent" && fold(fullName(person)) === typed);
+  return family.find((person) => person.kind === "parent" && isSameName(fullName(person), name));
 }

@@ -13,7 +13,7 @@ export type NewNote = Pick<
   "kind" | "personId" | "roomId" | "kidName" | "adultName"
 >;
 
-/** What happened out of the ordinary, kept on the event and on the kid. Nothing edits or removes a note. */
+/** What happened out of the ordinary, kept on the event and on the kid. No route edits or removes a note. */
 @Injectable()
 export class AttendanceRecord {
   constructor(private readonly db: Database) {}

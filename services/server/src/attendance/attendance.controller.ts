@@ -5,6 +5,7 @@ import { Given, Route, Who } from "../http/route";
 import { CheckOutsService } from "./check-outs.service";
 import { RollService } from "./roll.service";
 import { ServingService } from "./serving.service";
+import { UnlistedPickups } from "./unlisted-pickups";
 
 @Controller()
 export class AttendanceController {
@@ -12,6 +13,7 @@ export class AttendanceController {
     private readonly roll: RollService,
     private readonly checkOuts: CheckOutsService,
     private readonly serving: ServingService,
+    private readonly unlistedPickups: UnlistedPickups,
   ) {}
 
   @Route("checkIn")
@@ -52,7 +54,7 @@ export class AttendanceController {
     @Who() caller: MemberCaller,
     @Given() input: Input<"recordUnlistedPickup">,
   ): Promise<void> {
-    return this.checkOuts.recordUnlistedPickup(caller, input);
+    return this.unlistedPickups.recordPickup(caller, input);
   }
 
   @Route("startServing")

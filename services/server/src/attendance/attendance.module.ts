@@ -10,6 +10,7 @@ import { RollService } from "./roll.service";
 import { Rosters } from "./rosters";
 import { RostersController } from "./rosters.controller";
 import { ServingService } from "./serving.service";
+import { UnlistedPickups } from "./unlisted-pickups";
 
 @Module({
   imports: [DirectoryModule],
@@ -23,7 +24,8 @@ import { ServingService } from "./serving.service";
     RollService,
     Rosters,
     ServingService,
+    UnlistedPickups,
   ],
-  exports: [AttendanceRecord, CheckInsService],
+  exports: [AttendanceRecord, CheckInsService, CheckInStore, UnlistedPickups],
 })
 export class AttendanceModule {}

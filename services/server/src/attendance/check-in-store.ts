@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { allClaimCodes, type Instant } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { arrayContains, desc, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
+import { arrayContains, desc, eq, gt, inArray, isNull, ne, not, sql } from "drizzle-orm";
 import { range } from "es-toolkit";
 import { Database } from "../database/database";
 import { ownRow, ownRows, type Scope } from "../database/scope";
@@ -96,14 +96,14 @@ export class CheckInStore {
     await this.db.insertAll(attendance, rows);
   }
 
-  async changeStay(scope: Scope, { id }: Stay, changes: Partial<AttendanceRow>): Promise<void> {
+  async changeStay(scope: Scope, { id }: Pick<Stay, "id">, changes: Partial<AttendanceRow>): Promise<void> {
     await this.db.orm
       .update(attendance)
       .set(changes)
       .where(ownRow(scope, attendance, id));
   }
 
-  /** Sets `twoTags` on the kids who are checked in under `claimCode`, and returns them. */
+  /** Sets `twoTags` on the kids who are checked in under `claimCode`, and returns those that it changed. */
   flagDuplicateCode(
     scope: Scope,
     eventId: string,
@@ -121,7 +121,13 @@ export class CheckInStore {
       .update(attendance)
       .set({ twoTags: true })
       .where(
-        ownRows(scope, attendance, inArray(attendance.checkInId, checkInIds), isNull(attendance.checkoutAt)),
+        ownRows(
+          scope,
+          attendance,
+          inArray(attendance.checkInId, checkInIds),
+          isNull(attendance.checkoutAt),
+          not(attendance.twoTags),
+        ),
       )
       .returning({ personId: attendance.personId });
   }

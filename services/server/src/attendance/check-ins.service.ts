@@ -98,7 +98,7 @@ export class CheckInsService {
   /** Returns the claim code that was stored. */
   private async addCheckIn(
     caller: MinistryCaller,
-    { eventId, claimCode, withoutCode, offline, printed }: CheckIn,
+    { claimCode, withoutCode, offline, printed }: CheckIn,
     row: NewCheckIn,
   ): Promise<string | null> {
     if (claimCode && (await this.store.addWithCode(caller, row, claimCode))) return claimCode;
@@ -106,12 +106,6 @@ export class CheckInsService {
 
     // A code drawn now would be on no tag.
     await this.store.addWithCode(caller, row, null);
-    if (claimCode) {
-      // Two families now hold `claimCode`, so it must not release the first family's kids by itself.
-      const kids = await this.store.flagDuplicateCode(caller, eventId, claimCode);
-      const notes = kids.map(({ personId }): NewNote => ({ kind: "two_tags", personId }));
-      await this.record.add(caller, { eventId, at: row.tappedAt }, notes);
-    }
     return null;
   }
 

@@ -3,7 +3,6 @@ import {
   gravestVerdict,
   pickupListsOf,
   releaseVerdict,
-  tapTime,
   type Instant,
   type ReleaseVerdict,
 } from "@lambkin/domain";
@@ -81,14 +80,6 @@ export class CheckOutsService {
       adultName,
     }));
     await this.record.add(caller, { ...tap, at: state.at }, notes);
-  }
-
-  async recordUnlistedPickup(
-    caller: MemberCaller,
-    { eventId, at, ...note }: Input<"recordUnlistedPickup">,
-  ): Promise<void> {
-    const tap = { eventId, at: tapTime(at, new Date(), caller.deviceAheadMs) };
-    await this.record.add(caller, tap, [{ ...note, kind: "unlisted_pickup" }]);
   }
 
   private async decideVerdicts(

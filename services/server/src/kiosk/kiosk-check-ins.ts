@@ -1,10 +1,12 @@
 import type { CheckInAnswer, Input } from "@lambkin/contract";
 import { guestRecordOf, type Guest } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, inArray, not } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { AttendanceRecord } from "../attendance/attendance-record";
-import { attendance, checkIns } from "../attendance/attendance.tables";
+import { attendance } from "../attendance/attendance.tables";
+import { CheckInStore } from "../attendance/check-in-store";
 import { CheckInsService } from "../attendance/check-ins.service";
+import { UnlistedPickups } from "../attendance/unlisted-pickups";
 import type { KioskCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
@@ -19,13 +21,16 @@ export class KioskCheckIns {
     private readonly checkIns: CheckInsService,
     private readonly families: FamiliesService,
     private readonly record: AttendanceRecord,
+    private readonly store: CheckInStore,
     private readonly strays: StrayCheckIns,
+    private readonly unlistedPickups: UnlistedPickups,
   ) {}
 
   /** Answers for each kid even where nobody got in, since the family's screen gives each their own reason. */
   async checkIn(caller: KioskCaller, { guest, ...checkIn }: Input<"kioskCheckIn">): Promise<CheckInAnswer> {
     if (guest) await this.register(caller, guest);
     const answer = await this.checkIns.admit(caller, checkIn);
+    if (guest) await this.unlistedPickups.applyPickups(caller, checkIn.eventId);
 
     const unplaced = checkIn.kids.filter(({ personId }) =>
       answer.kids.some((kid) => kid.personId === personId && kid.outcome === "not_found"),
@@ -63,24 +68,7 @@ export class KioskCheckIns {
    * Two families then hold it, and it must not release the other family's kids without a named adult.
    */
   private async flagDuplicateCode(caller: KioskCaller, eventId: string, claimCode: string): Promise<void> {
-    const { orm } = this.db;
-    const checkInWithCode = orm
-      .select({ id: checkIns.id })
-      .from(checkIns)
-      .where(ownRows(caller, checkIns, eq(checkIns.eventId, eventId), eq(checkIns.claimCode, claimCode)));
-    const flaggedKids = await orm
-      .update(attendance)
-      .set({ twoTags: true })
-      .where(
-        ownRows(
-          caller,
-          attendance,
-          inArray(attendance.checkInId, checkInWithCode),
-          eq(attendance.status, "checked_in"),
-          not(attendance.twoTags),
-        ),
-      )
-      .returning({ personId: attendance.personId });
+    const flaggedKids = await this.store.flagDuplicateCode(caller, eventId, claimCode);
     await this.record.add(
       caller,
       { eventId },

@@ -28,8 +28,8 @@ export function UnlistedPickupSheet({
       onClose={onClose}
     >
       <Text color="soft">
-        A new family isn't listed until their kiosk is back online. Match the three letters on both tags. If
-        the kid shows up in this room's list later, check them out again.
+        A new family isn't listed until their kiosk is back online. Match the three letters on both tags, and
+        type the kid's name as it is on theirs.
       </Text>
       <TextField kind="name" label="Kid's full name" {...form.field("kidName")} />
       <TextField kind="name" label="Adult's full name" {...form.field("adultName")} />
