@@ -347,8 +347,7 @@ CREATE TABLE "announcements" (
 	"withdrawn_at" timestamp with time zone,
 	"recipient_count" integer NOT NULL,
 	"read_count" integer DEFAULT 0 NOT NULL,
-	CONSTRAINT "announcements_ministry_key" UNIQUE("ministry_id","id"),
-	CONSTRAINT "announcements_have_recipients" CHECK ("announcements"."recipient_count" > 0)
+	CONSTRAINT "announcements_ministry_key" UNIQUE("ministry_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "notice_mail_opt_outs" (

@@ -22,7 +22,17 @@ const write = { callers: ["admin"], topics: ["families"] } as const;
 
 const deletion = {
   callers: ["admin"],
-  topics: ["families", "attendance", "groups", "checklists", "texts", "moments", "connections", "threads"],
+  topics: [
+    "families",
+    "attendance",
+    "groups",
+    "checklists",
+    "texts",
+    "moments",
+    "connections",
+    "announcements",
+    "threads",
+  ],
   input: z.object({ id }),
 } as const;
 const archiving = { ...write, input: z.object({ id, archived: z.boolean() }) };

@@ -11,7 +11,9 @@ import { events } from "../events/events.tables";
 import { checklistTicks } from "../groups/groups.tables";
 import { found, Refusal } from "../http/refusal";
 import { moments } from "../moments/moments.tables";
+import { subtractRecipients } from "../portal/announcement-counts";
 import { portalMessages } from "../portal/portal.tables";
+import { buildPersonFilter } from "../texting/person-filter";
 import { texts } from "../texting/texting.tables";
 import { Directory } from "./directory";
 import { families, people, pickupAdults } from "./families.tables";
@@ -35,12 +37,13 @@ export class DeletionService {
     const ids = personId ? [personId] : (await this.peopleOf(scope, familyId)).map((person) => person.id);
     const count = (table: PgTable & { ministryId: AnyPgColumn }, about: AnyPgColumn): PromiseLike<number> =>
       this.db.orm.$count(table, ownRows(scope, table, anyId(about, ids)));
+    const textCount = await this.db.orm.$count(texts, buildPersonFilter(this.db.orm, scope, ids));
     return {
       checkedInIds: await this.checkedIn(scope, ids),
       attendance: await count(attendance, attendance.personId),
       moments: await count(moments, moments.kidId),
       ticks: await count(checklistTicks, checklistTicks.personId),
-      messages: (await count(texts, texts.parentId)) + (await count(portalMessages, portalMessages.parentId)),
+      messages: textCount + (await count(portalMessages, portalMessages.parentId)),
     };
   }
 
@@ -92,6 +95,9 @@ export class DeletionService {
         personIds: sql`array(select unnest(${checkIns.personIds}) except select unnest(${sql.param(ids)}::uuid[]))`,
       })
       .where(ownRows(scope, checkIns, arrayOverlaps(checkIns.personIds, ids)));
+    // The body of a text about a kid holds their name, and no foreign key reaches it.
+    await orm.delete(texts).where(buildPersonFilter(orm, scope, ids));
+    await subtractRecipients(orm, scope, ids, { keptCount: 0 });
     await orm.delete(people).where(theirRows);
     await this.portalLinks.forget(scope, leaving);
     return touched;

@@ -9,7 +9,7 @@ import { anyId, ownRow, ownRows } from "../database/scope";
 import { people } from "../families/families.tables";
 import { FamilyRecords } from "../families/family-records";
 import { GroupMembership } from "../groups/group-membership";
-import { found } from "../http/refusal";
+import { found, invalidField } from "../http/refusal";
 import { Changes } from "../live/changes";
 import { members } from "../members/members.tables";
 import { takeNewest } from "./newest";
@@ -65,6 +65,7 @@ export class AnnouncementsService {
       families,
       group && { ...group, ...peopleInGroup(group, families, today) },
     );
+    if (sentTo.length === 0) throw invalidField("groupId", "There are no parents here to send this to.");
 
     const { rowCount } = await orm
       .insert(announcements)

@@ -74,6 +74,28 @@ test("sending twice and reading twice each count once", async () => {
   });
 });
 
+test("a deleted parent leaves an announcement's counts, even its only recipient", async () => {
+  const ministry = await newMinistry(site);
+  const rosa = await addPortalParent(ministry);
+  const { id } = await announce(ministry);
+  await rosa.client.markAnnouncementRead({ id });
+  await ministry.admin.deletePerson({ id: rosa.id });
+  expect(await ministry.admin.getAnnouncement({ id })).toMatchObject({ recipientCount: 0, readCount: 0 });
+});
+
+test.each([
+  { readerCount: 0, readCount: 0 },
+  { readerCount: 1, readCount: 1 },
+  { readerCount: 2, readCount: 1 },
+])("two merged parents count once, where $readerCount had read it", async ({ readerCount, readCount }) => {
+  const ministry = await newMinistry(site);
+  const [other, kept] = [await addPortalParent(ministry), await addPortalParent(ministry)];
+  const { id } = await announce(ministry);
+  for (const { client } of [other, kept].slice(0, readerCount)) await client.markAnnouncementRead({ id });
+  await ministry.admin.mergePeople({ id: kept.id, otherId: other.id });
+  expect(await ministry.admin.getAnnouncement({ id })).toMatchObject({ recipientCount: 1, readCount });
+});
+
 test("a withdrawn announcement leaves the portal and stays in the staff's list", async () => {
   const ministry = await newMinistry(site);
   const rosa = await addPortalParent(ministry);

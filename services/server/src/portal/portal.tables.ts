@@ -1,8 +1,7 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId, referable, sameMinistry, stampedNow } from "../database/columns";
 import { people } from "../families/families.tables";
-import { explained } from "../http/refusal";
 import { members } from "../members/members.tables";
 import { ministryId } from "../setup/ministries.tables";
 
@@ -26,10 +25,6 @@ export const announcements = pgTable(
     referable(t),
     sameMinistry(t, t.authorId, members),
     index("announcements_by_time").on(t.ministryId, t.sentAt),
-    check(
-      explained("announcements_have_recipients", "groupId", "There are no parents here to send this to."),
-      sql`${t.recipientCount} > 0`,
-    ),
   ],
 );
 

@@ -1,6 +1,6 @@
 import type { Input, Output } from "@lambkin/contract";
 import { Injectable } from "@nestjs/common";
-import { desc, eq, getTableColumns, inArray, max, ne, sql, type SQL } from "drizzle-orm";
+import { desc, eq, getTableColumns, max, ne, sql, type SQL } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 import type { MemberCaller } from "../auth/caller";
 import { now } from "../database/columns";
@@ -9,6 +9,7 @@ import { Links } from "../database/links";
 import { anyId, ownRows } from "../database/scope";
 import { people } from "../families/families.tables";
 import { FamilyRecords } from "../families/family-records";
+import { buildPersonFilter } from "./person-filter";
 import { textKids, texts } from "./texting.tables";
 
 const kidsOfText = new Links(textKids, textKids.textId, textKids.kidId);
@@ -21,7 +22,7 @@ export class TextLogService {
   ) {}
 
   async list(caller: MemberCaller, { personId, runs }: Input<"listTexts">): Promise<Output<"listTexts">> {
-    const personFilter = personId ? this.buildPersonFilter(caller, personId) : undefined;
+    const personFilter = personId ? buildPersonFilter(this.db.orm, caller, [personId]) : undefined;
     const runIds = personFilter
       ? await this.findMatchingRunIds(caller, personFilter, runs + 1)
       : await this.findLatestRunIds(caller, runs + 1);
@@ -104,19 +105,6 @@ export class TextLogService {
       .orderBy(desc(max(texts.at)), texts.runId)
       .limit(limit);
     return rows.map(({ id }) => id);
-  }
-
-  /** Matches the texts to the parent, or about the kid, `personId`. An OR of the two would use neither index. */
-  private buildPersonFilter(caller: MemberCaller, personId: string): SQL {
-    const idsByParent = this.db.orm
-      .select({ id: texts.id })
-      .from(texts)
-      .where(ownRows(caller, texts, eq(texts.parentId, personId)));
-    const idsByKid = this.db.orm
-      .select({ id: textKids.textId })
-      .from(textKids)
-      .where(ownRows(caller, textKids, eq(textKids.kidId, personId)));
-    return inArray(texts.id, idsByParent.unionAll(idsByKid));
   }
 
   /** Who each id stands for now: one person, following merges, or nobody. */

@@ -13,10 +13,10 @@ const textOn = (day, recipients, fields = {}) => ({
 
 async function withFamily() {
   const ministry = await newMinistry(site);
-  const [rosa, daniel, mia, eli] = (await ministry.addFamily([parent(), parent("Daniel"), kid(), kid("Eli")]))
-    .people;
+  const family = await ministry.addFamily([parent(), parent("Daniel"), kid(), kid("Eli")]);
+  const [rosa, daniel, mia, eli] = family.people;
   const bodies = async (filter) => (await ministry.admin.listTexts(filter)).items.map((it) => it.body);
-  return { ministry, admin: ministry.admin, rosa, daniel, mia, eli, bodies };
+  return { ministry, admin: ministry.admin, familyId: family.id, rosa, daniel, mia, eli, bodies };
 }
 
 test("a text shows, word for word, on its parent and on the kids it was about", async () => {
@@ -25,6 +25,20 @@ test("a text shows, word for word, on its parent and on the kids it was about", 
   await admin.logText(textOn(1, [to(rosa, mia)], { body }));
   const shown = await Promise.all([rosa, mia, daniel, eli].map(({ id }) => bodies({ personId: id })));
   expect(shown).toEqual([[body], [body], [], []]);
+});
+
+test("deleting a kid deletes the texts about them, and no others", async () => {
+  const { admin, rosa, mia, eli, bodies } = await withFamily();
+  await admin.logText(textOn(1, [to(rosa, mia, eli)], { body: "We missed Mia and Eli" }));
+  await admin.logText(textOn(2, [to(rosa, eli)], { body: "Happy birthday, Eli" }));
+  await admin.deletePerson({ id: mia.id });
+  expect(await bodies()).toEqual(["Happy birthday, Eli"]);
+});
+
+test("the preview of a kid's deletion counts the texts about them", async () => {
+  const { admin, familyId, rosa, mia } = await withFamily();
+  await admin.logText(textOn(1, [to(rosa, mia)]));
+  expect(await admin.previewDeletion({ familyId, personId: mia.id })).toMatchObject({ messages: 1 });
 });
 
 test("the log comes newest first, in whole runs", async () => {

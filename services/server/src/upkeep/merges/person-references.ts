@@ -1,4 +1,4 @@
-import { arrayContains, eq, sql, type SQL } from "drizzle-orm";
+import { arrayContains, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { snakeCase } from "es-toolkit";
 import { attendance, attendanceNotes, checkIns } from "../../attendance/attendance.tables";
@@ -9,7 +9,8 @@ import { checklistTicks, groupMembers } from "../../groups/groups.tables";
 import { strayCheckIns } from "../../kiosk/kiosk.tables";
 import { connections, moments } from "../../moments/moments.tables";
 import { photos } from "../../photos/photos.tables";
-import { announcementRecipients, announcements, portalMessages } from "../../portal/portal.tables";
+import { subtractRecipients } from "../../portal/announcement-counts";
+import { announcementRecipients, portalMessages } from "../../portal/portal.tables";
 import { textKids, texts } from "../../texting/texting.tables";
 import { gradeMoves } from "../promotions/promotions.tables";
 import { distinctPairs } from "./merges.tables";
@@ -77,18 +78,9 @@ export const personReferences: PersonReference[] = [
   { column: distinctPairs.otherId, same: sql`kept.person_id = other.person_id` },
 ];
 
-/** An announcement keeps its own counts, and a parent who had it twice now counts once. */
-async function recountAnnouncements(orm: Orm, scope: Scope, keptId: string): Promise<void> {
-  const { announcementId, parentId, readAt } = announcementRecipients;
-  const its = sql`from ${announcementRecipients} where ${announcementId} = ${announcements.id}`;
-  await orm
-    .update(announcements)
-    .set({ recipientCount: sql`(select count(*) ${its})`, readCount: sql`(select count(${readAt}) ${its})` })
-    .where(ownRows(scope, announcements, sql`exists (select ${its} and ${eq(parentId, keptId)})`));
-}
-
 /** Makes everything that names one person name the kept one. `orm` must be in a transaction. */
 export async function carryOver(orm: Orm, scope: Scope, otherId: string, keptId: string): Promise<void> {
+  await subtractRecipients(orm, scope, [keptId, otherId], { keptCount: 1 });
   const statements: SQL[] = [];
   for (const { column, same, absorb } of personReferences) {
     const [table, person] = [column.table, sql.identifier(snakeCase(column.name))];
@@ -106,5 +98,4 @@ export async function carryOver(orm: Orm, scope: Scope, otherId: string, keptId:
       personIds: sql`array_append(array_remove(array_remove(${checkIns.personIds}, ${otherId}), ${keptId}), ${keptId})`,
     })
     .where(ownRows(scope, checkIns, arrayContains(checkIns.personIds, [otherId])));
-  await recountAnnouncements(orm, scope, keptId);
 }
