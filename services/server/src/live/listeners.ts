@@ -11,6 +11,7 @@ interface Listener {
   caller?: Caller;
   /** Steps run in order, so that nothing slips out while the token is being checked again. */
   turn: Promise<void>;
+  pendingStepCount: number;
 }
 
 const signedOut = 4401;
@@ -25,7 +26,7 @@ export class Listeners {
   constructor(private readonly callers: Callers) {}
 
   add(socket: WebSocket, token: string): void {
-    const listener: Listener = { socket, token, turn: Promise.resolve() };
+    const listener: Listener = { socket, token, turn: Promise.resolve(), pendingStepCount: 0 };
     this.all.set(socket, listener);
     socket.once("close", () => this.all.delete(socket));
     this.welcome(listener);
@@ -40,7 +41,8 @@ export class Listeners {
       caller?.ministry?.id === ministryId && (!memberIds || memberIds.some((id) => id === caller.member?.id));
 
     for (const listener of this.all.values()) {
-      if (listener.caller && !isFor(listener.caller)) continue;
+      // A pending step can change `caller`.
+      if (listener.pendingStepCount === 0 && !isFor(listener.caller)) continue;
       this.inTurn(listener, async () => {
         if (topics.includes("access")) await this.identify(listener);
         const { caller } = listener;
@@ -73,7 +75,11 @@ export class Listeners {
   }
 
   private inTurn(listener: Listener, step: () => Promise<void>): void {
-    // Where a token can't be checked, the device reconnects and tries again.
-    listener.turn = listener.turn.then(step).catch(() => listener.socket.terminate());
+    listener.pendingStepCount += 1;
+    listener.turn = listener.turn
+      .then(step)
+      // Where a token can't be checked, the device reconnects and tries again.
+      .catch(() => listener.socket.terminate())
+      .finally(() => (listener.pendingStepCount -= 1));
   }
 }

@@ -56,13 +56,15 @@ test("holds this ministry's records in its own time, with photos, and nothing of
   );
 });
 
-/** The export is larger than the socket's buffers, so a download stays open until it is read or cancelled. */
+/** The first photo fills the socket's buffers, so the export waits at the second until it is read or cancelled. */
 async function createAdminWithLargeExport() {
   const { admin, addKid, id } = await newMinistry(site);
-  await site.query(
-    `insert into photos (ministry_id, person_id, "full", thumbnail) values ($1, $2, repeat('x', 20000000)::bytea, '')`,
-    [id, (await addKid()).id],
-  );
+  for (const kid of [await addKid("Mia"), await addKid("Eli")]) {
+    await site.query(
+      `insert into photos (ministry_id, person_id, "full", thumbnail) values ($1, $2, repeat('x', 20000000)::bytea, '')`,
+      [id, kid.id],
+    );
+  }
   return admin;
 }
 
@@ -82,9 +84,9 @@ test("a download that is dropped gives its connection back", async () => {
     site.query(
       "select from pg_stat_activity where datname = current_database() and query like 'fetch 10 from %'",
     );
-  const { body } = await send(site.url, { route: "exportEverything", token: admin.token });
+  const response = await send(site.url, { route: "exportEverything", token: admin.token });
   await expect.poll(exports, { timeout: 20_000 }).toHaveLength(1);
-  await body.cancel();
+  await response.body.cancel();
   await expect.poll(exports, { timeout: 20_000 }).toHaveLength(0);
 });
 
