@@ -1,4 +1,5 @@
 import { button, expect, field, heading, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
 import { blockApi } from "../support/network";
 
 const march = { from: "2027-03-01", to: "2027-03-31" };
@@ -46,6 +47,7 @@ test("two weekly services are planned, then edited, cancelled, restored and dele
   await field(page, "Service time").fill("09:00");
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
+  await waitForIdle(page);
   const early = (await list()).filter((_event, position) => position % 2 === 0);
   expect(early.map(({ startsAt }) => startsAt.slice(8, 16))).toEqual([
     "07T14:30",

@@ -87,6 +87,7 @@ test("a tag that the room has not heard of needs a named adult, and its late che
   await field(page, "Adult's full name").fill("Elena Ruiz");
   await button(page, "Release Mia").click();
   await expect(shown(page, "Mia checked out.")).toBeVisible();
+  await expect.poll(rows).toMatchObject([{ status: "checked_out" }]);
 
   await printed([mia], { claimCode: "4827", at: minutesAgo(45) });
   expect(await rows()).toMatchObject([{ status: "checked_out", claimCodes: ["4827"] }]);

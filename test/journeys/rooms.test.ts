@@ -18,6 +18,7 @@ test("acceptance 04: with 2 staff and 9 kids, quick stats show 1 : 4.5 and the g
   const page = await open(ministry.adminEmail, `/events/${event.id}`);
   await expect(group(page, /^Ratio$/)).toContainText("no staff");
   await button(page, "I'm serving here").click();
+  await expect(button(page, "I'm serving here")).toHaveCount(0);
   await button(page, "Staff").click();
   await tick(page, "Tess Holloway").click();
   await button(page, "Close").click();

@@ -106,6 +106,7 @@ test("a field goes in at the cursor, a mistyped one stops the send, and the draf
   await button(page, "Done").click();
   await button(page, "Close").click();
 
+  await expect(page).toHaveURL((url) => url.pathname === "/messages");
   await waitForIdle(page);
   await page.reload();
   await page.getByRole("group", { name: "Drafts" }).getByRole("button", { name: "Every family" }).click();

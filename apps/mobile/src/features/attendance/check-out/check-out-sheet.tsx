@@ -53,8 +53,10 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
   const footer = claim ? (
     <>
       <Stop message={step.refusal} />
+      {/* Separate keys, or the second button would ignore presses until the first one's request had finished. */}
       {step.turningAway ? (
         <Button
+          key="turn-away"
           variant="danger"
           label="Turn away and record"
           disabled={step.refusal !== undefined}
@@ -62,6 +64,7 @@ export function CheckOutSheet({ roster, room, kidId, onClose }: CheckOutSheetPro
         />
       ) : (
         <Button
+          key="release"
           label={step.names ? `Release ${step.names}` : "Tick who is leaving"}
           disabled={!step.names}
           onPress={finish}
