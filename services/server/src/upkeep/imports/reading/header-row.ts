@@ -7,6 +7,11 @@ export interface SheetRow {
   cells: string[];
 }
 
+export interface Table {
+  header: SheetRow;
+  rows: SheetRow[];
+}
+
 export const headerSearchRows = 30;
 
 /** The row of headings, under any title, and how many of them are known. With none known, the first full row. */

@@ -1,14 +1,10 @@
 import { limits } from "@lambkin/domain";
 import { isEqual, uniq } from "es-toolkit";
 import { Refusal } from "../../../http/refusal";
-import { findHeader, type SheetRow } from "./header-row";
+import { findHeader, type SheetRow, type Table } from "./header-row";
 import { meaningOf } from "./headings";
 import { tooManyRows, type Sheet } from "./sheets";
-
-interface Table {
-  header: SheetRow;
-  rows: SheetRow[];
-}
+import { joinBirthdateColumns } from "./split-birthdates";
 
 const dateOrContactPattern = /^\d{1,4}[-/.]\d\d?[-/.]\d{1,4}$|\d{3}\D{0,2}\d{3}\D?\d{4}|\w@\w/;
 
@@ -65,5 +61,5 @@ export function extractTable(sheet: Sheet): Table {
   }
   if (table.rows.length > limits.importRows) throw tooManyRows();
   assertRowsAligned(table);
-  return table;
+  return joinBirthdateColumns(table);
 }
