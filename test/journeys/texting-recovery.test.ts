@@ -95,3 +95,18 @@ test("the cached log stays visible when loading older texts fails", async ({ ope
   await expect(button(page, "Show older texts")).toHaveCount(0);
   await expect(shown(page, "Run 1.")).toBeVisible();
 });
+
+test("a second tab continues a run from where the first has reached", async ({ open, ministry }) => {
+  const firstTab = await draftToThreeFamilies({ open, ministry }, "Hi {parent_first}");
+  await startButton(firstTab).click();
+  await answerComposer(firstTab);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await expect(shown(secondTab, "2 of 3")).toBeVisible();
+
+  await button(firstTab, "Next").click();
+  await answerComposer(firstTab);
+  await expect(shown(secondTab, "3 of 3")).toBeVisible();
+  await button(secondTab, "Next").click();
+  expect(await answerComposer(secondTab)).toEqual(["To: +16155550113", "Hi Linh"]);
+});

@@ -38,6 +38,10 @@ export function ownStorage({ secrets, storage }: Stores): Stores {
       keys: async () =>
         (await storage.keys()).flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : [])),
       exclusively: (name, work) => storage.exclusively(prefix + name, work),
+      onExternalChange: (listener) =>
+        storage.onExternalChange((key) => {
+          if (key.startsWith(prefix)) listener(key.slice(prefix.length));
+        }),
     },
   };
 }

@@ -12,5 +12,6 @@ export function createMemoryStorage() {
     remove: async (key) => void values.delete(key),
     keys: async () => [...values.keys()],
     exclusively: (name, work) => getLock(name)(work),
+    onExternalChange: () => () => {},
   };
 }

@@ -10,4 +10,6 @@ export interface Storage extends Secrets {
   keys(): Promise<readonly string[]>;
   /** Runs while no other copy of the app on this storage, such as a second tab, runs work of the same name. */
   exclusively(name: string, work: () => Promise<void>): Promise<void>;
+  /** Calls `listener` after another copy of the app has set or removed a key. Returns the unsubscribe function. */
+  onExternalChange(listener: (key: string) => void): () => void;
 }

@@ -11,6 +11,7 @@ function memoryStorage(values = new Map()) {
     remove: async (key) => void values.delete(key),
     keys: async () => [...values.keys()],
     exclusively: (_name, work) => work(),
+    onExternalChange: () => () => {},
   };
 }
 

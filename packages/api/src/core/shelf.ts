@@ -30,32 +30,39 @@ export class Shelf {
 
   constructor(
     private readonly storage: Storage,
-    private readonly prefix: string,
+    readonly prefix: string,
   ) {}
 
   /** Every value by its key. One that another tab is replacing at this moment is left out. */
   async readAll<T>(): Promise<Record<string, T>> {
-    const keys = (await this.keysUnder(this.prefix)).filter((key) => !key.includes("#"));
-    const entries = await Promise.all(
-      keys.map(
-        async (key) => [decodeURIComponent(key.slice(this.prefix.length)), await this.read(key)] as const,
-      ),
-    );
+    const keys = (await this.storage.keys()).filter((key) => this.isHeadKey(key));
+    const entries = await Promise.all(keys.map((key) => this.readEntry(key)));
     return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Record<string, T>;
+  }
+
+  /** Reports each value that another tab writes, or `undefined` for a removed one. Returns the unsubscribe function. */
+  onExternalChange(
+    listener: (name: string, value: unknown) => void,
+    onError: (error: unknown) => void,
+  ): () => void {
+    return this.storage.onExternalChange((key) => {
+      if (this.isHeadKey(key))
+        this.inTurn(async () => listener(...(await this.readEntry(key)))).catch(onError);
+    });
   }
 
   /** The head is written last, so a write that is cut short leaves the old value whole. */
   write(name: string, value: unknown): Promise<void> {
-    return this.replace(name, async (key) => {
+    return this.enqueueWrite(name, (key) => {
       const text = JSON.stringify({ value } satisfies Head);
-      if (text.length <= pieceLength) return this.storage.set(key, text);
-
-      await this.storage.exclusively(key, () => this.writePieces(key, text));
+      return text.length <= pieceLength
+        ? this.replaceHead(key, text)
+        : this.storage.exclusively(key, () => this.writePieces(key, text));
     });
   }
 
   remove(name: string): Promise<void> {
-    return this.replace(name, (key) => this.storage.remove(key));
+    return this.enqueueWrite(name, (key) => this.replaceHead(key, null));
   }
 
   /** Empties the shelf for good: a write that arrives late stores nothing. */
@@ -84,6 +91,14 @@ export class Shelf {
     await Promise.all(orphanedKeys.map((pieceKey) => this.storage.remove(pieceKey)));
   }
 
+  private isHeadKey(key: string): boolean {
+    return key.startsWith(this.prefix) && !key.includes("#");
+  }
+
+  private async readEntry(key: string): Promise<[name: string, value: unknown]> {
+    return [decodeURIComponent(key.slice(this.prefix.length)), await this.read(key)];
+  }
+
   private async read(key: string): Promise<unknown> {
     const head = JSON.parse((await this.storage.get(key)) ?? "{}") as Head;
     if (!("pieces" in head)) return head.value;
@@ -91,14 +106,16 @@ export class Shelf {
     return pieces.includes(null) ? undefined : (JSON.parse(pieces.join("")) as { value: unknown }).value;
   }
 
-  /** Replaces or removes a head, then clears away the pieces that the old one named. */
-  private replace(name: string, change: (key: string) => Promise<void>): Promise<void> {
+  /** Stores a head without pieces, or removes the head if `text` is null, and then removes the old head's pieces. */
+  private async replaceHead(key: string, text: string | null): Promise<void> {
+    const oldHead = await this.storage.get(key);
+    await (text === null ? this.storage.remove(key) : this.storage.set(key, text));
+    await Promise.all(getPieceKeys(oldHead).map((piece) => this.storage.remove(piece)));
+  }
+
+  private enqueueWrite(name: string, write: (key: string) => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
-      if (this.wiped) return;
-      const key = this.prefix + encodeURIComponent(name);
-      const oldHead = await this.storage.get(key);
-      await change(key);
-      await Promise.all(getPieceKeys(oldHead).map((piece) => this.storage.remove(piece)));
+      if (!this.wiped) await write(this.prefix + encodeURIComponent(name));
     });
   }
 

@@ -31,9 +31,10 @@ export class Workspace {
   readonly outbox: Outbox;
   readonly remembered = createStore<Record<string, unknown>>(() => ({}));
   readonly rememberedShelf: Shelf;
-  private readonly shelves: Shelf[];
+  private readonly cacheShelves: Shelf[];
   private lastOrder = 0;
   private disconnect?: () => void;
+  private unsubscribeFromStorage?: () => void;
 
   constructor(
     readonly line: Line,
@@ -46,7 +47,7 @@ export class Workspace {
     const owner = ownerOf(session());
     const readShelf = new Shelf(storage, `${owner}/reads/${readFormat}/`);
     this.rememberedShelf = new Shelf(storage, `${owner}/remembered/`);
-    this.shelves = [readShelf, this.rememberedShelf, new Shelf(storage, `${owner}/reads/`)];
+    this.cacheShelves = [readShelf, this.rememberedShelf];
     this.reads = new ReadCache(readShelf, (error) => crashes.record(error));
 
     const sending = new MutationObserver(this.reads.queries, {
@@ -64,11 +65,17 @@ export class Workspace {
   }
 
   async open(): Promise<void> {
-    await this.removeOtherOwnersCaches().catch((error: unknown) => this.device.crashes.record(error));
+    const recordError = (error: unknown): void => this.device.crashes.record(error);
+    await this.removeStaleCaches().catch(recordError);
     // A cache that can't be read is only a slower start. An outbox that can't be read must stop it.
-    await this.reads.restore().catch((error: unknown) => this.device.crashes.record(error));
+    await this.reads.restore().catch(recordError);
     await this.outbox.load();
     this.remembered.setState(await this.rememberedShelf.readAll());
+    // A tab with an outdated texting run would text a parent twice.
+    this.unsubscribeFromStorage = this.rememberedShelf.onExternalChange(
+      (name, value) => this.remembered.setState({ [name]: value }),
+      recordError,
+    );
   }
 
   connect(): void {
@@ -87,12 +94,13 @@ export class Workspace {
 
   close(): void {
     this.disconnect?.();
+    this.unsubscribeFromStorage?.();
     this.outbox.stop();
   }
 
   /** The outbox stays: it is sent when its owner is back. */
   async wipe(): Promise<void> {
-    for (const shelf of this.shelves) await shelf.wipe();
+    for (const shelf of this.cacheShelves) await shelf.wipe();
   }
 
   /** A write that needs the server now. */
@@ -131,11 +139,13 @@ export class Workspace {
       : { sent: false };
   }
 
-  /** Finishes a wipe that never ran, as when the app was killed during sign-out. */
-  private async removeOtherOwnersCaches(): Promise<void> {
+  /** Removes reads in an older format, and any other owner's cache, which an interrupted sign-out leaves. */
+  private async removeStaleCaches(): Promise<void> {
     const { storage } = this.device;
     const cacheKeys = (await storage.keys()).filter((key) => /^[^/]+\/(reads|remembered)\//.test(key));
-    const staleKeys = cacheKeys.filter((key) => !key.startsWith(`${ownerOf(this.session())}/`));
+    const staleKeys = cacheKeys.filter(
+      (key) => !this.cacheShelves.some(({ prefix }) => key.startsWith(prefix)),
+    );
     await Promise.all(staleKeys.map((key) => storage.remove(key)));
   }
 

@@ -8,4 +8,5 @@ export const storage: Storage = {
   keys: () => AsyncStorage.getAllKeys(),
   // A phone runs one copy of the app.
   exclusively: (_name, work) => work(),
+  onExternalChange: () => () => undefined,
 };
