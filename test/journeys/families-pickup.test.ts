@@ -57,3 +57,18 @@ test("a new kid starts with a sibling's barred adult", async ({ open, ministry }
     .poll(async () => (await listFamilies(ministry))[0].people.at(-1))
     .toMatchObject({ first: "Wren", pickups: [{ kind: "barred", parentId: rick.id }] });
 });
+
+test("a bar on a name like a parent's asks whether the parent is meant", async ({ open, ministry }) => {
+  const { kidPath } = await addFamilyWithPickup(ministry, { kind: "allowed", name: "Elena Ruiz" });
+  const page = await open(ministry.adminEmail, kidPath);
+  await button(page, "Add an adult").click();
+  await page.getByRole("tab", { name: "Must not collect" }).click();
+  await fillFields(page, { "Adult's full name": "Ricardo Alvarez" });
+  await button(page, "Save").click();
+  await expect(page.getByRole("dialog", { name: "Is Ricardo Alvarez a parent?" })).toContainText(
+    "Rick Alvarez would still",
+  );
+
+  await button(page, "No, someone else").click();
+  await expect(getGroup(page, "Pickup")).toContainText("Ricardo Alvarez");
+});

@@ -18,7 +18,7 @@ export interface ListedAdult extends Required<Collector> {
 
 export type PickupLists = Record<PickupKind, ListedAdult[]>;
 
-const wordsOf = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [name];
+export const splitNameWords = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [name];
 
 const nameSuffixes = ["jr", "sr", "ii", "iii", "iv"];
 
@@ -29,8 +29,8 @@ function containsName(words: string[], otherWords: string[]): boolean {
 
 function matchesName({ id, name }: Collector, barredName: string): boolean {
   const isSuffix = (word: string, index: number): boolean => index > 0 && nameSuffixes.includes(word);
-  const [suffixes, words] = partition(wordsOf(name), isSuffix);
-  const [barredSuffixes, barredWords] = partition(wordsOf(barredName), isSuffix);
+  const [suffixes, words] = partition(splitNameWords(name), isSuffix);
+  const [barredSuffixes, barredWords] = partition(splitNameWords(barredName), isSuffix);
   if (!containsName(words, barredWords) && !containsName(barredWords, words)) return false;
   if (id === undefined) return true;
   // An adult on record is a different person if only the last name is shared, or if they have another suffix.

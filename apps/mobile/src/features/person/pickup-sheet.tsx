@@ -4,17 +4,33 @@ import { newId } from "@lambkin/device";
 import {
   findBarredParent,
   findPickupEntry,
+  findSimilarNames,
   fullName,
+  joinWithAnd,
+  mayKnowOf,
   parentNamed,
   pickupKindNames,
   pickupKinds,
 } from "@lambkin/domain";
-import { Callout, ChoiceField, ChoicesField, Segmented, TextField } from "@lambkin/ui";
+import { Callout, ChoiceField, ChoicesField, confirm, Segmented, TextField } from "@lambkin/ui";
 import { useState, type ReactElement } from "react";
 import { careLooks } from "../../components/care-badges";
 import { FormSheet, useRouteForm } from "../../components/forms";
 
 const kinds = pickupKinds.map((value) => ({ value, label: pickupKindNames[value] }));
+
+/** A bar under a nickname or a misspelling would not apply to the parent whom it means. */
+async function confirmNotAParent(name: string, kid: Person, parents: Person[]): Promise<boolean> {
+  const unbarredNames = parents.filter(({ id }) => mayKnowOf(id, kid)).map(fullName);
+  const similarNames = findSimilarNames(name, unbarredNames);
+  if (similarNames.length === 0) return true;
+  return confirm({
+    title: `Is ${name} a parent?`,
+    message: `${joinWithAnd(similarNames)} would still be able to collect ${kid.first}, get texts and use the portal.`,
+    yes: "No, someone else",
+    no: "Pick the parent",
+  });
+}
 
 export interface PickupSheetProps {
   kid: Person;
@@ -27,7 +43,8 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
   const form = useRouteForm("addPickupAdult", { id: newId(), kidId: kid.id, kind: "allowed", name: "" });
   const [siblingIds, setSiblingIds] = useState<string[]>([]);
   const siblings = family.people.filter((it) => it.kind === "kid" && it.id !== kid.id && !it.archived);
-  const parentNames = family.people.filter((it) => it.kind === "parent").map(fullName);
+  const parents = family.people.filter((it) => it.kind === "parent");
+  const parentNames = parents.map(fullName);
   const barring = form.values.kind === "barred";
   const findParent = barring ? findBarredParent : parentNamed;
   const parent = findParent(form.values.name, family.people);
@@ -45,6 +62,7 @@ export function PickupSheet({ kid, family, onClose }: PickupSheetProps): ReactEl
 
   async function save(adult: Input<"addPickupAdult">): Promise<boolean> {
     if (blockingEntry) return false;
+    if (barring && !parent && !(await confirmNotAParent(adult.name, kid, parents))) return false;
     const kids = [kid, ...siblings.filter((it) => siblingIds.includes(it.id) && !findBlockingEntry(it))];
     await Promise.all(
       kids.map(({ id }) => addAdult({ ...adult, id: newId(), kidId: id, parentId: parent?.id })),
