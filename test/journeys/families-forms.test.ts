@@ -110,3 +110,25 @@ test("the address and emergency contact are edited beside the list", async ({ op
     .poll(() => ministry.admin.getFamily({ id }))
     .toMatchObject({ address: "9 Cedar Row", emergencyPhone: "+16155550109" });
 });
+
+test("a form that is open beside the list keeps its text when the tablet is rotated", async ({
+  open,
+  ministry,
+}) => {
+  const { id } = await ministry.addFamily();
+  const page = await open(ministry.adminEmail, "/families", wideScreen);
+  await button(page, "Add an emergency contact").click();
+  await fillFields(page.getByRole("dialog"), { Address: "9 Cedar Row" });
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await expect(page.getByText("Lambkin", { exact: true })).toHaveCount(0);
+
+  await button(page, "Save").click();
+  await expect.poll(() => ministry.admin.getFamily({ id })).toMatchObject({ address: "9 Cedar Row" });
+});
+
+test("a person's card that is left blank is not saved", async ({ open, ministry }) => {
+  const page = await open(ministry.adminEmail, "/families/new");
+  await fillFields(getGroup(page, "Kid 1"), { "First name": "Micah", "Last name": "Okafor" });
+  await button(page, "Save family").click();
+  await expect.poll(() => listFamilies(ministry)).toMatchObject([{ people: [{ first: "Micah" }] }]);
+});

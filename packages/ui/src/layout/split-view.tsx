@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useIsWide } from "../basics/palette";
+import { SetCoveredContext } from "../overlays/overlay";
 import { GoBackContext } from "./page-frame";
 
 export interface SplitViewProps {
@@ -10,7 +11,9 @@ export interface SplitViewProps {
 }
 
 export function SplitView({ list, detail }: SplitViewProps): ReactElement {
-  const split = useIsWide() && Boolean(detail);
+  // Rotating a tablet must not unmount `detail` while it has a form open in a sheet.
+  const [hasOpenSheet, setHasOpenSheet] = useState(false);
+  const split = (useIsWide() || hasOpenSheet) && Boolean(detail);
   return (
     <View className="flex-1 flex-row bg-page">
       <View
@@ -20,7 +23,9 @@ export function SplitView({ list, detail }: SplitViewProps): ReactElement {
       </View>
       {split && (
         <View className="flex-1">
-          <GoBackContext value={undefined}>{detail}</GoBackContext>
+          <GoBackContext value={undefined}>
+            <SetCoveredContext value={setHasOpenSheet}>{detail}</SetCoveredContext>
+          </GoBackContext>
         </View>
       )}
     </View>

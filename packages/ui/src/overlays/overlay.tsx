@@ -11,7 +11,8 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+/** An `Overlay` calls this on mount and unmount, for the nearest ancestor that needs to know. */
+export const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
 
 const iosPresentationDelayMs = 50;
 

@@ -9,7 +9,7 @@ import { PhotoField } from "../photos/photo-field";
 import { usePhotoDrafts } from "../photos/use-photo-drafts";
 import { HomeFields } from "./home-fields";
 import { NewPeople } from "./new-people";
-import { blankPerson } from "./person-draft";
+import { blankPerson, hasUserInput } from "./person-draft";
 import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
 import { usePersonForms } from "./use-person-forms";
@@ -36,11 +36,17 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
     return true;
   }
 
+  const submitWithoutBlankCards: typeof form.submit = (onSave) => {
+    const filledPeople = form.values.people.filter((person) => hasUserInput(person, photos));
+    if (filledPeople.length > 0) form.field("people").onChange(filledPeople);
+    return form.submit(onSave);
+  };
+
   return (
     <FormPage
       title="New family"
       saveLabel="Save family"
-      form={photos.guarding(form)}
+      form={photos.guarding({ ...form, submit: submitWithoutBlankCards })}
       onSave={save}
       onSaved={() => (wide ? openTab("Families", { familyId }) : navigation.replace("Family", { familyId }))}
     >

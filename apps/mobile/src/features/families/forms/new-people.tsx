@@ -1,10 +1,10 @@
 import { limits, type PersonKind } from "@lambkin/domain";
 import { Button, Card, confirm, IconButton, Section } from "@lambkin/ui";
-import { capitalize, omit } from "es-toolkit";
+import { capitalize } from "es-toolkit";
 import type { ReactElement } from "react";
 import { PhotoField } from "../photos/photo-field";
 import type { PhotoDrafts } from "../photos/use-photo-drafts";
-import { blankPerson, type PersonDraft, type PersonForm } from "./person-draft";
+import { blankPerson, hasUserInput, type PersonDraft, type PersonForm } from "./person-draft";
 import { PersonFields } from "./person-fields";
 import type { InviteDrafts } from "./use-invite-drafts";
 import type { FamilyForm } from "./use-person-forms";
@@ -32,14 +32,13 @@ export function NewPeople({
   const these = people.filter((person) => person.kind === kind);
 
   async function remove(person: PersonDraft, label: string): Promise<void> {
-    const inputs = [...Object.values(omit(person, ["id", "kind", "last"])), photos.field(person).change];
     const question = {
       title: `Remove ${person.first || label}?`,
       message: "What you entered for them will go.",
       yes: "Remove",
       danger: true,
     };
-    if (!inputs.some(Boolean) || (await confirm(question)))
+    if (!hasUserInput(person, photos) || (await confirm(question)))
       setPeople(people.filter((it) => it.id !== person.id));
   }
 
