@@ -1,7 +1,9 @@
 import { useIsWide, usePalette } from "@lambkin/ui";
 import {
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
+  type LinkingOptions,
   type ParamListBase,
   type PathConfigMap,
 } from "@react-navigation/native";
@@ -11,6 +13,7 @@ import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
 import { Scene } from "./scene";
 import type { ScreenTable } from "./screens";
+import { insertSectionRoute } from "./sections";
 
 const Stack = createNativeStackNavigator();
 
@@ -36,12 +39,20 @@ export function ScreenStack({ screens, tabs, layout }: ScreenStackProps): ReactE
     ...pathsOf(screens),
     ...(tabs && { Tabs: { screens: pathsOf(tabs) } }),
   } as PathConfigMap<ParamListBase>;
+  const linking: LinkingOptions<ParamListBase> = {
+    prefixes: ["lambkin://"],
+    config: { initialRouteName: first, screens: paths },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      return state && insertSectionRoute({ ...screens, ...tabs }, state);
+    },
+  };
   const isTop = (name: string): boolean => name === first || (wide && screens[name]?.section !== undefined);
 
   return (
     <NavigationContainer<ParamListBase>
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
-      linking={{ prefixes: ["lambkin://"], config: { initialRouteName: first, screens: paths } }}
+      linking={linking}
       documentTitle={{ formatter: (options) => [options?.title, "Lambkin"].filter(Boolean).join(" · ") }}
     >
       <Stack.Navigator

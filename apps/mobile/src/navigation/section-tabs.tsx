@@ -66,8 +66,14 @@ export function SectionTabs(): ReactElement {
         </InsideInsets>
       )}
     >
-      {Object.entries(tabs).map(([name, { component, title }]) => (
-        <Tabs.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
+      {/* The first tab mounts even under a link, because it caches what a roll call needs offline. */}
+      {Object.entries(tabs).map(([name, { component, title }], index) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+          options={{ title, lazy: index > 0 }}
+        />
       ))}
     </Tabs.Navigator>
   );

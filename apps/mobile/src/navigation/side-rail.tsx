@@ -2,12 +2,12 @@ import { useMe, useMinistry } from "@lambkin/api";
 import { Icon, Mark, Text, Touchable } from "@lambkin/ui";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { clsx } from "clsx";
-import { findKey } from "es-toolkit";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOwnScreens } from "./own-screens";
 import type { StackLayout } from "./screen-stack";
+import { findSectionName } from "./sections";
 
 export function SideRail({ state, navigation }: Omit<Parameters<StackLayout>[0], "children">): ReactElement {
   const { top, bottom, left } = useSafeAreaInsets();
@@ -17,7 +17,7 @@ export function SideRail({ state, navigation }: Omit<Parameters<StackLayout>[0],
   // A screen belongs to the section that its path starts with, or else to wherever it was opened from.
   const current = state.routes
     .map((route) => (route.name === "Tabs" ? (getFocusedRouteNameFromRoute(route) ?? firstTab) : route.name))
-    .map((name) => findKey(sections, ({ path }) => path === screens[name]?.path.split("/")[0]))
+    .map((name) => findSectionName(screens, name))
     .findLast(Boolean);
 
   return (
