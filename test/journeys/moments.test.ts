@@ -161,3 +161,25 @@ test("a connection's note is edited from My kids", async ({ open, ministry }) =>
     .poll(async () => (await sam.client.listConnections()).items)
     .toMatchObject([{ note: "Soccer" }]);
 });
+
+test("a moment that is marked sensitive leaves another volunteer's cache of the kid's page", async ({
+  open,
+  ministry,
+}) => {
+  const mia = await ministry.addKid("Mia");
+  const { id } = await addMoment(ministry, mia, "Her dad moved out.");
+  await addMoment(ministry, mia, "Loves horses.", { happenedOn: "2024-01-01" });
+  const page = await open((await ministry.addStaff()).email, `/families/people/${mia.id}`);
+  const kidUrl = new URL(`/families/people/${mia.id}`, page.url()).href;
+  await expect(shown(page, "Her dad moved out.")).toBeVisible();
+  await button(page, "Back").click();
+  await page.getByRole("link", { name: "Home" }).click();
+  await expect(shown(page, "Her dad moved out.")).toBeVisible();
+
+  await ministry.admin.updateMoment({ id, sensitive: true });
+  await expect(shown(page, "Her dad moved out.")).toHaveCount(0);
+  await blockApi(page);
+  await page.goto(kidUrl);
+  await expect(shown(page, "Loves horses.")).toBeVisible();
+  await expect(shown(page, "Her dad moved out.")).toHaveCount(0);
+});

@@ -73,3 +73,9 @@ test("deleting the ministry returns its admin to sign-in", async ({ open, minist
   await expect(heading(page, "Welcome to Lambkin")).toBeVisible();
   await expect(ministry.admin.getSetup()).rejects.toMatchObject({ status: 401 });
 });
+
+test("an admin turns off mail about unread messages", async ({ open, ministry }) => {
+  const page = await open(ministry.adminEmail, "/settings");
+  await page.getByRole("switch", { name: "Email me" }).click();
+  await expect.poll(() => ministry.admin.getNoticeSettings()).toMatchObject({ mail: { staff: false } });
+});

@@ -63,7 +63,7 @@ test("a parent turns notice mails off", async () => {
   const { server, parent } = await withPortal();
   await launch(server, { as: parent, path: "account" });
   await tap("Email me", "switch");
-  expect((await parent.getNoticeSettings()).mail).toBe(false);
+  expect((await parent.getNoticeSettings()).mail.parent).toBe(false);
 });
 
 test("inviting a parent from the composer adds them to the announcement's reach", async () => {

@@ -17,7 +17,7 @@ export const topicListeners = {
   /** Parents hear of these two only when a change names them. */
   announcements: ["staff"],
   threads: ["texter"],
-  /** A parent's own settings. Only the device that changes them reads them again. */
+  /** A member's own settings. Only the device that changes them reads them again. */
   notices: [],
 } as const satisfies Record<string, readonly Grant[]>;
 

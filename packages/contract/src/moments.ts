@@ -96,6 +96,12 @@ export const momentRoutes = {
     input: (place) => momentFields(place).partial().extend({ id }),
   }),
   deleteMoment: route("DELETE /moments/:id", { ...editsMoments, input: z.object({ id }) }),
+  /** Rises whenever a shared moment is deleted or marked sensitive, so that devices evict their copies. */
+  countWithdrawnMoments: route("GET /moments/withdrawn-count", {
+    callers: ["staff"],
+    output: z.object({ count: z.number() }),
+    topics: ["moments"],
+  }),
 
   listConnections: route("GET /connections", {
     callers: ["staff"],

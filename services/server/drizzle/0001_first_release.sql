@@ -11,6 +11,7 @@ CREATE TYPE "public"."missing_part" AS ENUM('kid', 'event', 'room');--> statemen
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'staff', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TYPE "public"."moment_type" AS ENUM('conversation', 'decision', 'prayer', 'other');--> statement-breakpoint
+CREATE TYPE "public"."notice_audience" AS ENUM('parent', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."streak_counting" AS ENUM('day', 'service');--> statement-breakpoint
 CREATE TYPE "public"."text_outcome" AS ENUM('sent', 'cancelled', 'opened');--> statement-breakpoint
@@ -302,6 +303,11 @@ CREATE TABLE "connections" (
 	CONSTRAINT "connections_pair_key" UNIQUE("kid_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "moment_withdrawals" (
+	"ministry_id" uuid PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "moments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ministry_id" uuid NOT NULL,
@@ -351,8 +357,10 @@ CREATE TABLE "announcements" (
 );
 --> statement-breakpoint
 CREATE TABLE "notice_mail_opt_outs" (
-	"member_id" uuid PRIMARY KEY NOT NULL,
-	"ministry_id" uuid NOT NULL
+	"member_id" uuid NOT NULL,
+	"ministry_id" uuid NOT NULL,
+	"audience" "notice_audience" NOT NULL,
+	CONSTRAINT "notice_mail_opt_outs_member_id_audience_pk" PRIMARY KEY("member_id","audience")
 );
 --> statement-breakpoint
 CREATE TABLE "portal_messages" (
@@ -537,6 +545,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_ministry_id_ministries_id_fk" FORE
 ALTER TABLE "connections" ADD CONSTRAINT "connections_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_kid_id_fk" FOREIGN KEY ("ministry_id","kid_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_member_id_fk" FOREIGN KEY ("ministry_id","member_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moment_withdrawals" ADD CONSTRAINT "moment_withdrawals_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moments" ADD CONSTRAINT "moments_ministry_id_ministries_id_fk" FOREIGN KEY ("ministry_id") REFERENCES "public"."ministries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moments" ADD CONSTRAINT "moments_kid_id_fk" FOREIGN KEY ("ministry_id","kid_id") REFERENCES "public"."people"("ministry_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moments" ADD CONSTRAINT "moments_author_id_fk" FOREIGN KEY ("ministry_id","author_id") REFERENCES "public"."members"("ministry_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,4 +1,10 @@
-import { useDirectoryQuery, useMay, useSetupQuery, useTextTemplates } from "@lambkin/api";
+import {
+  useDirectoryQuery,
+  useMay,
+  useSetupQuery,
+  useTextTemplates,
+  useWithdrawnMomentEviction,
+} from "@lambkin/api";
 import { Loaded } from "@lambkin/ui";
 import type { ReactElement } from "react";
 import { SectionedNavigator } from "./sectioned-navigator";
@@ -16,11 +22,17 @@ function KeepTextTemplates(): null {
   return null;
 }
 
+function EvictWithdrawnMoments(): null {
+  useWithdrawnMomentEviction();
+  return null;
+}
+
 export function StaffNavigator(): ReactElement {
   const screens = useStaffScreens();
   return (
     <>
       <KeepDirectory />
+      <EvictWithdrawnMoments />
       {useMay("listTextTemplates") && <KeepTextTemplates />}
       <Loaded query={useSetupQuery()} as="page">
         {() => <SectionedNavigator screens={screens} />}

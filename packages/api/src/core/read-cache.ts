@@ -1,4 +1,4 @@
-import { specOf, type Change } from "@lambkin/contract";
+import { specOf, type Change, type Topic } from "@lambkin/contract";
 import { QueryClient, type Query } from "@tanstack/react-query";
 import { delay, noop } from "es-toolkit";
 import { isRefusal } from "./failures";
@@ -62,6 +62,16 @@ export class ReadCache {
       const touched = specOf(route).topics.some((topic) => change?.topics.includes(topic));
       if (!change || (touched && (change.eventId ?? eventId) === eventId)) void this.refetch(query);
     }
+  }
+
+  /** Removes the reads of `topic` that no screen shows. They would keep their stale data until one did. */
+  async evictUnobserved(topic: Topic): Promise<void> {
+    const cache = this.queries.getQueryCache();
+    const unobserved = cache
+      .getAll()
+      .filter((query) => query.getObserversCount() === 0 && specOf(keyOf(query)[0]).topics.includes(topic));
+    for (const query of unobserved) cache.remove(query);
+    await Promise.all(unobserved.map((query) => this.shelf.remove(query.queryHash)));
   }
 
   /** Makes a sent write part of the cached data, so that it doesn't blink out before the refetch lands. */

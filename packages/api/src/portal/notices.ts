@@ -2,7 +2,12 @@ import type { Output } from "@lambkin/contract";
 import { defineRead, useMay, useQueuedWrite, useRead, type QueuedWrite, type Read } from "../core";
 
 const noticeSettingsRead = defineRead("getNoticeSettings", {
-  pending: { setNoticeMails: (settings, { on }) => ({ ...settings, mail: on }) },
+  pending: {
+    setNoticeMails: (settings, { audience, on }) => ({
+      ...settings,
+      mail: { ...settings.mail, [audience]: on },
+    }),
+  },
 });
 
 export function useNoticeSettingsQuery(): Read<Output<"getNoticeSettings">> {

@@ -1,4 +1,4 @@
-import { pushPlatforms } from "@lambkin/domain";
+import { noticeAudiences, pushPlatforms } from "@lambkin/domain";
 import { z } from "zod";
 import { route } from "../route";
 
@@ -11,17 +11,22 @@ const pushAddress = z.object({
     .nullish(),
 });
 
-const forParent = { callers: ["parent"], topics: ["notices"] } as const;
+const audience = z.enum(noticeAudiences);
+const ownSettings = { callers: ["parent", "texter"], topics: ["notices"] } as const;
 
 export const noticeRoutes = {
   getNoticeSettings: route("GET /portal/notices", {
-    ...forParent,
+    ...ownSettings,
     /** `push` is about the calling device, and is `unavailable` on a server with no relay. */
-    output: z.object({ mail: z.boolean(), push: z.enum(["on", "off", "unavailable"]) }),
+    output: z.object({ mail: z.record(audience, z.boolean()), push: z.enum(["on", "off", "unavailable"]) }),
   }),
-  setNoticeMails: route("PUT /portal/notices/mail", { ...forParent, input: z.object({ on: z.boolean() }) }),
+  setNoticeMails: route("PUT /portal/notices/mail", {
+    ...ownSettings,
+    input: z.object({ audience, on: z.boolean() }),
+  }),
   setPushAddress: route("PUT /portal/notices/push", {
-    ...forParent,
+    ...ownSettings,
+    callers: ["parent"],
     input: z.object({ address: pushAddress.nullable() }),
   }),
 };

@@ -1,3 +1,4 @@
 export * from "./links";
+export * from "./notices";
 export * from "./push";
 export * from "./recipients";

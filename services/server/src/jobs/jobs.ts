@@ -1,4 +1,5 @@
 import { Injectable, type BeforeApplicationShutdown, type OnApplicationBootstrap } from "@nestjs/common";
+import { addMinutes } from "date-fns";
 import { sql } from "drizzle-orm";
 import { noop } from "es-toolkit";
 import { Logger, run, type Runner, type TaskList } from "graphile-worker";
@@ -34,13 +35,15 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
   define<Payload>(
     name: string,
     work: (payload: Payload) => Promise<void>,
-    { last = false } = {},
+    { last = false, delayMinutes = 0 } = {},
   ): (payloads: Payload | Payload[]) => Promise<void> {
     this.tasks[name] = (payload) => work(payload as Payload);
     return async (payloads) => {
+      // Without `run_at`, a job is due at once by PostgreSQL's clock.
+      const runAt = delayMinutes > 0 ? addMinutes(new Date(), delayMinutes) : undefined;
       const specs = [payloads]
         .flat()
-        .map((payload) => ({ identifier: name, payload, priority: Number(last) }));
+        .map((payload) => ({ identifier: name, payload, priority: Number(last), run_at: runAt }));
       if (specs.length === 0) return;
       await this.db.orm.execute(sql`select from graphile_worker.add_jobs(array(
         select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`);

@@ -1,4 +1,4 @@
-import type { Input, MomentPage } from "@lambkin/contract";
+import type { Input, MomentPage, Output } from "@lambkin/contract";
 import { Controller } from "@nestjs/common";
 import type { MemberCaller } from "../auth/caller";
 import { Given, Route, Who } from "../http/route";
@@ -35,5 +35,10 @@ export class MomentsController {
   @Route("deleteMoment")
   delete(@Who() caller: MemberCaller, @Given() { id }: Input<"deleteMoment">): Promise<void> {
     return this.moments.delete(caller, id);
+  }
+
+  @Route("countWithdrawnMoments")
+  async countWithdrawn(@Who() caller: MemberCaller): Promise<Output<"countWithdrawnMoments">> {
+    return { count: await this.moments.countWithdrawn(caller) };
   }
 }

@@ -1,14 +1,14 @@
 import type { Input } from "@lambkin/contract";
 import { fold, mayActFor } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
-import { ownRow } from "../database/scope";
+import { ownRow, ownRows } from "../database/scope";
 import { FamilyRecords } from "../families/family-records";
 import { found, Refusal } from "../http/refusal";
 import { keptKidId } from "./kept-kid";
-import { moments } from "./moments.tables";
+import { moments, momentWithdrawals as withdrawals } from "./moments.tables";
 import { readableBy } from "./readable-by";
 
 @Injectable()
@@ -30,7 +30,8 @@ export class MomentsService {
 
   async update(caller: MemberCaller, changes: Input<"updateMoment">): Promise<void> {
     const { id, kidId, body } = changes;
-    found(await this.changeable(caller, id), "moment");
+    const moment = found(await this.changeable(caller, id), "moment");
+    if (changes.sensitive && !moment.sensitive) await this.recordWithdrawal(caller);
     await this.db.orm
       .update(moments)
       .set({
@@ -43,13 +44,27 @@ export class MomentsService {
 
   async delete(caller: MemberCaller, id: string): Promise<void> {
     const [moment] = await this.changeable(caller, id);
-    if (moment) await this.db.orm.delete(moments).where(ownRow(caller, moments, id));
+    if (!moment) return;
+    if (!moment.sensitive) await this.recordWithdrawal(caller);
+    await this.db.orm.delete(moments).where(ownRow(caller, moments, id));
+  }
+
+  async countWithdrawn(caller: MemberCaller): Promise<number> {
+    const [row] = await this.db.orm.select().from(withdrawals).where(ownRows(caller, withdrawals));
+    return row?.count ?? 0;
+  }
+
+  private async recordWithdrawal({ ministry }: MemberCaller): Promise<void> {
+    await this.db.orm
+      .insert(withdrawals)
+      .values({ ministryId: ministry.id, count: 1 })
+      .onConflictDoUpdate({ target: withdrawals.ministryId, set: { count: sql`${withdrawals.count} + 1` } });
   }
 
   /** Someone else's sensitive moment looks exactly like a missing one. */
-  private async changeable(caller: MemberCaller, id: string): Promise<{ authorId: string }[]> {
+  private async changeable(caller: MemberCaller, id: string): Promise<{ sensitive: boolean }[]> {
     const rows = await this.db.orm
-      .select({ authorId: moments.authorId })
+      .select({ authorId: moments.authorId, sensitive: moments.sensitive })
       .from(moments)
       .where(readableBy(caller, eq(moments.id, id)));
     if (rows.some(({ authorId }) => !mayActFor(caller.member, authorId)))

@@ -1,5 +1,5 @@
 import { momentTypes } from "@lambkin/domain";
-import { boolean, date, index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { primaryId, sameMinistry, stampedNow } from "../database/columns";
 import { people } from "../families/families.tables";
 import { members } from "../members/members.tables";
@@ -32,6 +32,12 @@ export const moments = pgTable(
     index("moments_by_text").using("gin", t.searchText.op("gin_trgm_ops")),
   ],
 );
+
+/** How many times a moment that all staff could read was deleted or marked sensitive. */
+export const momentWithdrawals = pgTable("moment_withdrawals", {
+  ministryId: ministryId().primaryKey(),
+  count: integer().notNull(),
+});
 
 export const connections = pgTable(
   "connections",

@@ -1,6 +1,7 @@
-import type { Output } from "@lambkin/contract";
+import type { Input, Output } from "@lambkin/contract";
+import type { NoticeAudience } from "@lambkin/domain";
 import { Inject, Injectable } from "@nestjs/common";
-import { eq, sql } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
@@ -10,7 +11,10 @@ import { PushRelay } from "../push/push-relay";
 import { noticeMailOptOuts as optOuts } from "./portal.tables";
 
 /** A condition on `members`. */
-export const wantsNoticeMails = sql`not exists (select from ${optOuts} where ${optOuts.memberId} = ${members.id})`;
+export function buildOptInFilter(audience: NoticeAudience): SQL {
+  return sql`not exists (
+    select from ${optOuts} where ${optOuts.memberId} = ${members.id} and ${optOuts.audience} = ${audience})`;
+}
 
 @Injectable()
 export class NoticeSettingsService {
@@ -21,16 +25,28 @@ export class NoticeSettingsService {
   ) {}
 
   async get(caller: MemberCaller): Promise<Output<"getNoticeSettings">> {
-    const willing = ownRows(caller, members, eq(members.id, caller.member.id), wantsNoticeMails);
-    const mail = (await this.db.orm.$count(members, willing)) > 0;
+    const rows = await this.db.orm
+      .select()
+      .from(optOuts)
+      .where(ownRows(caller, optOuts, eq(optOuts.memberId, caller.member.id)));
+    const optedOut = rows.map((row) => row.audience);
+    const mail = { parent: !optedOut.includes("parent"), staff: !optedOut.includes("staff") };
     if (!this.relay) return { mail, push: "unavailable" };
     return { mail, push: (await this.devices.has(caller)) ? "on" : "off" };
   }
 
-  async setMails(caller: MemberCaller, on: boolean): Promise<void> {
+  async setMails(caller: MemberCaller, { audience, on }: Input<"setNoticeMails">): Promise<void> {
     const { orm } = this.db;
     const memberId = caller.member.id;
-    if (on) await orm.delete(optOuts).where(ownRows(caller, optOuts, eq(optOuts.memberId, memberId)));
-    else await orm.insert(optOuts).values({ memberId, ministryId: caller.ministry.id }).onConflictDoNothing();
+    if (on) {
+      await orm
+        .delete(optOuts)
+        .where(ownRows(caller, optOuts, eq(optOuts.memberId, memberId), eq(optOuts.audience, audience)));
+    } else {
+      await orm
+        .insert(optOuts)
+        .values({ memberId, audience, ministryId: caller.ministry.id })
+        .onConflictDoNothing();
+    }
   }
 }

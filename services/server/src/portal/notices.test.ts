@@ -46,7 +46,7 @@ test("a phone gets a push, anyone else a mail unless they turned it off, and nei
   const iphone = await addParentWithPhone(ministry, { platform: "ios", bundleId: "org.example.lambkin" });
   const android = await addParentWithPhone(ministry);
   const [byMail, quiet] = [await addPortalParent(ministry), await addPortalParent(ministry)];
-  await quiet.client.setNoticeMails({ on: false });
+  await quiet.client.setNoticeMails({ audience: "parent", on: false });
   const { id } = await announce(ministry, { title: "Mia's baptism", body: "Mia is ready." });
   await allDone();
 

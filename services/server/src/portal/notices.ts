@@ -15,7 +15,7 @@ import { Mailer } from "../mail/mailer";
 import { members } from "../members/members.tables";
 import { PushDevices } from "../push/push-devices";
 import { mostPushesAtOnce, PushRelay, type PushFailure } from "../push/push-relay";
-import { wantsNoticeMails } from "./notice-settings.service";
+import { buildOptInFilter } from "./notice-settings.service";
 import {
   announcementRecipients as recipients,
   announcements,
@@ -128,7 +128,7 @@ export class Notices {
   }
 
   private async mail(notice: Notice): Promise<void> {
-    const [reader] = await this.yetToRead(notice, wantsNoticeMails);
+    const [reader] = await this.yetToRead(notice, buildOptInFilter("parent"));
     if (!reader?.email) return;
     const letter = noticeLetter(reader.email, notice.item, notice.ministry.name, this.addresses.publicUrl);
     await this.mailer.send(composeMail(letter));

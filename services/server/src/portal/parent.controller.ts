@@ -2,9 +2,7 @@ import type { Input, Output } from "@lambkin/contract";
 import { Controller } from "@nestjs/common";
 import type { MemberCaller } from "../auth/caller";
 import { Given, Route, Who } from "../http/route";
-import { PushDevices } from "../push/push-devices";
 import { MyAnnouncementsService } from "./my-announcements.service";
-import { NoticeSettingsService } from "./notice-settings.service";
 import { ThreadsService } from "./threads.service";
 
 /** The parent's side of the portal. */
@@ -13,8 +11,6 @@ export class ParentController {
   constructor(
     private readonly announcements: MyAnnouncementsService,
     private readonly threads: ThreadsService,
-    private readonly noticeSettings: NoticeSettingsService,
-    private readonly devices: PushDevices,
   ) {}
 
   @Route("listMyAnnouncements")
@@ -54,20 +50,5 @@ export class ParentController {
   @Route("markMyThreadRead")
   async markThreadRead(@Who() caller: MemberCaller, @Given() mark: Input<"markMyThreadRead">): Promise<void> {
     return this.threads.markRead(await this.threads.parentEnd(caller), mark.throughId);
-  }
-
-  @Route("getNoticeSettings")
-  getNoticeSettings(@Who() caller: MemberCaller): Promise<Output<"getNoticeSettings">> {
-    return this.noticeSettings.get(caller);
-  }
-
-  @Route("setNoticeMails")
-  setNoticeMails(@Who() caller: MemberCaller, @Given() { on }: Input<"setNoticeMails">): Promise<void> {
-    return this.noticeSettings.setMails(caller, on);
-  }
-
-  @Route("setPushAddress")
-  setPushAddress(@Who() caller: MemberCaller, @Given() { address }: Input<"setPushAddress">): Promise<void> {
-    return this.devices.set(caller, address);
   }
 }

@@ -6,16 +6,18 @@ import { PushDevices } from "../push/push-devices";
 import { AnnouncementsService } from "./announcements.service";
 import { InvitesService } from "./invites.service";
 import { MyAnnouncementsService } from "./my-announcements.service";
+import { NoticeSettingsController } from "./notice-settings.controller";
 import { NoticeSettingsService } from "./notice-settings.service";
 import { Notices } from "./notices";
 import { ParentController } from "./parent.controller";
 import { PortalParents } from "./portal-parents";
 import { PortalController } from "./portal.controller";
+import { StaffNotices } from "./staff-notices";
 import { ThreadsService } from "./threads.service";
 
 @Module({
   imports: [AuthModule, FamiliesModule, GroupsModule],
-  controllers: [PortalController, ParentController],
+  controllers: [PortalController, ParentController, NoticeSettingsController],
   providers: [
     AnnouncementsService,
     InvitesService,
@@ -24,6 +26,7 @@ import { ThreadsService } from "./threads.service";
     NoticeSettingsService,
     PortalParents,
     PushDevices,
+    StaffNotices,
     ThreadsService,
   ],
 })

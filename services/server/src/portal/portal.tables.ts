@@ -1,5 +1,6 @@
+import { noticeAudiences } from "@lambkin/domain";
 import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId, referable, sameMinistry, stampedNow } from "../database/columns";
 import { people } from "../families/families.tables";
 import { members } from "../members/members.tables";
@@ -76,9 +77,14 @@ export const portalMessages = pgTable(
   ],
 );
 
-/** The members who turned notice mails off. */
+export const noticeAudience = pgEnum("notice_audience", noticeAudiences);
+
+/** The members who turned notice mails off. A volunteer who is a parent chooses for each role. */
 export const noticeMailOptOuts = pgTable(
   "notice_mail_opt_outs",
-  { memberId: uuid().primaryKey(), ministryId: ministryId() },
-  (t) => [sameMinistry(t, t.memberId, members).onDelete("cascade")],
+  { memberId: uuid().notNull(), ministryId: ministryId(), audience: noticeAudience().notNull() },
+  (t) => [
+    primaryKey({ columns: [t.memberId, t.audience] }),
+    sameMinistry(t, t.memberId, members).onDelete("cascade"),
+  ],
 );

@@ -16,6 +16,7 @@ import { takeNewest } from "./newest";
 import { Notices } from "./notices";
 import { PortalParents } from "./portal-parents";
 import { portalMessages as messages } from "./portal.tables";
+import { StaffNotices } from "./staff-notices";
 
 /** A caller at one end of one parent's thread. */
 export interface ThreadEnd extends Scope {
@@ -40,6 +41,7 @@ export class ThreadsService {
     private readonly parents: PortalParents,
     private readonly changes: Changes,
     private readonly notices: Notices,
+    private readonly staffNotices: StaffNotices,
   ) {}
 
   async staffEnd(caller: MemberCaller, parentId: string): Promise<ThreadEnd> {
@@ -94,14 +96,16 @@ export class ThreadsService {
     if (!parent.portalMemberId) {
       throw new Refusal("conflict", "This parent isn't on the portal. Invite them, or send a text.");
     }
+    // Three short messages in a row are worth three pushes, but only one mail.
+    const lastHour = gt(sentAt, subHours(new Date(), 1).toISOString());
+    const unreadCount = await this.db.orm.$count(
+      messages,
+      inThread(end, eq(fromParent, asParent), isNull(readAt), lastHour),
+    );
     if (!asParent) {
-      // Three short messages in a row are worth three pushes, but only one mail.
-      const lastHour = gt(sentAt, subHours(new Date(), 1).toISOString());
-      const unseen = await this.db.orm.$count(
-        messages,
-        inThread(end, eq(fromParent, false), isNull(readAt), lastHour),
-      );
-      await this.notices.add(caller, { kind: "message" }, [parent.id], { pushOnly: unseen > 0 });
+      await this.notices.add(caller, { kind: "message" }, [parent.id], { pushOnly: unreadCount > 0 });
+    } else if (unreadCount === 0) {
+      await this.staffNotices.add({ ministry: caller.ministry, messageId: message.id });
     }
     await this.db.orm.insert(messages).values({
       ...message,

@@ -25,6 +25,25 @@ export function noticeLetter(to: string, item: PortalItem, ministryName: string,
   };
 }
 
+export function buildUnreadMessageLetter(
+  to: string,
+  parentId: string,
+  ministryName: string,
+  publicUrl: string,
+): Letter {
+  return {
+    to,
+    subject: `Unread message for ${ministryName}`,
+    heading: "A parent has written",
+    paragraphs: [
+      `A parent has written to ${ministryName} in the portal, and nobody has opened it yet.`,
+      `To read it, sign in with ${to}.`,
+    ],
+    link: { label: "Read the message", url: `${publicUrl}/messages/conversations/${parentId}` },
+    footnote: "You can turn these emails off in Lambkin, under Settings.",
+  };
+}
+
 export function invitationLetter(to: string, { ministry, member }: MemberCaller, publicUrl: string): Letter {
   return {
     to,

@@ -35,6 +35,7 @@ export default {
     input: async (...given) => ({ id: (await ownMoment(...given)).id, body: "Home" }),
   },
   deleteMoment: { by: staff, input: async (...given) => ({ id: (await ownMoment(...given)).id }) },
+  countWithdrawnMoments: { by: staff },
   listConnections: { by: staff, input: (...given) => ownPair(...given).then(() => ({})) },
   saveConnection: { by: staff, input: newPair },
   removeConnection: { by: staff, input: ownPair },

@@ -40,7 +40,7 @@ export default {
   messageStaff: { by: parents, input: () => newMessage() },
   markMyThreadRead: { by: parents, input: thread },
 
-  getNoticeSettings: { by: parents },
-  setNoticeMails: { by: parents, input: () => ({ on: false }) },
+  getNoticeSettings: { by: [...parents, ...texters] },
+  setNoticeMails: { by: [...parents, ...texters], input: () => ({ audience: "parent", on: false }) },
   setPushAddress: { by: parents, input: () => ({ address: { platform: "android", token: uuid() } }) },
 };

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { AccountSection } from "../../components/account";
 import { SwitchSideRow } from "../../components/switch-side-row";
 import { useNavigator, type ScreenName, type ScreenParams } from "../../navigation/screens";
+import { ParentMessagesSection } from "./parent-messages-section";
 
 type ParameterlessScreen = {
   [Name in ScreenName]: ScreenParams[Name] extends undefined ? Name : never;
@@ -83,6 +84,7 @@ export function SettingsScreen(): ReactElement {
             tone="meadow"
             links={isAdmin ? [printerLink, ...kioskLinks] : [printerLink]}
           />
+          <ParentMessagesSection />
           <AccountSection />
         </View>
       </View>

@@ -16,8 +16,17 @@ export default {
   searchMoments: search,
   addMoment: (moment, { db, caller, now }) =>
     db.moments.set(moment.id, { sensitive: false, ...moment, authorId: caller.member.id, createdAt: now }),
-  updateMoment: (changes, { db }) => Object.assign(rowOf(db.moments, changes.id), changes),
-  deleteMoment: ({ id }, { db }) => db.moments.delete(id),
+  updateMoment(changes, { db }) {
+    const moment = rowOf(db.moments, changes.id);
+    if (changes.sensitive && !moment.sensitive) db.withdrawnMoments.set(moment.id, moment);
+    Object.assign(moment, changes);
+  },
+  deleteMoment({ id }, { db }) {
+    const moment = db.moments.get(id);
+    if (moment && !moment.sensitive) db.withdrawnMoments.set(id, moment);
+    db.moments.delete(id);
+  },
+  countWithdrawnMoments: (_input, { db }) => ({ count: db.withdrawnMoments.size }),
   listConnections: (_input, context) => ({
     items: [...context.db.connections.values()].map((it) => ({
       ...it,

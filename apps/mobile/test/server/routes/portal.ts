@@ -92,10 +92,11 @@ export default {
   markMyThreadRead: (_mark, context) => markRead(ownId(context), false, context),
 
   getNoticeSettings: (_input, { caller }) => ({
-    mail: caller.member.noticeMails ?? true,
+    mail: { parent: true, staff: true, ...caller.member.noticeMails },
     push: caller.pushAddress ? "on" : "off",
   }),
-  setNoticeMails: ({ on }, { caller }) => Object.assign(caller.member, { noticeMails: on }),
+  setNoticeMails: ({ audience, on }, { caller: { member } }) =>
+    Object.assign(member, { noticeMails: { ...member.noticeMails, [audience]: on } }),
   setPushAddress: ({ address }, { db, caller }) =>
     Object.assign(db.sessions.get(caller.token), { pushAddress: address }),
 } satisfies Handlers;

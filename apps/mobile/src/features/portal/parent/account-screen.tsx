@@ -1,8 +1,9 @@
-import { useMinistry, useNoticeSettingsQuery, useSetNoticeMailsMutation } from "@lambkin/api";
-import { Avatar, Loaded, Page, Row, Rows, Section, SwitchField } from "@lambkin/ui";
+import { useMinistry, useNoticeSettingsQuery } from "@lambkin/api";
+import { Avatar, Loaded, Page, Row, Rows, Section } from "@lambkin/ui";
 import type { ReactElement } from "react";
-import { Linking, Platform, View } from "react-native";
+import { Linking, Platform } from "react-native";
 import { AccountSection } from "../../../components/account";
+import { NoticeMailSwitch } from "../../../components/notice-mail-switch";
 import { SwitchSideRow } from "../../../components/switch-side-row";
 
 function PushRow({ on }: { on: boolean }): ReactElement {
@@ -24,7 +25,6 @@ function PushRow({ on }: { on: boolean }): ReactElement {
 }
 
 export function AccountScreen(): ReactElement {
-  const setMails = useSetNoticeMailsMutation();
   return (
     <Page narrow title="Account" above={useMinistry().name}>
       <SwitchSideRow />
@@ -33,16 +33,7 @@ export function AccountScreen(): ReactElement {
           {({ mail, push }) => (
             <Rows>
               {push !== "unavailable" && <PushRow on={push === "on"} />}
-              <View className="flex-row items-center gap-2">
-                <Avatar icon="mail-outline" tone={mail ? "meadow" : "plain"} />
-                <SwitchField
-                  label="Email me"
-                  hint="Only when we can't notify your phone"
-                  className="flex-1 py-2.5"
-                  value={mail}
-                  onChange={(on): unknown => setMails({ on })}
-                />
-              </View>
+              <NoticeMailSwitch audience="parent" on={mail.parent} />
             </Rows>
           )}
         </Loaded>
