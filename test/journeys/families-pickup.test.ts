@@ -65,7 +65,7 @@ test("a bar on a name like a parent's asks whether the parent is meant", async (
   await page.getByRole("tab", { name: "Must not collect" }).click();
   await fillFields(page, { "Adult's full name": "Ricardo Alvarez" });
   await button(page, "Save").click();
-  await expect(page.getByRole("dialog", { name: "Is Ricardo Alvarez a parent?" })).toContainText(
+  await expect(page.getByRole("dialog", { name: "Do you mean a parent on record?" })).toContainText(
     "Rick Alvarez would still",
   );
 

@@ -24,9 +24,19 @@ shoot("person-parent", ({ open }) => demoFamily(open, "Alvarez", "Rosa"));
 shoot("person-edit", ({ open }) => demoFamily(open, "Alvarez", "Sofia", "Edit Sofia"));
 shoot("person-care-history", ({ open }) => demoFamily(open, "Castillo", "Diego", "Care note history"));
 
-shoot("person-pickup", async ({ open }) => {
+async function openBarForm({ open }) {
   const page = await demoFamily(open, "Alvarez", "Sofia", "Add an adult");
   await page.getByRole("tab", { name: "Must not collect" }).click();
+  return page;
+}
+
+shoot("person-pickup", openBarForm);
+
+shoot("person-pickup-similar-name", async ({ open }) => {
+  const page = await openBarForm({ open });
+  await page.getByLabel("Adult's full name").fill("Danny Alvarez");
+  await button(page, "Save").click();
+  await expect(button(page, "Pick the parent")).toBeVisible();
   return page;
 });
 

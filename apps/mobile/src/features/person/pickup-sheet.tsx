@@ -25,7 +25,7 @@ async function confirmNotAParent(name: string, kid: Person, parents: Person[]): 
   const similarNames = findSimilarNames(name, unbarredNames);
   if (similarNames.length === 0) return true;
   return confirm({
-    title: `Is ${name} a parent?`,
+    title: "Do you mean a parent on record?",
     message: `${joinWithAnd(similarNames)} would still be able to collect ${kid.first}, get texts and use the portal.`,
     yes: "No, someone else",
     no: "Pick the parent",
