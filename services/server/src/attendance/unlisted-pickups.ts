@@ -1,7 +1,7 @@
 import type { Input } from "@lambkin/contract";
-import { fullName, isSameName, tapTime } from "@lambkin/domain";
+import { fullName, isSameName, tapTime, type Instant, type Named } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, isNull, lte } from "drizzle-orm";
+import { eq, isNull } from "drizzle-orm";
 import type { MemberCaller } from "../auth/caller";
 import { Database } from "../database/database";
 import { ownRow, ownRows, type Scope } from "../database/scope";
@@ -9,6 +9,8 @@ import { families, people } from "../families/families.tables";
 import { AttendanceRecord } from "./attendance-record";
 import { attendance, attendanceNotes as notes } from "./attendance.tables";
 import { CheckInStore } from "./check-in-store";
+
+type GuestStay = Named & { id: string; personId: string; checkinAt: Instant };
 
 /** Pickups that a room records by name, because the kid is a guest whom only an offline kiosk knows. */
 @Injectable()
@@ -37,35 +39,32 @@ export class UnlistedPickups {
       .select()
       .from(notes)
       .where(ownRows(scope, notes, eq(notes.eventId, eventId), ...isUnmatched));
-    for (const pickup of pickups) await this.applyPickup(scope, pickup);
+    if (pickups.length === 0) return;
+
+    const guests = new Set(await this.listIncomingGuests(scope, eventId));
+    for (const { id, at, kidName } of pickups) {
+      const [guest, namesake] = [...guests].filter(
+        (kid) => kid.checkinAt <= at && isSameName(fullName(kid), kidName ?? ""),
+      );
+      // Only a unique match counts, since a wrong check-out would drop a kid from the roll call.
+      if (!guest || namesake) continue;
+      guests.delete(guest);
+      await this.store.changeStay(scope, guest, { status: "checked_out", checkoutAt: at });
+      await this.db.orm
+        .update(notes)
+        .set({ personId: guest.personId })
+        .where(ownRow(scope, notes, id));
+    }
   }
 
-  /** Checks out a guest only on a unique match, since a wrong check-out would drop a kid from the roll call. */
-  private async applyPickup(scope: Scope, pickup: typeof notes.$inferSelect): Promise<void> {
-    const { orm } = this.db;
-    const incomingGuests = await orm
-      .select({ id: attendance.id, personId: people.id, first: people.first, last: people.last })
+  private listIncomingGuests(scope: Scope, eventId: string): Promise<GuestStay[]> {
+    const { id, checkinAt, arrivedAt, checkoutAt } = attendance;
+    const isIncomingGuest = [isNull(arrivedAt), isNull(checkoutAt), families.needsReview];
+    return this.db.orm
+      .select({ id, checkinAt, personId: people.id, first: people.first, last: people.last })
       .from(attendance)
       .innerJoin(people, eq(people.id, attendance.personId))
       .innerJoin(families, eq(families.id, people.familyId))
-      .where(
-        ownRows(
-          scope,
-          attendance,
-          eq(attendance.eventId, pickup.eventId),
-          lte(attendance.checkinAt, pickup.at),
-          isNull(attendance.arrivedAt),
-          isNull(attendance.checkoutAt),
-          families.needsReview,
-        ),
-      );
-    const [guest, namesake] = incomingGuests.filter((kid) => isSameName(fullName(kid), pickup.kidName ?? ""));
-    if (!guest || namesake) return;
-
-    await this.store.changeStay(scope, guest, { status: "checked_out", checkoutAt: pickup.at });
-    await orm
-      .update(notes)
-      .set({ personId: guest.personId })
-      .where(ownRow(scope, notes, pickup.id));
+      .where(ownRows(scope, attendance, eq(attendance.eventId, eventId), ...isIncomingGuest));
   }
 }
