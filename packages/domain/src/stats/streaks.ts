@@ -79,10 +79,10 @@ function countOverallRun(marks: Marks, prior: PriorStreak | undefined): number {
   return current < outOf ? current : current + (prior?.current ?? 0);
 }
 
-/** Whether a `PriorStreak` affects the figures for these marks, now or after one correction made offline. */
-export function needsPriorStreak(marks: Marks): boolean {
-  const occursAtMostOnce = (mark: string): boolean => marks.indexOf(mark) === marks.lastIndexOf(mark);
-  return occursAtMostOnce(gatheringMarks.attended) || occursAtMostOnce(gatheringMarks.missed);
+/** Whether a `PriorStreak` affects the figures for these marks, now or after `correctionCount` of them change. */
+export function needsPriorStreak(marks: Marks, correctionCount: number): boolean {
+  const { attended, outOf } = runsOf(marks);
+  return Math.min(attended, outOf - attended) <= correctionCount;
 }
 
 /** The highest milestone that a run has reached. */

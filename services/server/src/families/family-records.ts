@@ -1,8 +1,8 @@
 import type { Family, Person, PickupAdult } from "@lambkin/contract";
-import { fullName } from "@lambkin/domain";
+import { fullName, type GroupCandidate } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { desc, eq, getTableColumns, sql } from "drizzle-orm";
-import { groupBy, mapValues, omit } from "es-toolkit";
+import { groupBy, mapValues, omit, pick } from "es-toolkit";
 import { Database } from "../database/database";
 import { Links } from "../database/links";
 import { anyId, ownRow, ownRows, type Scope } from "../database/scope";
@@ -30,6 +30,22 @@ const personColumns = {
 /** Aliased to their keys, so that the driver's rows can skip Drizzle's mapping, which is slow for each cell. */
 const aliasedPersonColumns = mapValues(personColumns, (column, key) => sql`${column}`.as(key));
 
+const candidateFields = [
+  "id",
+  "familyId",
+  "kind",
+  "archived",
+  "pickups",
+  "grade",
+  "gender",
+  "school",
+  "birthdate",
+  "allergies",
+  "specialNeeds",
+  "tagIds",
+] as const;
+type CandidateRow = Pick<Person, (typeof candidateFields)[number]>;
+
 @Injectable()
 export class FamilyRecords {
   constructor(private readonly db: Database) {}
@@ -53,6 +69,17 @@ export class FamilyRecords {
     const [rows, peopleResult] = await Promise.all([familiesQuery, orm.execute<Person>(peopleQuery)]);
     const byFamily = groupBy(peopleResult.rows, (person) => person.familyId);
     return rows.map((row) => ({ ...row, archived: row.archivedAt !== null, people: byFamily[row.id] ?? [] }));
+  }
+
+  /** Every family's people, with only the fields that decide who is in a group. */
+  async loadGroupCandidates(scope: Scope): Promise<{ people: GroupCandidate[] }[]> {
+    const { orm } = this.db;
+    const query = orm
+      .select(pick(aliasedPersonColumns, candidateFields))
+      .from(people)
+      .where(ownRows(scope, people));
+    const { rows } = await orm.execute<CandidateRow>(query);
+    return Object.values(groupBy(rows, (person) => person.familyId)).map((people) => ({ people }));
   }
 
   /** The person that an id stands for now, which after a merge is the one who was kept. */

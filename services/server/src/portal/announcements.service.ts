@@ -58,7 +58,7 @@ export class AnnouncementsService {
   async send(caller: MemberCaller, { groupId, ...wording }: Input<"sendAnnouncement">): Promise<void> {
     const { orm } = this.db;
     const ministryId = caller.ministry.id;
-    const families = await this.records.load(caller);
+    const families = await this.records.loadGroupCandidates(caller);
     const group = groupId ? found(await this.membership.definitions(caller, groupId), "group") : undefined;
     const today = dateIn(caller.ministry.timezone, new Date());
     const sentTo = announcementRecipientsIn(
@@ -88,7 +88,8 @@ export class AnnouncementsService {
         kidIds,
       })),
     );
-    const onPortal = await this.tellRecipients(caller, wording.id);
+    const parentIds = sentTo.map(({ parent }) => parent.id);
+    const onPortal = await this.refreshPortals(caller, parentIds);
     await this.notices.add(caller, { kind: "announcement", id: wording.id }, onPortal);
   }
 
@@ -98,19 +99,19 @@ export class AnnouncementsService {
       .set({ withdrawnAt: now() })
       .where(ownRow(caller, announcements, id))
       .returning({ id: announcements.id });
-    await this.tellRecipients(caller, found(withdrawn, "announcement").id);
-  }
-
-  /** Refreshes the open portals of those that it is for, and of nobody else. Gives the ids of those parents. */
-  private async tellRecipients(caller: MemberCaller, id: string): Promise<string[]> {
-    const { orm } = this.db;
-    // Two queries, because the planner has no statistics for new recipient rows and can pick a quadratic join.
-    const recipientRows = await orm
+    found(withdrawn, "announcement");
+    // Not a join, because the planner has no statistics for new recipient rows and can pick a quadratic one.
+    const recipientRows = await this.db.orm
       .select({ parentId: recipients.parentId })
       .from(recipients)
       .where(ownRows(caller, recipients, eq(recipients.announcementId, id)));
     const parentIds = recipientRows.map(({ parentId }) => parentId);
-    const onPortal = await orm
+    await this.refreshPortals(caller, parentIds);
+  }
+
+  /** Refreshes the open portals of `parentIds` and of nobody else, and returns those that have portal access. */
+  private async refreshPortals(caller: MemberCaller, parentIds: string[]): Promise<string[]> {
+    const onPortal = await this.db.orm
       .select({ parentId: people.id, memberId: people.portalMemberId })
       .from(people)
       .where(ownRows(caller, people, anyId(people.id, parentIds), isNotNull(people.portalMemberId)));

@@ -66,13 +66,15 @@ export class StreaksService {
 
   async drifting(caller: InMinistry): Promise<StreakReport[]> {
     const reports = [];
-    for (const history of await this.loadActiveHistories(caller, { period: "12-weeks" })) {
-      const { timeline } = history;
+    for (const type of await this.types(caller, not(eventTypes.archived))) {
+      const timeline = await this.loadRecentTimeline(caller, type, { period: "12-weeks" }, driftLookBack);
       // Without a gathering in the range the type is out of season, and its last misses would be reported forever.
       if (!timeline.events.some(({ date }) => date >= timeline.from)) continue;
       const gatherings = gatheringsOf(timeline);
       const kids = await this.records.listPresences(caller, timeline.events);
       const driftingKids = kids.filter(({ presence }) => driftOf(marksOf(presence, gatherings)) > 0);
+      // A drifting kid has both attended and missed within `timeline`, so no prior event affects their figures.
+      const history = { timeline, priorEvents: [] };
       if (driftingKids.length > 0) reports.push(await this.buildReport(caller, history, driftingKids));
     }
     return reports;
@@ -80,7 +82,8 @@ export class StreaksService {
 
   async ofKid(caller: InMinistry, kidId: string): Promise<StreakReport[]> {
     const reports = [];
-    for (const history of await this.loadActiveHistories(caller, { period: "12-months" })) {
+    for (const type of await this.types(caller, not(eventTypes.archived))) {
+      const history = await this.loadHistory(caller, type, { period: "12-months" });
       const kids = await this.records.listPresences(caller, history.timeline.events, [kidId]);
       reports.push(await this.buildReport(caller, history, kids));
     }
@@ -90,7 +93,7 @@ export class StreaksService {
   /** Each kid's marks up to today: at least the last `count` finished gatherings. */
   async recentMarks(caller: InMinistry, eventTypeId: string, count: number): Promise<Map<string, Marks>> {
     const type = await this.type(caller, eventTypeId);
-    const timeline = await this.loadRecentTimeline(caller, type, count);
+    const timeline = await this.loadRecentTimeline(caller, type, { period: "4-weeks" }, count);
     const gatherings = gatheringsOf(timeline);
     const kids = await this.records.listPresences(caller, timeline.events);
     return new Map(kids.map(({ personId, presence }) => [personId, marksOf(presence, gatherings)]));
@@ -100,11 +103,11 @@ export class StreaksService {
   private async loadRecentTimeline(
     caller: InMinistry,
     type: EventType,
+    range: RangeChoice,
     count: number,
   ): Promise<EventHistory["timeline"]> {
     const { timezone } = caller.ministry;
     const firstDate = shiftDate(dateIn(timezone, now()), { weeks: -(count + marginWeeks) });
-    const range = { period: "4-weeks" } as const;
     const recent = await this.loadHistory(
       caller,
       type,
@@ -115,13 +118,6 @@ export class StreaksService {
     const finishedCount = gatheringsOf(recent.timeline).filter(({ ended }) => ended).length;
     const history = finishedCount >= count ? recent : await this.loadHistory(caller, type, range, count);
     return history.timeline;
-  }
-
-  private async loadActiveHistories(caller: InMinistry, range: RangeChoice): Promise<EventHistory[]> {
-    const histories = [];
-    for (const type of await this.types(caller, not(eventTypes.archived)))
-      histories.push(await this.loadHistory(caller, type, range));
-    return histories;
   }
 
   private async loadHistory(
@@ -166,8 +162,10 @@ export class StreaksService {
     pageSize: number,
   ): Promise<Map<string, PriorStreak>> {
     const gatherings = gatheringsOf(timeline);
+    // A device can correct a mark only in the report's own timeline, which the first page follows.
+    const correctionCount = pageSize === priorPaging.firstSize ? 1 : 0;
     const kidIds = kids
-      .filter(({ presence }) => needsPriorStreak(marksOf(presence, gatherings)))
+      .filter(({ presence }) => needsPriorStreak(marksOf(presence, gatherings), correctionCount))
       .map(({ personId }) => personId);
     if (priorEvents.length === 0 || kidIds.length === 0) return new Map();
 
