@@ -1,6 +1,6 @@
 // Most of node_modules is ready to run. These ship JSX, Flow or ES modules.
 const needBabel =
-  "(jest-)?(@?react-native|@?expo)|@react-navigation|nativewind|@gorhom|@shopify|@formatjs|@noble|uuid|uqr|standard-navigation";
+  "(jest-)?(@?react-native|@?expo)|@react-navigation|nativewind|@gorhom|@shopify|@noble|uuid|uqr|standard-navigation";
 
 const project = (platform) => ({
   displayName: platform,

@@ -22,7 +22,7 @@ test("a range holds both of its end dates whole", () => {
 
 test("only named zones are zones", () => {
   expect(["UTC", chicago, "America/Port-au-Prince"].every(isTimezone)).toBe(true);
-  expect(["", "+02:00", "Mars/Olympus"].some(isTimezone)).toBe(false);
+  expect(["", "+02:00", "Mars/Olympus", "constructor"].some(isTimezone)).toBe(false);
 });
 
 test("dates and times read as people say them", () => {

@@ -1,5 +1,5 @@
-import { TZDate, tzOffset } from "@date-fns/tz";
 import { shiftDate, type DateRange, type LocalDate, type LocalTime } from "./local-date";
+import { getUtcOffset, parseLocalDateTime } from "./zone-rules";
 
 /** A moment, in ISO 8601 and UTC. It sorts as text. */
 export type Instant = string;
@@ -12,7 +12,7 @@ export interface Place {
 
 function wallClock(instant: Instant | Date, timezone: string): string {
   const moment = new Date(instant);
-  return new Date(moment.getTime() + tzOffset(timezone, moment) * 60_000).toISOString();
+  return new Date(moment.getTime() + getUtcOffset(timezone, moment) * 60_000).toISOString();
 }
 
 export function dateIn(timezone: string, instant: Instant | Date): LocalDate {
@@ -24,8 +24,7 @@ export function timeIn(timezone: string, instant: Instant | Date): LocalTime {
 }
 
 export function instantIn(timezone: string, date: LocalDate, time: LocalTime): Instant {
-  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${date}:${time}`.split(/[-:]/).map(Number);
-  return new Date(new TZDate(year, month - 1, day, hour, minute, timezone).getTime()).toISOString();
+  return new Date(parseLocalDateTime(timezone, `${date}T${time}`)).toISOString();
 }
 
 /** The instants that hold a range of local days: from `start`, up to but not including `end`. */
@@ -37,5 +36,5 @@ export function boundsIn(timezone: string, { from, to }: DateRange): { start: In
 }
 
 export function isTimezone(name: string): boolean {
-  return /^[A-Za-z]+(\/[\w+-]+)*$/.test(name) && !Number.isNaN(tzOffset(name, new Date(0)));
+  return /^[A-Za-z]+(\/[\w+-]+)*$/.test(name) && Number.isFinite(getUtcOffset(name, new Date(0)));
 }

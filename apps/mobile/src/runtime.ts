@@ -1,5 +1,4 @@
-// An entry imports this first, before any schema is built or any date is read.
-import "./time-zones";
+// An entry imports this first, before any schema is built.
 import { z } from "zod";
 
 // The web app's content security policy forbids compiling code on the fly.

@@ -1,2 +1,0 @@
-// A browser knows every time zone by itself.
-export {};
