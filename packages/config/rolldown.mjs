@@ -4,11 +4,13 @@ import { isAbsolute } from "node:path";
 // load hundreds of unused modules into each thread. Everything else loads from node_modules.
 const bundled = /^(\.|@lambkin\/|@oxc-project\/runtime|date-fns$|es-toolkit$)/;
 
-export function nodeBundle(input) {
-  return {
-    input,
+/** One build for each entry, because a shared chunk would load the server's libraries into the import worker. */
+export function nodeBundle(pathsByName) {
+  return Object.entries(pathsByName).map(([name, path]) => ({
+    input: { [name]: path },
     platform: "node",
     external: (id) => !isAbsolute(id) && !bundled.test(id),
-    output: { dir: "dist", format: "esm", sourcemap: true, cleanDir: true },
-  };
+    treeshake: { moduleSideEffects: (id) => id === "reflect-metadata" },
+    output: { dir: "dist", format: "esm", sourcemap: true },
+  }));
 }

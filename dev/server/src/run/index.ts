@@ -61,11 +61,12 @@ process.on("exit", () => [metro, server].forEach((child) => child?.kill()));
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit());
 metro.on("exit", (code) => process.exit(code));
 
-const watcher = watch((await loadConfig("rolldown.config.mjs")) as WatchOptions);
+const watcher = watch((await loadConfig("rolldown.config.mjs")) as WatchOptions[]);
 const serverReady = new Promise<void>((resolve) => {
   watcher.on("event", async (event) => {
     if (event.code === "ERROR") console.error(event.error.message);
-    if (event.code === "BUNDLE_END") await event.result.close().then(() => restartServer(resolve));
+    if (event.code === "BUNDLE_END") await event.result.close();
+    if (event.code === "END") await restartServer(resolve);
   });
 });
 
