@@ -22,10 +22,10 @@ export function mayKnowOf(parentId: string, kid: WithPickups): boolean {
   return !kid.pickups.some((adult) => adult.kind === "barred" && adult.parentId === parentId);
 }
 
-const normalizeName = (name: string): string => fold(name).trim().replace(/\s+/g, " ");
+/** For comparing names without regard to case, accents and extra spaces. */
+export const normalizeName = (name: string): string => fold(name).trim().replace(/\s+/g, " ");
 
-/** Ignores case, accents and extra spaces. */
-export function isSameName(name: string, otherName: string): boolean {
+function isSameName(name: string, otherName: string): boolean {
   return normalizeName(name) === normalizeName(otherName);
 }
 

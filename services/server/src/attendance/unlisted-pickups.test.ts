@@ -72,3 +72,27 @@ test("a pickup by name does not check out a kid who is not a guest", async () =>
   await recordPickup(sunday, { kidName: "Mia Alvarez" });
   expect(await sunday.rowOf(sunday.mia)).toMatchObject({ status: "checked_in" });
 });
+
+test("a pickup that matched two guests does not go to one after the other has left", async () => {
+  const sunday = await sundayMorning(site);
+  const [collected, namesake] = [await syncGuest(sunday), await syncGuest(sunday)];
+  await recordPickup(sunday);
+  await sunday.checkOut([collected], { adult: { name: "Lina Haddad" } });
+  await recordPickup(sunday, { kidName: "Ivy Lund" });
+  expect(await sunday.rowOf(namesake)).toMatchObject({ status: "checked_in" });
+});
+
+test("a pickup does not check out a guest of another room", async () => {
+  const sunday = await sundayMorning(site);
+  const noor = await syncGuest(sunday);
+  await recordPickup(sunday, { roomId: sunday.nook.id });
+  expect(await sunday.rowOf(noor)).toMatchObject({ status: "checked_in" });
+});
+
+test("a pickup does not check out a guest who has a barred adult", async () => {
+  const sunday = await sundayMorning(site);
+  const noor = await syncGuest(sunday);
+  await sunday.bar(noor, { name: "Lina Haddad" });
+  await recordPickup(sunday);
+  expect(await sunday.rowOf(noor)).toMatchObject({ status: "checked_in" });
+});

@@ -1,22 +1,25 @@
 import type { Input } from "@lambkin/contract";
-import { fullName, isSameName, tapTime, type Instant, type Named } from "@lambkin/domain";
+import { fullName, normalizeName, tapTime, type Named } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, isNull } from "drizzle-orm";
-import type { MemberCaller } from "../auth/caller";
+import type { MemberCaller, MinistryCaller } from "../auth/caller";
 import { Database } from "../database/database";
-import { ownRow, ownRows, type Scope } from "../database/scope";
-import { families, people } from "../families/families.tables";
+import { ownRow, ownRows } from "../database/scope";
+import { families, people, pickupAdults } from "../families/families.tables";
 import { AttendanceRecord } from "./attendance-record";
+import { AttendanceStateLoader } from "./attendance-state";
 import { attendance, attendanceNotes as notes } from "./attendance.tables";
 import { CheckInStore } from "./check-in-store";
 
-type GuestStay = Named & { id: string; personId: string; checkinAt: Instant };
+type Pickup = typeof notes.$inferSelect;
+type AttendingKid = Named & { id: string; isGuest: boolean };
 
 /** Pickups that a room records by name, because the kid is a guest whom only an offline kiosk knows. */
 @Injectable()
 export class UnlistedPickups {
   constructor(
     private readonly db: Database,
+    private readonly states: AttendanceStateLoader,
     private readonly store: CheckInStore,
     private readonly record: AttendanceRecord,
   ) {}
@@ -31,40 +34,53 @@ export class UnlistedPickups {
   }
 
   /** A pickup and its guest's check-in sync in either order, so call this after storing either one. */
-  async applyPickups(scope: Scope, eventId: string): Promise<void> {
+  async applyPickups(caller: MinistryCaller, eventId: string): Promise<void> {
     // Without the lock, two concurrent transactions would each miss the other's row.
     await this.db.lock(`unlisted pickups ${eventId}`);
     const isUnmatched = [eq(notes.kind, "unlisted_pickup"), isNull(notes.personId)];
     const pickups = await this.db.orm
       .select()
       .from(notes)
-      .where(ownRows(scope, notes, eq(notes.eventId, eventId), ...isUnmatched));
+      .where(ownRows(caller, notes, eq(notes.eventId, eventId), ...isUnmatched));
     if (pickups.length === 0) return;
 
-    const guests = new Set(await this.listIncomingGuests(scope, eventId));
-    for (const { id, at, kidName } of pickups) {
-      const [guest, namesake] = [...guests].filter(
-        (kid) => kid.checkinAt <= at && isSameName(fullName(kid), kidName ?? ""),
-      );
-      // Only a unique match counts, since a wrong check-out would drop a kid from the roll call.
-      if (!guest || namesake) continue;
-      guests.delete(guest);
-      await this.store.changeStay(scope, guest, { status: "checked_out", checkoutAt: at });
-      await this.db.orm
-        .update(notes)
-        .set({ personId: guest.personId })
-        .where(ownRow(scope, notes, id));
+    const kids = await this.listKids(caller, eventId);
+    const names = kids.map((kid) => normalizeName(fullName(kid)));
+    for (const pickup of pickups) {
+      const name = normalizeName(pickup.kidName ?? "");
+      const [kid, namesake] = kids.filter((_kid, index) => names[index] === name);
+      if (kid?.isGuest && !namesake) await this.checkOutGuest(caller, pickup, kid.id);
     }
   }
 
-  private listIncomingGuests(scope: Scope, eventId: string): Promise<GuestStay[]> {
-    const { id, checkinAt, arrivedAt, checkoutAt } = attendance;
-    const isIncomingGuest = [isNull(arrivedAt), isNull(checkoutAt), families.needsReview];
+  /** Leaves any doubtful case to a leader, since a wrong check-out would drop a kid from the roll call. */
+  private async checkOutGuest(caller: MinistryCaller, pickup: Pickup, personId: string): Promise<void> {
+    const { orm } = this.db;
+    const state = await this.states.loadForUpdate(caller, { eventId: pickup.eventId, kids: [{ personId }] });
+    const stay = state.kids.get(personId)?.stay;
+    if (!stay || stay.arrivedAt || stay.checkoutAt || stay.checkinAt > pickup.at) return;
+    if (pickup.roomId && pickup.roomId !== stay.roomId) return;
+    const barredAdults = ownRows(
+      caller,
+      pickupAdults,
+      eq(pickupAdults.kidId, personId),
+      eq(pickupAdults.kind, "barred"),
+    );
+    if ((await orm.$count(pickupAdults, barredAdults)) > 0) return;
+
+    await this.store.changeStay(caller, stay, { status: "checked_out", checkoutAt: pickup.at });
+    await orm
+      .update(notes)
+      .set({ personId })
+      .where(ownRow(caller, notes, pickup.id));
+  }
+
+  private listKids(caller: MinistryCaller, eventId: string): Promise<AttendingKid[]> {
     return this.db.orm
-      .select({ id, checkinAt, personId: people.id, first: people.first, last: people.last })
+      .select({ id: people.id, first: people.first, last: people.last, isGuest: families.needsReview })
       .from(attendance)
       .innerJoin(people, eq(people.id, attendance.personId))
       .innerJoin(families, eq(families.id, people.familyId))
-      .where(ownRows(scope, attendance, eq(attendance.eventId, eventId), ...isIncomingGuest));
+      .where(ownRows(caller, attendance, eq(attendance.eventId, eventId)));
   }
 }
