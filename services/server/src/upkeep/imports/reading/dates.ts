@@ -1,9 +1,8 @@
 import type { DateOrder } from "@lambkin/contract";
 import type { LocalDate } from "@lambkin/domain";
 
-const months = "january february march april may june july august september october november december".split(
-  " ",
-);
+export const monthNames =
+  "january february march april may june july august september october november december".split(" ");
 /** What other systems store where nobody gave them a year. */
 const standInYears = [0, 1885, 9999];
 const spreadsheetEpoch = Date.UTC(1899, 11, 30);
@@ -67,7 +66,7 @@ export function readBirthdate(
 
   const [typedYear, typedMonth = "", typedDay = ""] = yearMonthDay(parts, order);
   if (typedYear?.length === 4 && standInYears.includes(Number(typedYear))) return null;
-  const named = typedMonth.length > 2 ? months.findIndex((name) => name.startsWith(typedMonth)) + 1 : 0;
+  const named = typedMonth.length > 2 ? monthNames.findIndex((name) => name.startsWith(typedMonth)) + 1 : 0;
   const [month, day] = [named || Number(typedMonth), Number(typedDay)];
   if (!(month <= 31 && day <= 31)) return undefined;
   if (typedYear === undefined) return null;

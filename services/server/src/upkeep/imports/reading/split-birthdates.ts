@@ -1,3 +1,4 @@
+import { monthNames } from "./dates";
 import type { SheetRow, Table } from "./header-row";
 import { meaningOf, squash } from "./headings";
 
@@ -8,6 +9,11 @@ function findPartIndex(headers: readonly string[], part: string): number {
   return headers.findIndex((header) => pattern.test(squash(header)));
 }
 
+/** A number that is no month is labelled, so that it gives a warning and is not read as the day. */
+function formatMonth(cell = ""): string {
+  return Number(cell) > 0 ? (monthNames[Number(cell) - 1] ?? `month ${cell}`) : cell;
+}
+
 /** Replaces "Birth Month", "Birth Day" and "Birth Year" columns with one "Birthdate" column. */
 export function joinBirthdateColumns({ header, rows }: Table): Table {
   const partIndexes = ["year", "month", "day"].map((part) => findPartIndex(header.cells, part));
@@ -15,6 +21,10 @@ export function joinBirthdateColumns({ header, rows }: Table): Table {
     (cell, index) => !partIndexes.includes(index) && meaningOf(cell)?.field === "birthdate",
   );
   if (partIndexes.includes(-1) || hasWholeDate) return { header, rows };
+  // A "Birthday" column matches as "Birth Day", but can hold whole dates.
+  const hasDateInPart = ({ cells }: SheetRow): boolean =>
+    partIndexes.some((index) => /\d\D+\d|\d{5}/.test(cells[index] ?? ""));
+  if (rows.some(hasDateInPart)) return { header, rows };
 
   function replaceParts(row: SheetRow, joined: string): SheetRow {
     const cells = [...row.cells];
@@ -22,10 +32,10 @@ export function joinBirthdateColumns({ header, rows }: Table): Table {
     return { ...row, cells };
   }
 
-  /** Year first, so that the order of day and month is never in doubt. The year 0000 means unknown. */
+  /** With the month's name, so that the order of the parts is never in doubt. */
   function joinParts({ cells }: SheetRow): string {
     const [year, month, day] = partIndexes.map((index) => cells[index] ?? "");
-    return year || month || day ? `${year || "0000"}-${month}-${day}` : "";
+    return [day, formatMonth(month), year].filter(Boolean).join(" ");
   }
 
   return {
