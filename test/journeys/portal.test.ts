@@ -1,3 +1,4 @@
+import { buildStaffThreadPath } from "@lambkin/domain";
 import { kid, newEmail, parent } from "@lambkin/server/test/ministry";
 import {
   addGradeGroup,
@@ -134,6 +135,14 @@ test("the link in a notice mail opens its announcement after sign-in", async ({ 
   const page = await open(null, await findLinkPath());
   await signInOnScreen(page, site, email);
   await expect(heading(page, "Picnic on Sunday")).toBeVisible();
+});
+
+test("the link in a mail to staff opens the conversation after sign-in", async ({ open, ministry }) => {
+  const rosa = await addPortalParent(ministry);
+  await rosa.client.messageStaff(newMessage("Grandma is collecting today."));
+  const page = await open(null, buildStaffThreadPath(rosa.id));
+  await signInOnScreen(page, site, ministry.adminEmail);
+  await expect(bubble(page, "Grandma is collecting today.")).toBeVisible();
 });
 
 test("a parent's message counts as unread until staff open it", async ({ open, ministry }) => {

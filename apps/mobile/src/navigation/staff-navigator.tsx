@@ -7,6 +7,8 @@ import {
 } from "@lambkin/api";
 import { Loaded } from "@lambkin/ui";
 import type { ReactElement } from "react";
+import { useOpenedStaffNotice } from "../features/portal/use-notices";
+import { SectionTabs } from "./section-tabs";
 import { SectionedNavigator } from "./sectioned-navigator";
 import { useStaffScreens } from "./staff-screens";
 
@@ -27,6 +29,11 @@ function EvictWithdrawnMoments(): null {
   return null;
 }
 
+function StaffTabs(): ReactElement {
+  useOpenedStaffNotice();
+  return <SectionTabs />;
+}
+
 export function StaffNavigator(): ReactElement {
   const screens = useStaffScreens();
   return (
@@ -35,7 +42,7 @@ export function StaffNavigator(): ReactElement {
       <EvictWithdrawnMoments />
       {useMay("listTextTemplates") && <KeepTextTemplates />}
       <Loaded query={useSetupQuery()} as="page">
-        {() => <SectionedNavigator screens={screens} />}
+        {() => <SectionedNavigator screens={screens} Tabs={StaffTabs} />}
       </Loaded>
     </>
   );

@@ -5,9 +5,26 @@ export function portalPathOf(item: PortalItem): string {
   return item.kind === "announcement" ? `/announcements/${item.id}` : "/conversation";
 }
 
+/** What the mail to staff about an unread message opens. */
+export interface StaffThread {
+  kind: "staffThread";
+  parentId: string;
+}
+
+export function buildStaffThreadPath(parentId: string): string {
+  return `/messages/conversations/${parentId}`;
+}
+
+const extractPath = (address: string): string => address.replace(/^https?:\/\/[^/]+|[?#].*/g, "");
+
+export function parseStaffThreadLink(address: string): StaffThread | undefined {
+  const parentId = /^\/messages\/conversations\/([\da-f-]{36})$/.exec(extractPath(address))?.[1];
+  return parentId ? { kind: "staffThread", parentId } : undefined;
+}
+
 /** The item at a path or at a whole web address, if there is one. */
 export function portalItemAt(address: string): PortalItem | undefined {
-  const path = address.replace(/^https?:\/\/[^/]+|[?#].*/g, "");
+  const path = extractPath(address);
   if (path === portalPathOf({ kind: "message" })) return { kind: "message" };
   const id = /^\/announcements\/([\da-f-]{36})$/.exec(path)?.[1];
   return id ? { kind: "announcement", id } : undefined;

@@ -14,6 +14,14 @@ const lockTimeoutSeconds = 180;
 const unlockIntervalMs = 60_000;
 const restartDelayMs = 1_000;
 
+interface JobOptions<Payload> {
+  /** The jobs wait until no other kind of job is due. */
+  last?: boolean;
+  delayMinutes?: number;
+  /** A job replaces a waiting one with the same key. */
+  getKey?: (payload: Payload) => string;
+}
+
 /** Work that waits in PostgreSQL, and is retried with growing pauses until it succeeds. */
 @Injectable()
 export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
@@ -28,22 +36,23 @@ export class Jobs implements OnApplicationBootstrap, BeforeApplicationShutdown {
     private readonly log: Log,
   ) {}
 
-  /**
-   * Call this from a constructor. It returns the function that adds one job or many, in the current
-   * transaction. With `last` they wait until no other kind of job is due.
-   */
+  /** Call this from a constructor. It returns the function that adds one job or many, in the current transaction. */
   define<Payload>(
     name: string,
     work: (payload: Payload) => Promise<void>,
-    { last = false, delayMinutes = 0 } = {},
+    { last = false, delayMinutes = 0, getKey }: JobOptions<Payload> = {},
   ): (payloads: Payload | Payload[]) => Promise<void> {
     this.tasks[name] = (payload) => work(payload as Payload);
     return async (payloads) => {
       // Without `run_at`, a job is due at once by PostgreSQL's clock.
       const runAt = delayMinutes > 0 ? addMinutes(new Date(), delayMinutes) : undefined;
-      const specs = [payloads]
-        .flat()
-        .map((payload) => ({ identifier: name, payload, priority: Number(last), run_at: runAt }));
+      const specs = (Array.isArray(payloads) ? payloads : [payloads]).map((payload) => ({
+        identifier: name,
+        payload,
+        priority: Number(last),
+        run_at: runAt,
+        job_key: getKey?.(payload),
+      }));
       if (specs.length === 0) return;
       await this.db.orm.execute(sql`select from graphile_worker.add_jobs(array(
         select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`);

@@ -13,6 +13,9 @@ export async function subtractRecipients(
   parentIds: readonly string[],
   { keptCount }: { keptCount: 0 | 1 },
 ): Promise<void> {
+  const isRemoved = ownRows(scope, recipients, anyId(recipients.parentId, parentIds));
+  // Recipients are locked before announcements, in the same order as when a parent marks one read.
+  await orm.select({ parentId: recipients.parentId }).from(recipients).where(isRemoved).for("update");
   const removed = orm
     .select({
       announcementId: recipients.announcementId,
@@ -20,7 +23,7 @@ export async function subtractRecipients(
       readCount: sql`greatest(${count(recipients.readAt)} - ${keptCount}, 0)`.as("removed_read_count"),
     })
     .from(recipients)
-    .where(ownRows(scope, recipients, anyId(recipients.parentId, parentIds)))
+    .where(isRemoved)
     .groupBy(recipients.announcementId)
     .as("removed");
   await orm

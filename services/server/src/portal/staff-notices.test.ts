@@ -54,6 +54,16 @@ test("several messages in a row bring one mail", async () => {
   expect(listNotices(ministry.adminEmail)).toHaveLength(1);
 });
 
+test("a message that follows one that was read in time brings one mail", async () => {
+  const { ministry, admin, rosa } = await createThread();
+  const message = newMessage();
+  await rosa.client.messageStaff(message);
+  await admin.markThreadRead({ parentId: rosa.id, throughId: message.id });
+  await rosa.client.messageStaff(newMessage());
+  await runDelayedJobs();
+  expect(listNotices(ministry.adminEmail)).toHaveLength(1);
+});
+
 test("a volunteer is mailed only if they wrote in the thread and may still text", async () => {
   const { ministry, admin, rosa } = await createThread();
   const addTexter = () => ministry.addStaff({ canText: true });

@@ -1,6 +1,6 @@
 import { grantsOf, staffNoticeDelayMinutes } from "@lambkin/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, inArray, isNull, ne, not, or } from "drizzle-orm";
+import { eq, inArray, isNull, not, or } from "drizzle-orm";
 import { Addresses } from "../addresses";
 import { Database } from "../database/database";
 import { ownRows } from "../database/scope";
@@ -13,14 +13,14 @@ import { buildUnreadMessageLetter } from "./wording";
 
 interface StaffNotice {
   ministry: { id: string; name: string };
-  messageId: string;
+  parentId: string;
 }
 
 /** Mails the admins, and the volunteers who have written in the thread, about a parent's message that stays unread. */
 @Injectable()
 export class StaffNotices {
   /** Call it in the transaction that saves the message. */
-  readonly add: (notice: StaffNotice) => Promise<void>;
+  readonly scheduleNotice: (notice: StaffNotice) => Promise<void>;
 
   constructor(
     private readonly db: Database,
@@ -28,23 +28,22 @@ export class StaffNotices {
     private readonly addresses: Addresses,
     jobs: Jobs,
   ) {
-    this.add = jobs.define("staff-notice", (notice: StaffNotice) => this.queueMails(notice), {
+    this.scheduleNotice = jobs.define("staff-notice", (notice: StaffNotice) => this.queueMails(notice), {
       delayMinutes: staffNoticeDelayMinutes,
+      getKey: (notice) => `staff-notice ${notice.parentId}`,
     });
   }
 
   private async queueMails(notice: StaffNotice): Promise<void> {
     const { orm } = this.db;
-    const [message] = await orm
-      .select()
-      .from(messages)
-      .where(ownRows(notice, messages, eq(messages.id, notice.messageId), isNull(messages.readAt)));
-    if (!message) return;
+    const inThread = eq(messages.parentId, notice.parentId);
+    const isUnread = ownRows(notice, messages, inThread, messages.fromParent, isNull(messages.readAt));
+    if ((await orm.$count(messages, isUnread)) === 0) return;
 
     const correspondentIds = orm
       .select({ id: messages.senderId })
       .from(messages)
-      .where(ownRows(notice, messages, eq(messages.parentId, message.parentId), not(messages.fromParent)));
+      .where(ownRows(notice, messages, inThread, not(messages.fromParent)));
     const candidates = await orm
       .select()
       .from(members)
@@ -54,7 +53,6 @@ export class StaffNotices {
           members,
           or(eq(members.role, "admin"), inArray(members.id, correspondentIds)),
           eq(members.status, "active"),
-          ne(members.id, message.senderId),
           buildOptInFilter("staff"),
         ),
       );
@@ -62,7 +60,7 @@ export class StaffNotices {
       .filter((member) => grantsOf({ ...member, hasPortal: false }).includes("texter"))
       .flatMap(({ email }) => email ?? [])
       .map((to) =>
-        buildUnreadMessageLetter(to, message.parentId, notice.ministry.name, this.addresses.publicUrl),
+        buildUnreadMessageLetter(to, notice.parentId, notice.ministry.name, this.addresses.publicUrl),
       );
     await this.mails.addBatch(letters);
   }

@@ -105,7 +105,7 @@ export class ThreadsService {
     if (!asParent) {
       await this.notices.add(caller, { kind: "message" }, [parent.id], { pushOnly: unreadCount > 0 });
     } else if (unreadCount === 0) {
-      await this.staffNotices.add({ ministry: caller.ministry, messageId: message.id });
+      await this.staffNotices.scheduleNotice({ ministry: caller.ministry, parentId: parent.id });
     }
     await this.db.orm.insert(messages).values({
       ...message,

@@ -1,4 +1,4 @@
-import { portalPathOf, type PortalItem } from "@lambkin/domain";
+import { buildStaffThreadPath, portalPathOf, type PortalItem } from "@lambkin/domain";
 import type { MemberCaller } from "../auth/caller";
 import type { Letter } from "../mail/letter";
 import type { Push } from "../push/push-relay";
@@ -39,7 +39,7 @@ export function buildUnreadMessageLetter(
       `A parent has written to ${ministryName} in the portal, and nobody has opened it yet.`,
       `To read it, sign in with ${to}.`,
     ],
-    link: { label: "Read the message", url: `${publicUrl}/messages/conversations/${parentId}` },
+    link: { label: "Read the message", url: publicUrl + buildStaffThreadPath(parentId) },
     footnote: "You can turn these emails off in Lambkin, under Settings.",
   };
 }
