@@ -8,5 +8,6 @@ export * from "./read-definitions";
 export * from "./reads";
 export * from "./remembered";
 export * from "./session";
+export * from "./tab-sync";
 export * from "./transport";
 export * from "./writes";

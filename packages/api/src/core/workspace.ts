@@ -18,6 +18,7 @@ import type { OutboxEntry, WriteNote } from "./outbox-entries";
 import { ReadCache } from "./read-cache";
 import { ministryOf, ownerOf, type Session } from "./session";
 import { Shelf } from "./shelf";
+import { isSyncedAcrossTabs } from "./tab-sync";
 
 /** Raise this when a read's shape changes. Reads saved under another number are fetched anew. */
 const readFormat = 1;
@@ -70,12 +71,12 @@ export class Workspace {
     // A cache that can't be read is only a slower start. An outbox that can't be read must stop it.
     await this.reads.restore().catch(recordError);
     await this.outbox.load();
-    this.remembered.setState(await this.rememberedShelf.readAll());
-    // A tab with an outdated texting run would text a parent twice.
-    this.unsubscribeFromStorage = this.rememberedShelf.onExternalChange(
-      (name, value) => this.remembered.setState({ [name]: value }),
-      recordError,
-    );
+    this.unsubscribeFromStorage = this.rememberedShelf.onExternalChange((name, value) => {
+      if (isSyncedAcrossTabs(name)) this.remembered.setState({ [name]: value });
+    }, recordError);
+    const stored = await this.rememberedShelf.readAll();
+    // A value that another tab wrote during the read is the newer one.
+    this.remembered.setState((received) => ({ ...stored, ...received }));
   }
 
   connect(): void {

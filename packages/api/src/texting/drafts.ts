@@ -1,8 +1,9 @@
 import { newId } from "@lambkin/device";
 import type { TextDraftContent } from "@lambkin/domain";
-import { useRemembered, useRememberedAccessor, withChanged, withRemoved } from "../core";
+import { syncAcrossTabs, useRemembered, useRememberedAccessor, withChanged, withRemoved } from "../core";
 
 const storageKey = "textDrafts";
+syncAcrossTabs(storageKey);
 
 export interface TextDraft extends TextDraftContent {
   id: string;

@@ -2,11 +2,14 @@ import { newId, type TextingAbility } from "@lambkin/device";
 import type { TextingRun } from "@lambkin/domain";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { useDevice, useRemembered, useRememberedAccessor, useStanding } from "../core";
+import { syncAcrossTabs, useDevice, useRemembered, useRememberedAccessor, useStanding } from "../core";
 import type { Workspace } from "../core/workspace";
 import { TextSender, type ComposerState } from "./text-sender";
 
 const shelfName = "textRuns";
+// A tab with an outdated run would text a parent twice.
+syncAcrossTabs(shelfName);
+
 const senders = new WeakMap<Workspace, TextSender>();
 
 /** This member's runs on this device, newest first. */
