@@ -96,7 +96,7 @@ export const momentRoutes = {
     input: (place) => momentFields(place).partial().extend({ id }),
   }),
   deleteMoment: route("DELETE /moments/:id", { ...editsMoments, input: z.object({ id }) }),
-  /** Rises whenever a shared moment is deleted or marked sensitive, so that devices evict their copies. */
+  /** Rises whenever a moment is deleted or marked sensitive, so that devices evict their copies. */
   countWithdrawnMoments: route("GET /moments/withdrawn-count", {
     callers: ["staff"],
     output: z.object({ count: z.number() }),

@@ -1,6 +1,7 @@
 import { useIsWide, usePalette } from "@lambkin/ui";
 import {
   DefaultTheme,
+  getActionFromState,
   getStateFromPath,
   NavigationContainer,
   type LinkingOptions,
@@ -46,6 +47,8 @@ export function ScreenStack({ screens, tabs, layout }: ScreenStackProps): ReactE
       const state = getStateFromPath(path, config);
       return state && insertSectionRoute({ ...screens, ...tabs }, state);
     },
+    // A link into the running app pushes only its own screen. With more routes it would reset the stack.
+    getActionFromState: (state, config) => getActionFromState({ routes: state.routes.slice(-1) }, config),
   };
   const isTop = (name: string): boolean => name === first || (wide && screens[name]?.section !== undefined);
 

@@ -63,10 +63,15 @@ metro.on("exit", (code) => process.exit(code));
 
 const watcher = watch((await loadConfig("rolldown.config.mjs")) as WatchOptions[]);
 const serverReady = new Promise<void>((resolve) => {
+  let hasFailed = false;
   watcher.on("event", async (event) => {
-    if (event.code === "ERROR") console.error(event.error.message);
+    if (event.code === "START") hasFailed = false;
+    if (event.code === "ERROR") {
+      hasFailed = true;
+      console.error(event.error.message);
+    }
     if (event.code === "BUNDLE_END") await event.result.close();
-    if (event.code === "END") await restartServer(resolve);
+    if (event.code === "END" && !hasFailed) await restartServer(resolve);
   });
 });
 

@@ -3,7 +3,7 @@ import { defineRead, useDevice, useRead, useRememberedAccessor, useStanding } fr
 
 const withdrawalsRead = defineRead("countWithdrawnMoments");
 
-/** Evicts the cached moments of closed screens once a shared moment has been deleted or marked sensitive. */
+/** Evicts the cached moments of closed screens once a moment has been deleted or marked sensitive. */
 export function useWithdrawnMomentEviction(): void {
   const { reads } = useStanding().workspace;
   const { crashes } = useDevice();

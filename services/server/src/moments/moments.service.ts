@@ -45,7 +45,7 @@ export class MomentsService {
   async delete(caller: MemberCaller, id: string): Promise<void> {
     const [moment] = await this.changeable(caller, id);
     if (!moment) return;
-    if (!moment.sensitive) await this.recordWithdrawal(caller);
+    await this.recordWithdrawal(caller);
     await this.db.orm.delete(moments).where(ownRow(caller, moments, id));
   }
 

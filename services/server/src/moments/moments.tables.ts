@@ -33,7 +33,7 @@ export const moments = pgTable(
   ],
 );
 
-/** How many times a moment that all staff could read was deleted or marked sensitive. */
+/** How many times a moment was deleted or marked sensitive. */
 export const momentWithdrawals = pgTable("moment_withdrawals", {
   ministryId: ministryId().primaryKey(),
   count: integer().notNull(),

@@ -35,8 +35,15 @@ interface EventHistory {
 /** Allows for cancelled weeks in a weekly event type. */
 const marginWeeks = 4;
 
-/** Page sizes, in gatherings, for reading back from a report's first event. */
-const priorPaging = { firstSize: 10, growthFactor: 4 };
+/** One step of reading back from a timeline's first event. */
+interface PriorPage {
+  gatheringCount: number;
+  /** How many marks of that timeline a device can correct offline. */
+  correctionCount: number;
+}
+
+const firstPriorPage: PriorPage = { gatheringCount: 10, correctionCount: 1 };
+const pageGrowthFactor = 4;
 
 function splitHistory(untrimmed: EventHistory["timeline"], lookBack: number): EventHistory {
   const events = trimTimeline(untrimmed, lookBack);
@@ -140,9 +147,9 @@ export class StreaksService {
     caller: InMinistry,
     history: EventHistory,
     kids: KidPresence[],
-    priorPageSize = priorPaging.firstSize,
+    priorPage = firstPriorPage,
   ): Promise<StreakReport> {
-    const priorByKid = await this.loadPriorStreaks(caller, history, kids, priorPageSize);
+    const priorByKid = await this.loadPriorStreaks(caller, history, kids, priorPage);
     const countStreak = streakCounter(history.timeline);
     const items = kids.map(({ personId, presence }) => {
       const prior = priorByKid.get(personId);
@@ -152,26 +159,25 @@ export class StreaksService {
   }
 
   /**
-   * Reads the last `pageSize` gatherings of `priorEvents`, only for the kids whose figures can depend on them.
+   * Reads the last `gatheringCount` gatherings of `priorEvents`, only for the kids whose figures can depend on them.
    * `buildReport` then recurses to older pages for the few kids that one page doesn't settle.
    */
   private async loadPriorStreaks(
     caller: InMinistry,
     { timeline, priorEvents }: EventHistory,
     kids: KidPresence[],
-    pageSize: number,
+    { gatheringCount, correctionCount }: PriorPage,
   ): Promise<Map<string, PriorStreak>> {
     const gatherings = gatheringsOf(timeline);
-    // A device can correct a mark only in the report's own timeline, which the first page follows.
-    const correctionCount = pageSize === priorPaging.firstSize ? 1 : 0;
     const kidIds = kids
       .filter(({ presence }) => needsPriorStreak(marksOf(presence, gatherings), correctionCount))
       .map(({ personId }) => personId);
     if (priorEvents.length === 0 || kidIds.length === 0) return new Map();
 
-    const page = splitHistory({ ...timeline, events: priorEvents }, pageSize);
+    const page = splitHistory({ ...timeline, events: priorEvents }, gatheringCount);
     const presences = await this.records.listPresences(caller, page.timeline.events, kidIds);
-    const { items } = await this.buildReport(caller, page, presences, pageSize * priorPaging.growthFactor);
+    const nextPage = { gatheringCount: gatheringCount * pageGrowthFactor, correctionCount: 0 };
+    const { items } = await this.buildReport(caller, page, presences, nextPage);
     return new Map(
       items.map(({ personId, overall, lastSeen }) => [personId, { current: overall, lastSeen }]),
     );

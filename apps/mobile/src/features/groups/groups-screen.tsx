@@ -16,9 +16,7 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
 
   const groups = query.data ?? [];
   const any = groups.length > 0;
-  const selectedGroup = wide
-    ? (groups.find(({ id }) => id === route.params?.groupId) ?? groups[0])
-    : undefined;
+  const selectedGroup = groups.find(({ id }) => id === route.params?.groupId) ?? groups[0];
   const open = (groupId: string): void =>
     wide ? navigation.setParams({ groupId }) : navigation.navigate("Group", { groupId });
   const add = { icon: "add", label: "New group", onPress: () => setAdding(true) } as const;
@@ -34,7 +32,11 @@ export function GroupsScreen({ route, navigation }: ScreenProps<"Groups">): Reac
       items={groups.filter(({ name }) => matchesTerms(fold(name), splitSearchWords(search)))}
       keyOf={({ id }) => id}
       renderItem={(group) => (
-        <GroupRow group={group} isSelected={group.id === selectedGroup?.id} onPress={() => open(group.id)} />
+        <GroupRow
+          group={group}
+          isSelected={wide && group.id === selectedGroup?.id}
+          onPress={() => open(group.id)}
+        />
       )}
       empty={
         any ? (

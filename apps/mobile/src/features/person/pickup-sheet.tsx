@@ -19,7 +19,7 @@ import { FormSheet, useRouteForm } from "../../components/forms";
 
 const kinds = pickupKinds.map((value) => ({ value, label: pickupKindNames[value] }));
 
-/** A bar under a nickname or a misspelling would not apply to the parent whom it means. */
+/** Resolves to false if the user meant one of `parents` by `name`. A nickname or misspelling would not restrict them. */
 async function confirmNotAParent(name: string, kid: Person, parents: Person[]): Promise<boolean> {
   const unbarredNames = parents.filter(({ id }) => mayKnowOf(id, kid)).map(fullName);
   const similarNames = findSimilarNames(name, unbarredNames);

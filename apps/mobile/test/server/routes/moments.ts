@@ -23,7 +23,7 @@ export default {
   },
   deleteMoment({ id }, { db }) {
     const moment = db.moments.get(id);
-    if (moment && !moment.sensitive) db.withdrawnMoments.set(id, moment);
+    if (moment) db.withdrawnMoments.set(id, moment);
     db.moments.delete(id);
   },
   countWithdrawnMoments: (_input, { db }) => ({ count: db.withdrawnMoments.size }),

@@ -9,7 +9,7 @@ import { PhotoField } from "../photos/photo-field";
 import { usePhotoDrafts } from "../photos/use-photo-drafts";
 import { HomeFields } from "./home-fields";
 import { NewPeople } from "./new-people";
-import { blankPerson, hasUserInput } from "./person-draft";
+import { blankPerson, excludeBlankPeople } from "./person-draft";
 import { useInviteDrafts } from "./use-invite-drafts";
 import { despiteLookalikes, useLookalikes } from "./use-lookalikes";
 import { usePersonForms } from "./use-person-forms";
@@ -37,8 +37,8 @@ export function NewFamilyScreen({ navigation }: ScreenProps<"NewFamily">): React
   }
 
   const submitWithoutBlankCards: typeof form.submit = (onSave) => {
-    const filledPeople = form.values.people.filter((person) => hasUserInput(person, photos));
-    if (filledPeople.length > 0) form.field("people").onChange(filledPeople);
+    const people = excludeBlankPeople(form.values.people, photos);
+    if (people.length > 0) form.field("people").onChange(people);
     return form.submit(onSave);
   };
 

@@ -16,6 +16,13 @@ export function hasUserInput(person: PersonDraft, photos: PhotoDrafts): boolean 
   return values.some((value) => Boolean(value) || value === 0);
 }
 
+/** A person with only a surname counts as blank if someone who is filled in has the same one. */
+export function excludeBlankPeople(people: PersonDraft[], photos: PhotoDrafts): PersonDraft[] {
+  const filled = people.filter((person) => hasUserInput(person, photos));
+  const copiedSurnames = ["", ...filled.map(({ last }) => last)];
+  return people.filter((person) => filled.includes(person) || !copiedSurnames.includes(person.last));
+}
+
 export function blankPerson(kind: PersonKind, family: readonly { last: string }[] = []): PersonDraft {
   return { id: newId(), kind, first: "", last: family[0]?.last ?? "" };
 }
