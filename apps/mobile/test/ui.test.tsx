@@ -1,4 +1,4 @@
-import { confirm, FieldError, Sheet, Text, TextField, Touchable, UiRoot } from "@lambkin/ui";
+import { confirm, FieldError, Sheet, Text, TextField, toast, Touchable, UiRoot } from "@lambkin/ui";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { noop } from "es-toolkit";
 import { AccessibilityInfo, Modal, Platform, ScrollView } from "react-native";
@@ -38,6 +38,15 @@ test("a confirmation over a sheet is a second native modal on Android only", asy
   await settle(100);
   expect(countPresentedModals()).toBe(isIos ? 1 : 2);
   await tap("Discard");
+});
+
+test("a toast stays when the sheet that showed it is slow to close", async () => {
+  await renderInRoot(createSheet("Edit"));
+  act(() => toast("Saved when back online"));
+  await settle(500);
+  screen.rerender(<Text>Families</Text>);
+  await settle();
+  expect(screen.getByText("Saved when back online")).toBeOnTheScreen();
 });
 
 test("iOS presents no modal in the commit that dismisses another", async () => {
