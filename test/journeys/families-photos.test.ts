@@ -2,6 +2,7 @@ import { lookAt, plainPhoto, sidewaysPhoto } from "@lambkin/server/test/pictures
 import { launchOptions } from "../support/chromium";
 import { clickButtons, fillFields, getRow, listFamilies } from "../support/families";
 import { button, expect, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
 import { blockApi } from "../support/network";
 import { choosePhoto } from "../support/photos";
 
@@ -70,7 +71,14 @@ test("a photo from the camera is stored, and can be removed", async ({ open, min
   await clickButtons(page, "Take it", "Use photo");
   await expect.poll(() => inspectStoredPhoto(ministry)).toMatchObject({ format: "jpeg" });
 
-  await clickButtons(page, "View photo", "Remove photo", "Remove");
+  await button(page, "View photo").click();
+  // The buttons move when the photo has loaded.
+  await expect(page.getByRole("dialog").getByRole("img", { name: /^Photo:/ })).toHaveJSProperty(
+    "complete",
+    true,
+  );
+  await waitForIdle(page);
+  await clickButtons(page, "Remove photo", "Remove");
   await expect.poll(() => inspectStoredPhoto(ministry)).toBeNull();
 });
 

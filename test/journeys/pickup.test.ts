@@ -1,5 +1,6 @@
 import { minutesAgo, sundayMorning } from "@lambkin/server/test/sunday";
 import { button, expect, field, shown, test } from "../support/fixtures";
+import { waitForIdle } from "../support/idle";
 import { disconnectNetwork } from "../support/network";
 import { group, openRoom, radio, tick } from "../support/rooms";
 import { site } from "../support/site";
@@ -9,6 +10,8 @@ const kindsOf = async (notes) => (await notes()).map((note) => note.kind);
 /** As a keyboard-style scanner does: into whatever has the focus, and then Enter. */
 async function scan(page, code) {
   await expect(field(page, "Claim code")).toBeFocused();
+  // react-native-web resets the caret in a mount effect, which would reorder digits typed before it has run.
+  await waitForIdle(page);
   await page.keyboard.type(`${code}\n`);
 }
 
