@@ -10,6 +10,7 @@ test.each([
   ["birthYear,birthMonth,birthDay", "2018,03,04", "2018-03-04"],
   ["Birth Month,Birth Day,Birth Year", "3,14,18", "2018-03-14"],
   ["Birth Month,Birthday,Birth Year", "3,3/14/2018,2018", "2018-03-14"],
+  ["Birth Month,Birth Day,Birth Year", "3.0,4.0,2018.0", "2018-03-04"],
   ["Birth Month,Birth Day,Birth Year", "3,4,", null],
   ["Birth Month,Birth Day,Birth Year", ",,", null],
 ])("the columns %s with %s give the birthdate %s", async (headers, cells, birthdate) => {

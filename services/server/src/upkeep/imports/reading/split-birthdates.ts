@@ -1,3 +1,4 @@
+import { capitalize } from "es-toolkit";
 import { monthNames } from "./dates";
 import type { SheetRow, Table } from "./header-row";
 import { meaningOf, squash } from "./headings";
@@ -9,9 +10,12 @@ function findPartIndex(headers: readonly string[], part: string): number {
   return headers.findIndex((header) => pattern.test(squash(header)));
 }
 
+/** Some exports write whole numbers as "3.0". */
+const stripZeroFraction = (cell = ""): string => cell.replace(/^(\d+)\.0+$/, "$1");
+
 /** A number that is no month is labelled, so that it gives a warning and is not read as the day. */
 function formatMonth(cell = ""): string {
-  return Number(cell) > 0 ? (monthNames[Number(cell) - 1] ?? `month ${cell}`) : cell;
+  return Number(cell) > 0 ? capitalize(monthNames[Number(cell) - 1] ?? `month ${cell}`) : cell;
 }
 
 /** Replaces "Birth Month", "Birth Day" and "Birth Year" columns with one "Birthdate" column. */
@@ -23,7 +27,7 @@ export function joinBirthdateColumns({ header, rows }: Table): Table {
   if (partIndexes.includes(-1) || hasWholeDate) return { header, rows };
   // A "Birthday" column matches as "Birth Day", but can hold whole dates.
   const hasDateInPart = ({ cells }: SheetRow): boolean =>
-    partIndexes.some((index) => /\d\D+\d|\d{5}/.test(cells[index] ?? ""));
+    partIndexes.some((index) => /\d\D+\d|\d{5}/.test(stripZeroFraction(cells[index])));
   if (rows.some(hasDateInPart)) return { header, rows };
 
   function replaceParts(row: SheetRow, joined: string): SheetRow {
@@ -34,7 +38,7 @@ export function joinBirthdateColumns({ header, rows }: Table): Table {
 
   /** With the month's name, so that the order of the parts is never in doubt. */
   function joinParts({ cells }: SheetRow): string {
-    const [year, month, day] = partIndexes.map((index) => cells[index] ?? "");
+    const [year, month, day] = partIndexes.map((index) => stripZeroFraction(cells[index]));
     return [day, formatMonth(month), year].filter(Boolean).join(" ");
   }
 
